@@ -1,0 +1,23 @@
+/** Each interest is also a normalized hashtag, which is how posts are matched to it. */
+export const INTERESTS = [
+  'art',
+  'music',
+  'food',
+  'travel',
+  'photography',
+  'nature',
+  'pets',
+  'fitness',
+  'science',
+  'comedy',
+  'gaming',
+  'fashion',
+  'beauty',
+  'books',
+  'film',
+  'dance',
+  'tech',
+  'sports',
+  'wellness',
+  'crafts',
+];

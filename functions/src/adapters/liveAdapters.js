@@ -1,0 +1,5 @@
+export const LIVE_SECRET_NAMES = [];
+
+export function createLiveAdapters() {
+  return {};
+}

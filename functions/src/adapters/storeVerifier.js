@@ -1,0 +1,5 @@
+export const STORE_SECRET_NAMES = [];
+
+export function createStoreVerifier() {
+  return {};
+}

@@ -1,1 +1,29 @@
-export const callables = {};
+import { z } from 'zod';
+import { emptyInputSchema, idSchema } from '../core/schemas.js';
+import { getStoryBar } from './storyBar.js';
+import {
+  deleteUserStoryBarEntries,
+  fanOutLatestStory,
+  handleStoryPublished,
+  handleStoryUnpublished,
+  syncStoryBarEntry,
+} from './storyBarEntries.js';
+import { listStories } from './storyQueries.js';
+
+export const callables = {
+  getStoryBar: { input: emptyInputSchema, handler: getStoryBar },
+  listStories: { input: z.strictObject({ userId: idSchema }), handler: listStories },
+};
+
+export const eventHandlers = {
+  postPublished: handleStoryPublished,
+  postUnpublished: handleStoryUnpublished,
+  userFollowed: syncStoryBarEntry,
+  userUnfollowed: syncStoryBarEntry,
+  accountDeleted: deleteUserStoryBarEntries,
+};
+
+export const tasks = {
+  fanOutLatestStory: { handler: fanOutLatestStory },
+  deleteUserStoryBarEntries: { handler: deleteUserStoryBarEntries },
+};

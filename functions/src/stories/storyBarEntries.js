@@ -1,0 +1,87 @@
+// `storyBarEntries/{viewerId}_{authorId}` points a follower at the author's newest story.
+import { FieldPath } from 'firebase-admin/firestore';
+import { getRecord, queryRecords } from '../core/records.js';
+import { getLatestStory } from './storyQueries.js';
+
+export const FAN_OUT_PAGE_SIZE = 400;
+
+function getEntryRef(db, viewerId, authorId) {
+  return db.doc(`storyBarEntries/${viewerId}_${authorId}`);
+}
+
+function createEntry(viewerId, story) {
+  const expiresAt = new Date(story.expiresAt);
+  return { viewerId, authorId: story.authorId, postId: story.id, expiresAt };
+}
+
+export async function handleStoryPublished(context, { postId, authorId }) {
+  const post = await getRecord(context.db.doc(`posts/${postId}`));
+  if (post?.kind === 'story') await fanOutLatestStory(context, { authorId });
+}
+
+/** Points the entries of a story that is gone at the author's previous one, or deletes them. */
+export async function handleStoryUnpublished(context, { postId, authorId }) {
+  const query = context.db.collection('storyBarEntries').where('postId', '==', postId);
+  if (!(await query.limit(1).get()).empty) await fanOutLatestStory(context, { authorId });
+}
+
+/** Writes the entries of one page of followers, and queues the next page. */
+export async function fanOutLatestStory(context, { authorId, afterFollowId }) {
+  const { db, tasks } = context;
+  const story = await getLatestStory(context, authorId);
+  if (!story) {
+    const deletedCount = await deleteEntryPage(db, 'authorId', authorId);
+    if (deletedCount === FAN_OUT_PAGE_SIZE) await tasks.enqueue('fanOutLatestStory', { authorId });
+    return;
+  }
+
+  const query = db
+    .collection('follows')
+    .where('followeeId', '==', authorId)
+    .orderBy(FieldPath.documentId())
+    .limit(FAN_OUT_PAGE_SIZE);
+  const follows = await queryRecords(afterFollowId ? query.startAfter(afterFollowId) : query);
+  const batch = db.batch();
+  for (const { followerId } of follows) {
+    batch.set(getEntryRef(db, followerId, authorId), createEntry(followerId, story));
+  }
+  await batch.commit();
+
+  // A concurrent run for a newer story may have committed first, and this page overwrote it.
+  if ((await getLatestStory(context, authorId))?.id !== story.id) {
+    await tasks.enqueue('fanOutLatestStory', { authorId, afterFollowId });
+  } else if (follows.length === FAN_OUT_PAGE_SIZE) {
+    await tasks.enqueue('fanOutLatestStory', { authorId, afterFollowId: follows.at(-1).id });
+  }
+}
+
+/** Makes one viewer's entry agree with the current follow, whichever event arrived last. */
+export async function syncStoryBarEntry(context, { followerId, followeeId }) {
+  const { db } = context;
+  const story = await getLatestStory(context, followeeId);
+  if (!story) return;
+  await db.runTransaction(async (transaction) => {
+    const follow = await transaction.get(db.doc(`follows/${followerId}_${followeeId}`));
+    const entryRef = getEntryRef(db, followerId, followeeId);
+    if (follow.exists) transaction.set(entryRef, createEntry(followerId, story));
+    else transaction.delete(entryRef);
+  });
+}
+
+export async function deleteUserStoryBarEntries({ db, tasks }, { userId }) {
+  const deletedCounts = await Promise.all(
+    ['viewerId', 'authorId'].map((field) => deleteEntryPage(db, field, userId)),
+  );
+  if (deletedCounts.includes(FAN_OUT_PAGE_SIZE)) {
+    await tasks.enqueue('deleteUserStoryBarEntries', { userId });
+  }
+}
+
+async function deleteEntryPage(db, field, userId) {
+  const query = db.collection('storyBarEntries').where(field, '==', userId);
+  const { docs } = await query.limit(FAN_OUT_PAGE_SIZE).get();
+  const batch = db.batch();
+  for (const { ref } of docs) batch.delete(ref);
+  await batch.commit();
+  return docs.length;
+}

@@ -1,10 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { FULL_SHARE_BASIS_POINTS, LOVE_VALUE_CENTS } from '../../common/revenueShare.js';
 import { createRefusal } from '../core/refusal.js';
 import { addEarning } from '../earnings/ledger.js';
 
-const LOVE_VALUE_CENTS = 1;
-const FULL_SHARE_BASIS_POINTS = 10_000;
 const MAX_ATTEMPT_COUNT = 30;
 const MAX_RETRY_DELAY_MS = 50;
 const CONFLICT_CODES = [

@@ -1,0 +1,56 @@
+import { SECOND_MS } from '../../common/time.js';
+import { incrementCounter, readCounter } from './counters.js';
+
+const FOLD_WINDOW_SECONDS = 2;
+// Longer than the window, so the task reads after every commit that it was deduplicated against.
+const FOLD_DELAY_SECONDS = FOLD_WINDOW_SECONDS + 1;
+
+const getShards = (db, postId) => db.collection(`postTotals/${postId}/shards`);
+
+/** A love bought with sandbox credits is counted, but adds no money. */
+export function addToPostTotals({ db }, writer, { postId, source, amountCents, isPayable }) {
+  incrementCounter(writer, getShards(db, postId), {
+    loveCount: source === 'love' ? 1 : 0,
+    [`${source}Cents`]: isPayable ? amountCents : 0,
+  });
+}
+
+/**
+ * Returns a post's exact totals, which the fields of the post document follow a few seconds later.
+ * @returns {Promise<{ loveCount: number, loveCents: number, subscriptionCents: number, totalCents: number }>}
+ */
+export async function getPostEarnings({ db }, post) {
+  const totals = await readCounter(getShards(db, post.id));
+  const { loveCount = 0, loveCents = 0, subscriptionCents = 0 } = totals;
+  return { loveCount, loveCents, subscriptionCents, totalCents: loveCents + subscriptionCents };
+}
+
+/** Enqueues one fold per post and time window, however many loves arrive in it. */
+export function enqueuePostFold({ clock, tasks }, { postId }) {
+  const windowIndex = Math.floor(clock.now() / (FOLD_WINDOW_SECONDS * SECOND_MS));
+  return tasks.enqueue(
+    'foldPostTotals',
+    { postId },
+    { delaySeconds: FOLD_DELAY_SECONDS, deduplicationKey: `${postId}:${windowIndex}` },
+  );
+}
+
+/**
+ * Copies the totals to the post. The transaction serializes folds, so an older sum cannot replace a
+ * newer one. The shards are read outside it, because locking them would block loves.
+ */
+export function foldPostTotals(context, { postId }) {
+  const postRef = context.db.doc(`posts/${postId}`);
+  return context.db.runTransaction(async (transaction) => {
+    if (!(await transaction.get(postRef)).exists) return;
+    const { loveCount, totalCents } = await getPostEarnings(context, { id: postId });
+    transaction.update(postRef, { loveCount, earnedCents: totalCents });
+  });
+}
+
+/** A post that a moderator removed can be restored, so it keeps its totals. */
+export async function deletePostTotals({ db }, { postId, cause }) {
+  if (cause === 'removed') return;
+  const shardRefs = await getShards(db, postId).listDocuments();
+  await Promise.all(shardRefs.map((shardRef) => shardRef.delete()));
+}

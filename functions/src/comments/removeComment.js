@@ -1,4 +1,20 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { getRecord } from '../core/records.js';
+import { createRefusal } from '../core/refusal.js';
+
+/** Removes a comment for its author or for the post's author. */
+export async function deleteComment(context, caller, { postId, commentId }) {
+  const [post, comment] = await Promise.all([
+    getRecord(context.db.doc(`posts/${postId}`)),
+    getRecord(context.db.doc(`posts/${postId}/comments/${commentId}`)),
+  ]);
+  if (!comment) return;
+  if (caller.id !== comment.authorId && caller.id !== post?.authorId) {
+    const message = `user ${caller.id} wrote neither comment ${commentId} nor post ${postId}`;
+    throw createRefusal('permission-denied', 'comment-not-deletable', message);
+  }
+  await removeComment(context, { postId, commentId });
+}
 
 /** Deletes a comment and lowers its post's `commentCount`. A missing comment changes nothing. */
 export function removeComment({ db, events }, { postId, commentId }) {

@@ -1,0 +1,1 @@
+export const MAX_CONTACT_HASH_COUNT = 1000;

@@ -141,6 +141,118 @@ service cloud.firestore {
       allow read: if isActiveUser(resource.data.creatorId);
     }
 
+    match /sessions/{sessionId} {
+      function getMemberPath(userId) {
+        return /databases/$(database)/documents/sessions/$(sessionId)/members/$(userId);
+      }
+
+      function getMember(userId) {
+        return get(getMemberPath(userId)).data;
+      }
+
+      function getSession() {
+        return get(/databases/$(database)/documents/sessions/$(sessionId)).data;
+      }
+
+      function isHost() {
+        return isActiveUser(getSession().hostId);
+      }
+
+      // Only joinSession sets `status` to present, after checking entitlement and capacity.
+      function isAdmitted() {
+        return isActive()
+          && getMember(request.auth.uid).status == 'present'
+          && !exists(/databases/$(database)/documents/sessions/$(sessionId)/blocks/$(request.auth.uid))
+          && !(getSession().hostId in getAccount().hiddenUserIds);
+      }
+
+      function isParticipant(userId) {
+        return isUser(userId) && isAdmitted() && getSession().state == 'live';
+      }
+
+      function canPublish(member) {
+        return member.role != 'listener' && !member.isMutedByHost;
+      }
+
+      function isHandChange() {
+        return changesOnly(['handRaised'])
+          && request.resource.data.handRaised is bool
+          && resource.data.role == 'listener'
+          && getSession().type == 'audio';
+      }
+
+      // Naming the message keeps one batch from carrying several messages past the rate limit.
+      function isChatRateLimitChange() {
+        return changesOnly(['lastMessageAt', 'lastMessageId'])
+          && request.resource.data.lastMessageAt == request.time
+          && isText(request.resource.data.lastMessageId, 1, 40)
+          && request.time >= resource.data.get('lastMessageAt', timestamp.value(0)) + duration.value(1, 's');
+      }
+
+      function isValidMessage(message, messageId) {
+        let sender = getAfter(getMemberPath(request.auth.uid)).data;
+        return message.keys().hasOnly(['userId', 'displayName', 'text', 'sentAt'])
+          && isText(message.text, 1, 200)
+          && message.displayName == sender.displayName
+          && message.sentAt == request.time
+          && sender.lastMessageAt == request.time
+          && sender.lastMessageId == messageId
+          && !sender.isChatMuted
+          && (sender.role == 'host' || !getSession().isChatMuted);
+      }
+
+      // The id allows one offer and one answer per pair of members; a new connection overwrites them.
+      function isValidSignal(signal, signalId) {
+        let publisherId = signal.type == 'offer' ? signal.recipientId : signal.senderId;
+        return signal.keys().hasOnly(['type', 'senderId', 'recipientId', 'connectionId', 'publicationId', 'sdp'])
+          && signal.type in ['offer', 'answer']
+          && signalId == signal.type + '_' + signal.senderId + '_' + signal.recipientId
+          && isText(signal.connectionId, 1, 40)
+          && isText(signal.publicationId, 1, 40)
+          && isText(signal.sdp, 1, 20000)
+          && getSession().transport == 'direct'
+          && getMember(signal.recipientId).status == 'present'
+          && !(signal.recipientId in getAccount().hiddenUserIds)
+          && canPublish(getMember(publisherId));
+      }
+
+      allow get: if isAdmitted();
+
+      match /members/{userId} {
+        // A member's own document stays readable, because it is how the app learns of a removal.
+        allow get: if isActiveUser(userId);
+        allow read: if isAdmitted();
+        allow update: if isParticipant(userId) && (isHandChange() || isChatRateLimitChange());
+      }
+
+      match /messages/{messageId} {
+        allow read: if isAdmitted();
+        allow create: if isParticipant(request.resource.data.userId)
+          && isValidMessage(request.resource.data, messageId);
+      }
+
+      match /loveBatches/{batchId} {
+        allow read: if isAdmitted();
+      }
+
+      match /heartbeats/{userId} {
+        allow create, update: if isParticipant(userId)
+          && request.resource.data.keys().hasOnly(['seenAt'])
+          && request.resource.data.seenAt == request.time;
+      }
+
+      match /signals/{signalId} {
+        allow read: if (isUser(resource.data.recipientId) || isUser(resource.data.senderId)) && isAdmitted();
+        allow create, update: if isParticipant(request.resource.data.senderId)
+          && isValidSignal(request.resource.data, signalId);
+      }
+
+      match /blocks/{userId} {
+        allow get: if isActiveUser(userId);
+        allow read: if isHost();
+      }
+    }
+
     match /topics/{tag} {
       allow read: if isActive();
     }

@@ -1,11 +1,13 @@
+import path from 'node:path';
 import cors from 'cors';
 import express from 'express';
 import { createFakeMediaStore, STORAGE_CREDENTIALS } from '../FakeMediaStore.js';
 import { createFakeStore } from '../store/FakeStore.js';
 import { createDevRouter } from './devRouter.js';
 import { startHttpServer } from './httpServer.js';
+import { writeLiveOverrides } from './liveOverrides.js';
 import { createLocalBackend } from './localBackend.js';
-import { LOOPBACK } from './machine.js';
+import { LOOPBACK, runtimeDirectory } from './machine.js';
 import { startSmtpServer } from './smtpServer.js';
 
 /**
@@ -25,6 +27,8 @@ export async function startDevServices({ projectId, clock, ports, bindAddress, p
     startSmtpServer({ port: ports.smtp, inbox }),
   ]);
   const devApiUrl = `http://${LOOPBACK}:${apiServer.port}`;
+  const liveOverridesFile = path.join(runtimeDirectory, `live-overrides-${apiServer.port}.json`);
+  writeLiveOverrides(liveOverridesFile, {});
   const environment = {
     DEV_API_URL: devApiUrl,
     HASH_SECRET: 'dev-hash-secret',
@@ -39,6 +43,8 @@ export async function startDevServices({ projectId, clock, ports, bindAddress, p
     SMS_GATEWAY_URL: `${devApiUrl}/gateway/sms`,
     PUSH_GATEWAY_URL: `${devApiUrl}/gateway/push`,
     GATEWAY_TOKEN: 'dev-gateway-token',
+    LIVE_ICE_POLICY: 'all',
+    LIVE_OVERRIDES_FILE: liveOverridesFile,
   };
   const backend = {
     ...createLocalBackend({ projectId, environment, clock }),
@@ -46,6 +52,7 @@ export async function startDevServices({ projectId, clock, ports, bindAddress, p
     pushMessages,
     mediaStore,
     fakeStore,
+    liveOverridesFile,
   };
 
   const previewOrigins = ['localhost', publicHost].map((host) => `http://${host}:${ports.preview}`);

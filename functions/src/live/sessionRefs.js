@@ -1,0 +1,22 @@
+/** Returns the document and the subcollections of a session. */
+export function getSessionRefs(db, sessionId) {
+  const session = db.doc(`sessions/${sessionId}`);
+  const members = session.collection('members');
+  return {
+    session,
+    members,
+    presentMembers: members.where('status', '==', 'present'),
+    messages: session.collection('messages'),
+    blocks: session.collection('blocks'),
+    heartbeats: session.collection('heartbeats'),
+    signals: session.collection('signals'),
+    loveBatches: session.collection('loveBatches'),
+    reminders: session.collection('reminders'),
+    relayResources: session.collection('relayResources'),
+  };
+}
+
+/** @param {('scheduled' | 'live' | 'ended')[]} states */
+export function getHostedSessionsQuery(db, hostId, states) {
+  return db.collection('sessions').where('hostId', '==', hostId).where('state', 'in', states);
+}

@@ -18,6 +18,5 @@ export async function getUnlockedPost(context, caller, postId) {
 export async function createHiddenWordFilter({ db }, creatorId) {
   const preferences = await getRecord(db.doc(`users/${creatorId}/preferences/safety`));
   return (comment) =>
-    comment.authorId !== creatorId &&
-    containsHiddenWord(comment.text, preferences?.hiddenWords);
+    comment.authorId !== creatorId && containsHiddenWord(comment.text, preferences?.hiddenWords);
 }

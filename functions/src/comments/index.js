@@ -14,7 +14,7 @@ export const callables = {
       requestId: requestIdSchema,
       text: createTextSchema(MAX_COMMENT_LENGTH),
     }),
-    rateLimit: { limit: 100, windowSeconds: 600 },
+    rateLimit: { limit: 60, windowSeconds: 600 },
     handler: createComment,
   },
   listComments: {

@@ -42,7 +42,9 @@ const DETAIL_BUILDERS = {
  * A notification is dropped when its subject is gone, or when all its actors are blocked or deleted.
  */
 export async function assembleNotificationItems(context, recipient, notifications) {
-  const collectIds = (field) => [...new Set(notifications.flatMap((record) => record[field] ?? []))];
+  const collectIds = (field) => [
+    ...new Set(notifications.flatMap((record) => record[field] ?? [])),
+  ];
   const [users, posts, sessions, comments, followedIds] = await Promise.all([
     getUserSummaries(context, recipient, collectIds('actorIds')),
     getPostSummaries(context, recipient, collectIds('postId')),

@@ -1,6 +1,8 @@
-import { AwsV4Signer } from 'aws4fetch';
 import cors from 'cors';
 import express from 'express';
+import { createMultipartRouter } from './mediaStore/multipartRouter.js';
+import { getKey, sendXml, toElements } from './mediaStore/s3Messages.js';
+import { createSignatureVerifier } from './mediaStore/verifySignature.js';
 
 export const STORAGE_CREDENTIALS = {
   region: 'local',
@@ -9,43 +11,73 @@ export const STORAGE_CREDENTIALS = {
 };
 
 /** An in-memory host for the S3 requests that the production code sends. */
-export function createFakeMediaStore() {
+export function createFakeMediaStore({ clock }) {
   const objects = new Map();
-  const handleRequest = express().use(cors());
+  const uploads = new Map();
+  let shouldDropNextPart = false;
 
-  handleRequest.use(async (request, response, next) => {
-    const url = new URL(request.url, `http://${request.headers.host}`);
-    const signature = url.searchParams.get('X-Amz-Signature');
-    url.searchParams.delete('X-Amz-Signature');
-    const signer = new AwsV4Signer({
-      ...STORAGE_CREDENTIALS,
-      url: url.toString(),
-      method: request.method,
-      service: 's3',
-      signQuery: true,
-      datetime: url.searchParams.get('X-Amz-Date'),
-    });
-    if ((await signer.signature()) === signature) next();
-    else response.sendStatus(403);
-  });
+  function dropConnectionIfRequested(request, _response, next) {
+    const isAppPart = request.method === 'PUT' && request.path.includes('/original-');
+    if (!isAppPart || !shouldDropNextPart) return next();
+    shouldDropNextPart = false;
+    return request.once('data', () => request.socket.destroy());
+  }
+
+  function listBucket({ query }, response) {
+    const entries =
+      'uploads' in query
+        ? [...uploads].map(([UploadId, { key }]) => ['Upload', { Key: key, UploadId }])
+        : [...objects.keys()].map((Key) => ['Contents', { Key }]);
+    const elements = entries
+      .filter(([, { Key }]) => Key.startsWith(query.prefix))
+      .map(([name, fields]) => toElements({ [name]: toElements(fields) }));
+    sendXml(response, 'ListResult', elements.join(''));
+  }
+
+  const handleRequest = express()
+    .set('etag', false)
+    .use(cors(), createSignatureVerifier({ credentials: STORAGE_CREDENTIALS, clock }))
+    .use(dropConnectionIfRequested, express.raw({ type: () => true, limit: '1gb' }))
+    .get('/fondly', listBucket)
+    .use('/fondly', createMultipartRouter({ objects, uploads }));
+
   handleRequest
     .route('/fondly/*key')
-    .put(express.raw({ type: () => true, limit: '1gb' }), (request, response) => {
-      objects.set(request.params.key.join('/'), {
-        body: request.body,
-        contentType: request.get('content-type'),
-      });
+    .put((request, response) => {
+      const contentType = request.get('content-type');
+      objects.set(getKey(request), { body: request.body, contentType });
       response.end();
     })
     .get((request, response) => {
-      const object = objects.get(request.params.key.join('/'));
-      if (object) response.type(object.contentType).send(object.body);
+      const object = objects.get(getKey(request));
+      if (object) sendObject(request, response, object);
       else response.sendStatus(404);
     })
     .delete((request, response) => {
-      objects.delete(request.params.key.join('/'));
+      objects.delete(getKey(request));
       response.sendStatus(204);
     });
 
-  return { handleRequest, listKeys: () => [...objects.keys()] };
+  return {
+    handleRequest,
+    /** Returns the keys of stored objects and of unfinished multipart uploads. */
+    listKeys: () => [...objects.keys(), ...[...uploads.values()].map(({ key }) => key)],
+    /** Closes the socket of the next part that an app uploads, after its first bytes. */
+    dropNextPart() {
+      shouldDropNextPart = true;
+    },
+  };
+}
+
+function sendObject(request, response, { body, contentType }) {
+  response.type(contentType).set('accept-ranges', 'bytes');
+  const ranges = request.range(body.length);
+  if (!ranges) return response.send(body);
+  if (!Array.isArray(ranges)) return response.sendStatus(416);
+
+  const [{ start, end }] = ranges;
+  return response
+    .status(206)
+    .set('content-range', `bytes ${start}-${end}/${body.length}`)
+    .send(body.subarray(start, end + 1));
 }

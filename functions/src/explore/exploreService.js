@@ -3,6 +3,7 @@ import { normalizeHashtag } from '../../common/hashtags.js';
 import { countRecords } from '../core/countRecords.js';
 import { loadCardPage, loadNewestCardPage } from '../feeds/listedPosts.js';
 import { loadRankedPosts } from '../feeds/rankedPosts.js';
+import { listLiveSessions } from '../live/sessionListing.js';
 import { searchCreators } from './creatorSearch.js';
 import { listTrendingTopics, searchTopics, selectHashtagPosts } from './topicQueries.js';
 
@@ -16,7 +17,7 @@ export async function getExplore(context, caller, { cursor }) {
   const [page, trendingTopics, liveSessions] = await Promise.all([
     pagePromise,
     listTrendingTopics(context),
-    [],
+    listLiveSessions(context, caller, { includesScheduled: true }),
   ]);
   return { ...page, trendingTopics, liveSessions };
 }

@@ -1,3 +1,4 @@
+import { listLiveSessions } from '../live/sessionListing.js';
 import { getStoryBar } from '../stories/storyBar.js';
 import { loadSubscribedPosts, loadTimelinePosts } from './followingPosts.js';
 import { loadCardPage } from './listedPosts.js';
@@ -24,7 +25,7 @@ export async function getFeed(context, caller, { feed, cursor }) {
   const [page, stories, liveSessions] = await Promise.all([
     pagePromise,
     getStoryBar(context, caller),
-    [],
+    listLiveSessions(context, caller, {}),
   ]);
   const needsSuggestions = feed === 'following' && page.items.length === 0;
   const suggestedCreators = needsSuggestions ? await listSuggestedCreators(context, caller) : [];

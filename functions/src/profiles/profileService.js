@@ -2,6 +2,7 @@ import { normalizeHandle, validateHandle } from '../../common/handle.js';
 import { getRecord } from '../core/records.js';
 import { loadNewestCardPage, selectListedPosts } from '../feeds/listedPosts.js';
 import { getFollowRef } from '../follows/followQueries.js';
+import { listLiveSessions } from '../live/sessionListing.js';
 import { isVisibleUser } from './creatorSummary.js';
 import { getHandleRef } from './profileSetupService.js';
 import { createUserNotFoundRefusal } from './userNotFound.js';
@@ -23,7 +24,7 @@ export async function getProfile(context, caller, { userId, handle }) {
   const [summary, follow, liveSessions] = await Promise.all([
     createUserSummary(context, user),
     getFollowRef(db, { followerId: caller.id, followeeId: id }).get(),
-    [],
+    listLiveSessions(context, caller, { hostId: id }),
   ]);
   return {
     ...summary,

@@ -31,3 +31,10 @@ export async function getVisiblePost(context, caller, postId) {
 export function createPostNotFoundRefusal(postId) {
   return createRefusal('not-found', 'post-not-found', `post ${postId} is not available`);
 }
+
+/** Refuses a change to `post`, a record or null, unless the caller is its author. */
+export function assertOwnPost(caller, postId, post) {
+  if (!post || post.status === 'removed' || post.authorId !== caller.id) {
+    throw createPostNotFoundRefusal(postId);
+  }
+}

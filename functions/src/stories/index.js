@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emptyInputSchema, idSchema } from '../core/schemas.js';
+import { deleteExpiredStories } from '../posts/postDeletionService.js';
 import { getStoryBar } from './storyBar.js';
 import {
   deleteUserStoryBarEntries,
@@ -24,6 +25,11 @@ export const eventHandlers = {
 };
 
 export const tasks = {
+  deleteExpiredStories: { handler: deleteExpiredStories },
   fanOutLatestStory: { handler: fanOutLatestStory },
   deleteUserStoryBarEntries: { handler: deleteUserStoryBarEntries },
+};
+
+export const schedules = {
+  deleteExpiredStories: { schedule: 'every 15 minutes', handler: deleteExpiredStories },
 };

@@ -5,24 +5,23 @@ async function listIds(user, name) {
   return (await callAs(user, name, {})).items.map(({ id }) => id);
 }
 
-async function createShortVideoRecord() {
-  const post = await fixtures.createPublishedPost();
-  await fixtures.updateDocument(`posts/${post.id}`, { kind: 'short_video' });
+async function createShortVideo() {
+  const post = await fixtures.createPublishedPost({ kind: 'short_video' });
   clock.advance(SECOND_MS);
   return post;
 }
 
 test('the pager lists only short videos, newest first', async () => {
   const viewer = await fixtures.createUser();
-  const olderVideo = await createShortVideoRecord();
-  const newerVideo = await createShortVideoRecord();
+  const olderVideo = await createShortVideo();
+  const newerVideo = await createShortVideo();
   await fixtures.createPublishedPost();
 
   expect(await listIds(viewer, 'listShortVideos')).toEqual([newerVideo.id, olderVideo.id]);
 });
 
 test("the pager omits a blocked creator's videos", async () => {
-  const [viewer, video] = await Promise.all([fixtures.createUser(), createShortVideoRecord()]);
+  const [viewer, video] = await Promise.all([fixtures.createUser(), createShortVideo()]);
   await fixtures.blockUser(viewer, video.authorId);
 
   expect(await listIds(viewer, 'listShortVideos')).toEqual([]);

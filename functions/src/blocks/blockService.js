@@ -1,11 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { getEntitlementEnd } from '../../common/entitlement.js';
+import { drainQuery } from '../core/drainQuery.js';
 import { queryPage } from '../core/pagination.js';
-import { getRecord, queryRecords, toRecord } from '../core/records.js';
+import { getRecord, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { getUserSummaries } from '../profiles/userSummary.js';
-
-const DELETION_BATCH_SIZE = 200;
 
 /** Returns the subscriptions between the caller and `userId` whose access a block would end. */
 export async function getBlockImpact({ db, clock }, caller, { userId }) {
@@ -64,20 +63,12 @@ export async function listBlockedUsers(context, caller, { cursor }) {
   return { items, nextCursor };
 }
 
-/** Each batch deletes the blocks it has read, so an interrupted run resumes with the remainder. */
 export async function deleteBlocksOfUser({ db }, { userId }) {
   for (const field of ['blockerId', 'blockedId']) {
-    const query = db.collection('userBlocks').where(field, '==', userId).limit(DELETION_BATCH_SIZE);
-    for (;;) {
-      const blocks = await queryRecords(query);
-      if (blocks.length === 0) break;
-      const batch = db.batch();
-      for (const block of blocks) {
-        batch.delete(getBlockRef(db, block.blockerId, block.blockedId));
-        updateHiddenUserIds(db, batch, block, FieldValue.arrayRemove);
-      }
-      await batch.commit();
-    }
+    await drainQuery(db.collection('userBlocks').where(field, '==', userId), (batch, block) => {
+      batch.delete(block.ref);
+      updateHiddenUserIds(db, batch, block.data(), FieldValue.arrayRemove);
+    });
   }
 }
 

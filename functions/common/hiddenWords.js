@@ -11,7 +11,7 @@ const UNSPACED_SCRIPT_PATTERN =
 /** Returns the distinct words and phrases of a list separated by line breaks or commas, as typed. */
 export function parseHiddenWords(hiddenWordsText) {
   const entries = hiddenWordsText.split(SEPARATOR_PATTERN).map((entry) => entry.trim());
-  const entriesByKey = new Map(entries.map((entry) => [normalizeText(entry), entry]));
+  const entriesByKey = new Map(entries.map((entry) => [normalizeForMatching(entry), entry]));
   entriesByKey.delete('');
   return [...entriesByKey.values()];
 }
@@ -23,13 +23,14 @@ export function parseHiddenWords(hiddenWordsText) {
  */
 export function containsHiddenWord(text, hiddenWordsText) {
   if (!hiddenWordsText) return false;
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeForMatching(text);
   return parseHiddenWords(hiddenWordsText).some((entry) =>
-    containsWholePhrase(normalizedText, normalizeText(entry)),
+    containsWholePhrase(normalizedText, normalizeForMatching(entry)),
   );
 }
 
-function normalizeText(text) {
+/** Returns the form in which a text and a hidden word are compared. */
+export function normalizeForMatching(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()

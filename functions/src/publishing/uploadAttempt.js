@@ -1,0 +1,52 @@
+import { DAY_MS, HOUR_MS } from '../../common/time.js';
+import { getRecord, toRecord } from '../core/records.js';
+import { deleteAttemptMedia } from './deletePostMedia.js';
+
+// An attempt is `{ postId, attemptId }`: one upload of a post's files and their processing. Retry starts another.
+
+export const UNPUBLISHED_STATUSES = ['uploading', 'processing', 'scheduled', 'failed'];
+
+const STALL_TIMEOUTS_MS = { uploading: 3 * DAY_MS, processing: 2 * HOUR_MS };
+
+/** Returns when a post in `status` counts as stalled, if it makes no further progress. */
+export function getStallDeadline({ clock }, status) {
+  return new Date(clock.now() + STALL_TIMEOUTS_MS[status]);
+}
+
+export function isInStatus(post, attempt, status) {
+  return post?.attemptId === attempt.attemptId && post.status === status;
+}
+
+export function getAttemptPost({ db }, attempt) {
+  return getRecord(db.doc(`posts/${attempt.postId}`));
+}
+
+/** Runs `update(transaction, postRef, post)` if the attempt is still in `status`, and returns the post as read. */
+export function updateAttempt({ db }, attempt, status, update) {
+  const postRef = db.doc(`posts/${attempt.postId}`);
+  return db.runTransaction(async (transaction) => {
+    const post = toRecord(await transaction.get(postRef));
+    if (isInStatus(post, attempt, status)) await update(transaction, postRef, post);
+    return post;
+  });
+}
+
+export function createFailureFields(failureReason) {
+  return { status: 'failed', failureReason, upload: null, stallsAt: null };
+}
+
+/** Ends an attempt that is in `status` as `failed`, and removes its files. */
+export async function failAttempt(context, attempt, { status, failureReason }) {
+  await updateAttempt(context, attempt, status, (transaction, postRef) => {
+    transaction.update(postRef, createFailureFields(failureReason));
+  });
+  await deleteMediaIfAbandoned(context, attempt);
+}
+
+/** Removes what a task wrote for an attempt that has failed, or was cancelled or replaced. */
+export async function deleteMediaIfAbandoned(context, attempt) {
+  const post = await getAttemptPost(context, attempt);
+  if (post?.attemptId !== attempt.attemptId || post.status === 'failed') {
+    await deleteAttemptMedia(context, attempt);
+  }
+}

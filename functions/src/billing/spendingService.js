@@ -1,0 +1,26 @@
+import { MINUTE_MS } from '../../common/time.js';
+import { getRecord, queryRecords } from '../core/records.js';
+
+/** Returns the list price of the packs bought in the caller's calendar month, and their limit. */
+export async function getSpending({ db, clock }, caller, { utcOffsetMinutes }) {
+  const [preferences, purchases] = await Promise.all([
+    getRecord(db.doc(`users/${caller.id}/preferences/spending`)),
+    queryRecords(
+      db
+        .collection('purchases')
+        .where('userId', '==', caller.id)
+        .where('createdAt', '>=', new Date(getMonthStart(clock.now(), utcOffsetMinutes)))
+        .orderBy('createdAt', 'desc'),
+    ),
+  ]);
+  const spentCents = purchases
+    .filter(({ kind, refundedAt }) => kind === 'love_pack' && !refundedAt)
+    .reduce((total, { amountCents }) => total + amountCents, 0);
+  return { spentCents, monthlyLimitCents: preferences?.monthlyLimitCents ?? null };
+}
+
+function getMonthStart(now, utcOffsetMinutes) {
+  const offsetMs = utcOffsetMinutes * MINUTE_MS;
+  const localDate = new Date(now + offsetMs);
+  return Date.UTC(localDate.getUTCFullYear(), localDate.getUTCMonth()) - offsetMs;
+}

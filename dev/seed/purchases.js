@@ -23,9 +23,7 @@ export async function seedPurchases({ fixtures, setHoursAgo, users, posts }) {
   const setDaysAgo = (days) => setHoursAgo(days * 24);
 
   setDaysAgo(PACK_AGE_DAYS);
-  for (const { handle } of VIEWERS) {
-    await fixtures.buyLovePack(users[handle], handle === 'sam' ? 500 : 100);
-  }
+  for (const { handle } of VIEWERS) await fixtures.buyLovePack(users[handle], 500);
 
   for (const { subscriber, creator, ageDays } of SUBSCRIPTIONS) {
     setDaysAgo(ageDays);

@@ -14,34 +14,24 @@ const CONCURRENT_CHECK_COUNT = 10;
  * @returns {Promise<{ status: string, reason?: string, userId?: string }>}
  */
 export async function checkWithStore(context, reference, attemptCount = 0) {
-  const { clock, storeVerifier } = context;
+  const { store, kind } = reference;
+  let result = { status: 'unverified' };
   try {
-    const purchase = await storeVerifier.getPurchase(reference);
+    const purchase = await context.storeVerifier.getPurchase(reference);
     if (purchase?.isPending) {
       await scheduleRetry(context, reference, attemptCount);
       return { status: 'pending' };
     }
 
-    const result = await applyStorePurchase(context, reference.store, purchase);
-    const isAccepted = result.status !== 'rejected';
-    // Play refunds a purchase that stays unacknowledged, which is right for a rejected one.
-    if (result.status === 'granted') await storeVerifier.acknowledge(reference.store, purchase);
-
-    const batch = context.db.batch().delete(getCheckRef(context, reference));
-    const nextCheckTime =
-      isAccepted && purchase.subscription && getNextCheckTime(purchase.subscription, clock.now());
-    if (nextCheckTime) {
-      const { store, kind } = reference;
-      const stableReference = { store, kind, storeTxnId: purchase.storeTxnId };
-      batch.set(getCheckRef(context, stableReference), toCheck(stableReference, nextCheckTime, 0));
-    }
-    await batch.commit();
-    return result;
+    result = await applyStorePurchase(context, store, purchase);
+    // Play refunds a purchase that stays unacknowledged, which is right for one that granted nothing.
+    if (result.status === 'granted') await context.storeVerifier.acknowledge(reference, purchase);
+    await scheduleNextCheck(context, reference, result.status === 'rejected' ? null : purchase);
   } catch (error) {
-    logger.error(`check of a ${reference.store} ${reference.kind} failed; it will be retried`, error);
+    logger.error(`check of a ${kind} with store ${store} failed and will be retried`, error);
     await scheduleRetry(context, reference, attemptCount);
-    return { status: 'unverified' };
   }
+  return result;
 }
 
 /** Retries unverified purchases, and reconciles subscriptions whose notification may be missing. */
@@ -57,6 +47,19 @@ export async function runDueStoreChecks(context) {
       checks.map(({ reference, attemptCount }) => checkWithStore(context, reference, attemptCount)),
     );
   }
+}
+
+/** Replaces the check that just ran. A subscription's next one is keyed by its stable store id. */
+function scheduleNextCheck(context, reference, purchase) {
+  const batch = context.db.batch().delete(getCheckRef(context, reference));
+  const subscription = purchase?.subscription;
+  const dueTime = subscription && getNextCheckTime(subscription, context.clock.now());
+  if (dueTime) {
+    const { store, kind } = reference;
+    const stableReference = { store, kind, storeTxnId: purchase.storeTxnId };
+    batch.set(getCheckRef(context, stableReference), toCheck(stableReference, dueTime, 0));
+  }
+  return batch.commit();
 }
 
 function scheduleRetry(context, reference, attemptCount) {

@@ -1,0 +1,122 @@
+import { createPlayClient } from './playClient.js';
+
+const VOIDED_SUBSCRIPTION_TYPE = 1;
+const UNACKNOWLEDGED = 'ACKNOWLEDGEMENT_STATE_PENDING';
+
+export function createPlayVerifier(options) {
+  const { packageName, clock } = options;
+  const client = createPlayClient(options);
+
+  /** A purchase does not show its refunds, so they are read from its order. */
+  async function isOrderRefunded(orderId, purchaseToken) {
+    const order = await client.get(`orders/${encodeURIComponent(orderId)}`);
+    return order?.purchaseToken === purchaseToken && order.state === 'REFUNDED';
+  }
+
+  async function getPack({ storeTxnId: token }) {
+    const resource = await client.get(`purchases/productsv2/tokens/${encodeURIComponent(token)}`);
+    if (!resource) return null;
+
+    const { purchaseState } = resource.purchaseStateContext;
+    const [{ productId, productOfferDetails }] = resource.productLineItem;
+    const wasPaid = purchaseState === 'PURCHASED' || Boolean(resource.purchaseCompletionTime);
+    // A promo purchase has no order, so the token identifies the charge.
+    const charge = wasPaid && {
+      id: token,
+      intentId: resource.obfuscatedExternalProfileId ?? null,
+      productId,
+      quantity: productOfferDetails?.quantity ?? 1,
+      isRefunded:
+        purchaseState === 'CANCELLED' ||
+        (Boolean(resource.orderId) && (await isOrderRefunded(resource.orderId, token))),
+    };
+    return {
+      isPending: purchaseState === 'PENDING',
+      isSandbox: Boolean(resource.testPurchaseContext),
+      needsAcknowledgement: resource.acknowledgementState === UNACKNOWLEDGED,
+      charges: charge ? [charge] : [],
+      subscription: null,
+    };
+  }
+
+  async function getSubscription({ storeTxnId: token, orderId: voidedOrderId }) {
+    const path = `purchases/subscriptionsv2/tokens/${encodeURIComponent(token)}`;
+    const resource = await client.get(path);
+    if (!resource) return null;
+
+    const [{ productId, expiryTime, latestSuccessfulOrderId: latestOrderId }] = resource.lineItems;
+    // A subscription restarted in the Play Store carries the identifiers of the expired one.
+    const identifiers =
+      resource.externalAccountIdentifiers ??
+      resource.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+    const toCharge = async (id) => ({
+      id,
+      intentId: identifiers?.obfuscatedExternalProfileId ?? null,
+      productId,
+      quantity: 1,
+      isRefunded: await isOrderRefunded(id, token),
+    });
+    const orderIds = new Set([voidedOrderId, latestOrderId].filter(Boolean));
+    const charges = await Promise.all([...orderIds].map(toCharge));
+    return {
+      isPending: resource.subscriptionState === 'SUBSCRIPTION_STATE_PENDING',
+      isSandbox: Boolean(resource.testPurchase),
+      needsAcknowledgement: resource.acknowledgementState === UNACKNOWLEDGED,
+      // `voidedOrderId` comes from a notification, so it counts only once Play confirms the refund.
+      charges: charges.filter(({ id, isRefunded }) => id === latestOrderId || isRefunded),
+      subscription: toSubscription(resource.subscriptionState, Date.parse(expiryTime)),
+    };
+  }
+
+  return {
+    async getPurchase(reference) {
+      const observedAt = clock.now();
+      const getResource = reference.kind === 'subscription' ? getSubscription : getPack;
+      const purchase = await getResource(reference);
+      return purchase && { ...purchase, storeTxnId: reference.storeTxnId, observedAt };
+    },
+
+    async acknowledge({ needsAcknowledgement, subscription, storeTxnId, charges }) {
+      if (!needsAcknowledgement) return;
+      const collection = subscription ? 'subscriptions' : 'products';
+      const token = encodeURIComponent(storeTxnId);
+      await client.post(`purchases/${collection}/${charges[0].productId}/tokens/${token}:acknowledge`);
+    },
+
+    /** @param body A Pub/Sub push message that holds a real-time developer notification. */
+    parseNotification({ message }) {
+      const notification = JSON.parse(Buffer.from(message.data, 'base64').toString());
+      return notification.packageName === packageName ? toReference(notification) : null;
+    },
+  };
+}
+
+function toReference(notification) {
+  const { subscriptionNotification: subscription, voidedPurchaseNotification: voided } = notification;
+  const source = subscription ?? voided ?? notification.oneTimeProductNotification;
+  if (!source) return null;
+
+  const reference = { store: 'play', storeTxnId: source.purchaseToken };
+  if (voided?.productType === VOIDED_SUBSCRIPTION_TYPE) {
+    return { ...reference, kind: 'subscription', orderId: voided.orderId };
+  }
+  return { ...reference, kind: subscription ? 'subscription' : 'love_pack' };
+}
+
+function toSubscription(subscriptionState, expiry) {
+  const ended = { state: 'expired', periodEnd: expiry, graceEnd: null, isRecoverable: false };
+  switch (subscriptionState) {
+    case 'SUBSCRIPTION_STATE_ACTIVE':
+      return { ...ended, state: 'active' };
+    case 'SUBSCRIPTION_STATE_CANCELED':
+      return { ...ended, state: 'cancelled' };
+    // Play moves `expiryTime` to the end of the grace period.
+    case 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD':
+      return { ...ended, state: 'grace', graceEnd: expiry };
+    case 'SUBSCRIPTION_STATE_ON_HOLD':
+    case 'SUBSCRIPTION_STATE_PAUSED':
+      return { ...ended, isRecoverable: true };
+    default:
+      return ended;
+  }
+}

@@ -8,7 +8,8 @@ export function createCharge(order, periodStart) {
   const { storeTxnId, intentId, productId, charges } = order;
   const id = `${storeTxnId}.${charges.length}`;
   charges.push({ id, intentId, productId, quantity: 1, isRefunded: false });
-  if (order.kind === 'subscription') setState(order, 'active', { periodEnd: periodStart + PERIOD_MS });
+  if (order.kind === 'subscription')
+    setState(order, 'active', { periodEnd: periodStart + PERIOD_MS });
 }
 
 /** Applies what a store does as time passes, without sending a notification. */

@@ -85,8 +85,8 @@ async function applySubscriptionCharges(context, transaction, sale, purchase) {
   const [previous, subscriberAccount, creatorAccount] = snapshots.map(toRecord);
   const isRevoked = Boolean(
     subscriberAccount.deletedAt ||
-      creatorAccount.deletedAt ||
-      subscriberAccount.hiddenUserIds.includes(creatorId),
+    creatorAccount.deletedAt ||
+    subscriberAccount.hiddenUserIds.includes(creatorId),
   );
 
   const subscriptionSale = { ...sale, isRevoked, subscriberAccount };

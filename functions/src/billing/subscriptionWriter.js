@@ -19,7 +19,11 @@ export function writeSubscription(context, transaction, sale, { purchase, previo
   transaction.set(getSubscriptionRef(db, subscriberId, creatorId), toDocument(next));
   writeSubscriberCount(context, transaction, previous, next);
   if (isCounted(next) && previous?.purchaseKey !== next.purchaseKey) {
-    events.add(transaction, 'subscriptionStarted', { subscriberId, creatorId, postId: sourcePostId });
+    events.add(transaction, 'subscriptionStarted', {
+      subscriberId,
+      creatorId,
+      postId: sourcePostId,
+    });
   }
   if (hasPaymentProblem(next) && !hasPaymentProblem(previous) && !next.revokedAt) {
     addBillingNotice(context, transaction, subscriberId, describeFailedRenewal(next));

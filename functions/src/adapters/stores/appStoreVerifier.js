@@ -41,7 +41,9 @@ export function createAppStoreVerifier(options) {
   }
 
   async function getSubscription(baseUrl, { originalTransactionId }) {
-    const { data } = await requestApi(`${baseUrl}/inApps/v1/subscriptions/${originalTransactionId}`);
+    const { data } = await requestApi(
+      `${baseUrl}/inApps/v1/subscriptions/${originalTransactionId}`,
+    );
     const { status, signedTransactionInfo, signedRenewalInfo } = data
       .flatMap(({ lastTransactions }) => lastTransactions)
       .find((item) => item.originalTransactionId === originalTransactionId);

@@ -9,7 +9,14 @@ const TOKEN_RENEWAL_MARGIN_SECONDS = 60;
 const MISSING_STATUSES = [400, 404, 410];
 
 /** Calls the Play Developer API for one package, as a service account. */
-export function createPlayClient({ packageName, clientEmail, privateKey, apiUrl, tokenUrl, clock }) {
+export function createPlayClient({
+  packageName,
+  clientEmail,
+  privateKey,
+  apiUrl,
+  tokenUrl,
+  clock,
+}) {
   let accessToken = { value: null, expiresAt: 0 };
 
   async function requestAccessToken() {

@@ -80,7 +80,9 @@ export function createPlayVerifier(options) {
       if (!needsAcknowledgement) return;
       const collection = subscription ? 'subscriptions' : 'products';
       const token = encodeURIComponent(storeTxnId);
-      await client.post(`purchases/${collection}/${charges[0].productId}/tokens/${token}:acknowledge`);
+      await client.post(
+        `purchases/${collection}/${charges[0].productId}/tokens/${token}:acknowledge`,
+      );
     },
 
     /** @param body A Pub/Sub push message that holds a real-time developer notification. */
@@ -92,7 +94,8 @@ export function createPlayVerifier(options) {
 }
 
 function toReference(notification) {
-  const { subscriptionNotification: subscription, voidedPurchaseNotification: voided } = notification;
+  const { subscriptionNotification: subscription, voidedPurchaseNotification: voided } =
+    notification;
   const source = subscription ?? voided ?? notification.oneTimeProductNotification;
   if (!source) return null;
 

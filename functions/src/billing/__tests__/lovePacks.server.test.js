@@ -3,7 +3,8 @@ import { callAs, clock, fixtures, getRefusalReason } from '../../../../test/supp
 import { DAY_MS, HOUR_MS } from '../../../common/time.js';
 
 const verify = (user, transaction) => callAs(user, 'verifyPurchase', transaction);
-const allowSandbox = (user) => fixtures.updateDocument('config/billing', { sandboxUserIds: [user.id] });
+const allowSandbox = (user) =>
+  fixtures.updateDocument('config/billing', { sandboxUserIds: [user.id] });
 
 let viewer;
 beforeEach(async () => {

@@ -66,7 +66,9 @@ test('a subscription restored by another account stays with its subscriber', asy
   const reason = await getRefusalReason(callAs(other, 'verifyPurchase', transaction));
 
   expect(reason).toBe('purchase-other-account');
-  expect(await fixtures.listDocuments('subscriptions')).toMatchObject([{ subscriberId: viewer.id }]);
+  expect(await fixtures.listDocuments('subscriptions')).toMatchObject([
+    { subscriberId: viewer.id },
+  ]);
 });
 
 test('paying for a cheaper product than the intent names grants nothing', async () => {

@@ -1,33 +1,15 @@
-const ERASURE_PAGE_SIZE = 300;
-const ANONYMOUS_SENDER = { userId: null, displayName: null };
+import { deleteMatches, drainQuery } from '../core/drainQuery.js';
 
-const deleteDocument = (batch, ref) => batch.delete(ref);
-const anonymizeDocument = (batch, ref) => batch.update(ref, ANONYMOUS_SENDER);
-
-// Each change takes the document out of its query, so the task resumes without a cursor.
-const ERASURE_STEPS = [
-  { collectionId: 'messages', field: 'userId', erase: anonymizeDocument },
-  { collectionId: 'loveBatches', field: 'userId', erase: anonymizeDocument },
-  { collectionId: 'members', field: 'userId', erase: deleteDocument },
-  { collectionId: 'reminders', field: 'userId', erase: deleteDocument },
-  { collectionId: 'blocks', field: 'userId', erase: deleteDocument },
-  {
-    collectionId: 'sessions',
-    field: 'hostId',
-    erase: (batch, ref) => batch.update(ref, { hostId: null, title: '' }),
-  },
-];
-
-/** Erases one page of what sessions store about a deleted user, and continues in a new task. */
-export async function eraseSessionData({ db, tasks }, { userId }) {
-  let hasMorePages = false;
-  for (const { collectionId, field, erase } of ERASURE_STEPS) {
-    const query = db.collectionGroup(collectionId).where(field, '==', userId);
-    const { docs } = await query.limit(ERASURE_PAGE_SIZE).get();
-    const batch = db.batch();
-    for (const { ref } of docs) erase(batch, ref);
-    await batch.commit();
-    hasMorePages ||= docs.length === ERASURE_PAGE_SIZE;
+/** Anonymises what a deleted user sent or hosted, and deletes their memberships. */
+export async function eraseSessionData({ db }, { userId }) {
+  const filterByUser = (name) => db.collectionGroup(name).where('userId', '==', userId);
+  for (const name of ['messages', 'loveBatches']) {
+    await drainQuery(filterByUser(name), (batch, { ref }) =>
+      batch.update(ref, { userId: null, displayName: null }),
+    );
   }
-  if (hasMorePages) await tasks.enqueue('eraseSessionData', { userId });
+  for (const name of ['members', 'reminders', 'blocks']) await deleteMatches(filterByUser(name));
+  await drainQuery(db.collection('sessions').where('hostId', '==', userId), (batch, { ref }) =>
+    batch.update(ref, { hostId: null, title: '', hiddenWordDigests: [] }),
+  );
 }

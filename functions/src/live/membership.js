@@ -1,3 +1,4 @@
+import { createHiddenWordDigests } from '../../common/hiddenWordDigests.js';
 import { isPresent } from '../../common/liveSessions.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
@@ -25,6 +26,7 @@ export async function joinSession(context, caller, { sessionId, joinId }) {
 
   const refs = getSessionRefs(db, sessionId);
   const isHost = session.hostId === caller.id;
+  const hiddenWordDigests = isHost ? await getHiddenWordDigests(db, caller.id) : null;
   await db.runTransaction(async (transaction) => {
     const memberRef = refs.members.doc(caller.id);
     const [previousMember, block] = (
@@ -41,7 +43,7 @@ export async function joinSession(context, caller, { sessionId, joinId }) {
     // Merging keeps `lastMessageAt`, so rejoining does not reset the chat rate limit.
     transaction.set(memberRef, member, { merge: true });
     transaction.set(refs.heartbeats.doc(caller.id), { seenAt: joinedAt });
-    if (isHost) transaction.update(refs.session, { isHostAway: false });
+    if (isHost) transaction.update(refs.session, { isHostAway: false, hiddenWordDigests });
   });
   await scheduleRecount(context, sessionId);
 
@@ -74,6 +76,11 @@ export async function ejectMember(context, { sessionId, userId, status, joinId }
   });
   await pruneRelayResources(context, sessionId, userId);
   if (isEjected) await scheduleRecount(context, sessionId);
+}
+
+async function getHiddenWordDigests(db, hostId) {
+  const preferences = await getRecord(db.doc(`users/${hostId}/preferences/safety`));
+  return createHiddenWordDigests(preferences?.hiddenWords ?? '');
 }
 
 async function assertHasCapacity(transaction, refs, { id, capacity }) {

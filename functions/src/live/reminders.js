@@ -1,6 +1,6 @@
 import { REMINDER_LEAD_MS } from '../../common/liveSessions.js';
 import { HOUR_MS } from '../../common/time.js';
-import { getRecord, getRecordsById, queryRecords, toRecord } from '../core/records.js';
+import { getRecord, getRecordsById, queryRecords } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { endSession } from './endSession.js';
 import { getVisibleSession } from './sessionAccess.js';
@@ -51,13 +51,13 @@ export async function sendReminders(context, { sessionId, occasion }) {
   const { db, tasks } = context;
   const refs = getSessionRefs(db, sessionId);
   const session = await getRecord(refs.session);
-  if (!session) return;
+  if (!session?.hostId) return;
   const isUpcoming = occasion === 'upcoming';
   const query = isUpcoming ? refs.reminders.where('isUpcomingSent', '==', false) : refs.reminders;
   const { docs } = await query.limit(REMINDER_PAGE_SIZE).get();
   if (docs.length === 0) return;
 
-  const host = toRecord(await db.doc(`users/${session.hostId}`).get());
+  const host = await getRecord(db.doc(`users/${session.hostId}`));
   const excludedIds = await getExcludedUserIds(context, session, occasion, docs);
   const title = NOTICE_TITLES[occasion](host.displayName);
   const batch = db.batch();

@@ -7,7 +7,7 @@ import { getSessionRefs } from './sessionRefs.js';
 /** Returns a session. One whose host is hidden by a user block is refused like a missing one. */
 export async function getVisibleSession({ db }, caller, sessionId) {
   const session = await getRecord(getSessionRefs(db, sessionId).session);
-  if (!session || caller.hiddenUserIds.includes(session.hostId)) {
+  if (!session?.hostId || caller.hiddenUserIds.includes(session.hostId)) {
     throw createSessionNotFoundRefusal(sessionId);
   }
   return session;

@@ -24,6 +24,7 @@ export async function createSession(context, caller, { requestId, scheduledAt, .
       loveCount: 0,
       isChatMuted: false,
       isHostAway: false,
+      hiddenWordDigests: [],
       isReminderSent: false,
       scheduledAt: scheduledAt ? new Date(scheduledAt) : null,
       startedAt: null,

@@ -4,6 +4,7 @@ import { MIN_PAYOUT_CENTS } from '../../common/payout.js';
 import { formatCents } from '../../common/price.js';
 import { getRecordsById, queryRecords, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
+import { addAuditEntry } from '../moderation/auditLog.js';
 import { createUserSummary } from '../profiles/userSummary.js';
 import { getPayoutAccountRef, toPayoutAccount } from './balance.js';
 
@@ -74,6 +75,11 @@ export function reviewPayout(context, caller, { payoutId, state, rejectionReason
         paidCents: toPayoutAccount(account).paidCents + payout.amountCents,
         paidThrough: new Date(payout.createdAt),
       }),
+    });
+    addAuditEntry(context, transaction, {
+      action: state === 'paid' ? 'payoutPaid' : 'payoutRejected',
+      moderatorId: caller.id,
+      userId: payout.creatorId,
     });
     if (isCreatorDeleted) return;
     events.add(transaction, 'noticeRequested', createNotice({ ...payout, state, rejectionReason }));

@@ -62,6 +62,16 @@ test('a rejection tells the creator the reason', async () => {
   ]);
 });
 
+test('a decision is written to the audit log', async () => {
+  const { creator, payout } = await createOpenPayout();
+
+  await rejectPayout(payout);
+
+  expect(await fixtures.listDocuments('auditLog')).toMatchObject([
+    { action: 'payoutRejected', moderatorId: moderator.id, userId: creator.id },
+  ]);
+});
+
 test('a paid payout cannot be rejected', async () => {
   const { payout } = await createOpenPayout();
   clock.advance(REVIEW_PERIOD_MS);

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { getFunctions } from 'firebase-admin/functions';
+import { TASK_QUEUES } from '../core/taskQueues.js';
 
 /**
  * `enqueue(name, payload, { delaySeconds, deduplicationKey })` runs a task of the registry on its queue.
@@ -10,6 +11,8 @@ export function createTaskQueue(app, taskDefinitions) {
     async enqueue(name, payload, { delaySeconds, deduplicationKey } = {}) {
       const { queue = 'defaultQueue' } = taskDefinitions[name];
       const options = {
+        // Cloud Tasks would otherwise dispatch a task again after 10 minutes.
+        dispatchDeadlineSeconds: TASK_QUEUES[queue].timeoutSeconds,
         ...(delaySeconds && { scheduleDelaySeconds: delaySeconds }),
         ...(deduplicationKey && { id: createTaskId(name, deduplicationKey) }),
       };

@@ -1,10 +1,11 @@
 import * as logger from 'firebase-functions/logger';
 import { SIGN_IN_RESEND_COOLDOWN_SECONDS } from '../../common/limits.js';
+import { normalizePhoneNumber } from '../../common/phoneNumber.js';
 import { MINUTE_MS, SECOND_MS } from '../../common/time.js';
 import { enforceRateLimit } from '../core/rateLimit.js';
 import { toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
-import { normalizeEmail, normalizePhoneNumber } from './destination.js';
+import { normalizeEmail } from './destination.js';
 import { checkCode, CODE_TTL_MS, computeKeyedHash, generateCode } from './signInCode.js';
 
 const SENDS_PER_DESTINATION = [

@@ -8,9 +8,12 @@ export const cursorSchema = z
   .strictObject({ timestamp: z.int().min(0).max(1e14), id: idSchema })
   .nullish();
 
-/** Returns one page, newest first. The id breaks ties, so equal timestamps neither repeat nor skip. */
-export async function queryPage(query, { cursor, field = 'createdAt', pageSize = PAGE_SIZE }) {
-  const orderedQuery = query.orderBy(field, 'desc').orderBy(FieldPath.documentId(), 'desc');
+/** Returns one page. The id breaks ties, so equal timestamps neither repeat nor skip. */
+export async function queryPage(
+  query,
+  { cursor, field = 'createdAt', direction = 'desc', pageSize = PAGE_SIZE },
+) {
+  const orderedQuery = query.orderBy(field, direction).orderBy(FieldPath.documentId(), direction);
   const pageQuery = cursor
     ? orderedQuery.startAfter(new Date(cursor.timestamp), cursor.id)
     : orderedQuery;

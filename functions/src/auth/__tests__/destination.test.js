@@ -1,4 +1,5 @@
-import { normalizeEmail, normalizePhoneNumber } from '../destination.js';
+import { normalizePhoneNumber } from '../../../common/phoneNumber.js';
+import { normalizeEmail } from '../destination.js';
 
 test('an email loses its case and surrounding spaces', () => {
   expect(normalizeEmail('  Maya@Example.COM \n')).toBe('maya@example.com');

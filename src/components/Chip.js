@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
+
+export function Chip({ label, icon: Icon, isSelected = false, isDisabled = false, ...props }) {
+  const contentColor = isSelected ? 'white' : 'text';
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
+        {Icon && <Icon size={sizes.iconSmall} color={colors[contentColor]} />}
+        <AppText variant="label" color={contentColor} numberOfLines={1}>
+          {label}
+        </AppText>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  disabled: { opacity: 0.45 },
+});

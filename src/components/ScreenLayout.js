@@ -1,0 +1,59 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../theme';
+import { ConnectionBanner } from './ConnectionBanner';
+import { ScreenHeader } from './ScreenHeader';
+
+/**
+ * The frame of a screen: safe areas, header, connection banner and keyboard avoidance.
+ * @param [props.header] Replaces the default header; null removes it.
+ * @param [props.footer] Stays pinned above the keyboard.
+ * @param {boolean} [props.isScrollable] Wraps the children in a padded scroll view.
+ */
+export function ScreenLayout({ title, headerRight, header, footer, isScrollable, children }) {
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={0} style={styles.fill}>
+        {header === undefined ? (
+          <ScreenHeader title={title} isTab={isTab} right={headerRight} />
+        ) : (
+          header
+        )}
+        <ConnectionBanner />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});

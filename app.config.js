@@ -1,0 +1,3 @@
+import { createExpoConfig } from './plugins/expoConfig.cjs';
+
+export default createExpoConfig('.');

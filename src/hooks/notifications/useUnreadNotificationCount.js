@@ -1,0 +1,3 @@
+export function useUnreadNotificationCount() {
+  return 0;
+}

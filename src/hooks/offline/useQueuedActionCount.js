@@ -1,0 +1,3 @@
+export function useQueuedActionCount() {
+  return 0;
+}

@@ -1,0 +1,1 @@
+export { confirmAction, showActionMenu, showErrorToast, showToast } from '../stores/overlayStore';

@@ -1,0 +1,3 @@
+export function useUnsentPostCount() {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function UploadStatusList() {
+  return null;
+}

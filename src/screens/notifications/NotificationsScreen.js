@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/ScreenLayout';
+
+export function NotificationsScreen() {
+  return <ScreenLayout title="Notifications" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../components/ScreenLayout';
+
+export function OwnProfileScreen() {
+  return <ScreenLayout title="OwnProfile" />;
+}

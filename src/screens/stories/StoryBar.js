@@ -1,0 +1,3 @@
+export function StoryBar() {
+  return null;
+}

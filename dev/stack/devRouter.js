@@ -15,6 +15,9 @@ export function createDevRouter(backend) {
     backend.pushMessages.push(request.body);
     response.json({});
   });
+  router.get('/pages/:name', (request, response) => {
+    response.type('text').send(`A release opens the operator's ${request.params.name} page here.`);
+  });
   router.use('/store', createStoreRouter(backend));
   router.post('/fixtures/:name', async (request, response) => {
     response.json({ result: await fixtures[request.params.name](...request.body.args) });

@@ -1,0 +1,3 @@
+import { browserConfig } from '../support/browserConfig.js';
+
+export default browserConfig;

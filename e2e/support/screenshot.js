@@ -1,0 +1,62 @@
+import path from 'node:path';
+import { rootDirectory } from '../../dev/stack/machine.js';
+import { getCallableUrl, navigate } from './app.js';
+
+const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 430, height: 932 } };
+
+/** Writes `screenshots/<name>-small.png` and `-large.png`. */
+export async function takeScreenshots(page, name) {
+  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await waitUntilSettled(page);
+    const filePath = path.join(rootDirectory, 'screenshots', `${name}-${sizeName}.png`);
+    await page.screenshot({ path: filePath, animations: 'disabled' });
+  }
+}
+
+/** Opens a screen whose data comes from `callable`, and captures its loading, error and offline states. */
+export async function takeStateScreenshots(page, name, { route, params, callable }) {
+  const failure = createDeferred();
+  await page.route(getCallableUrl(callable), (request) =>
+    failure.promise.then(() => request.abort()),
+  );
+  await navigate(page, route, params);
+  await page.getByLabel('Loading').last().waitFor();
+  await takeScreenshots(page, `${name}-loading`);
+
+  failure.resolve();
+  const retryButton = page.getByRole('button', { name: 'Retry' }).last();
+  await retryButton.waitFor();
+  await takeScreenshots(page, `${name}-error`);
+
+  await page.context().setOffline(true);
+  await retryButton.click();
+  await page.getByText('Nothing saved here yet').last().waitFor();
+  await takeScreenshots(page, `${name}-offline`);
+
+  await page.unroute(getCallableUrl(callable));
+  await page.context().setOffline(false);
+}
+
+function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve) => {
+    deferred.resolve = resolve;
+  });
+  return deferred;
+}
+
+/** Waits until every image has loaded and the document has stopped changing, or until a time limit. */
+function waitUntilSettled(page) {
+  return page.evaluate(async () => {
+    const deadline = Date.now() + 3000;
+    let previousHtml;
+    const isSettled = () =>
+      previousHtml === document.body.innerHTML &&
+      [...document.images].every((image) => image.complete);
+    while (!isSettled() && Date.now() < deadline) {
+      previousHtml = document.body.innerHTML;
+      await new Promise((resolve) => setTimeout(resolve, 250));
+    }
+  });
+}

@@ -1,0 +1,3 @@
+import { browserConfig } from '../../e2e/support/browserConfig.js';
+
+export default browserConfig;

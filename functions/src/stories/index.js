@@ -27,7 +27,6 @@ export const eventHandlers = {
 export const tasks = {
   deleteExpiredStories: { handler: deleteExpiredStories },
   fanOutLatestStory: { handler: fanOutLatestStory },
-  deleteUserStoryBarEntries: { handler: deleteUserStoryBarEntries },
 };
 
 export const schedules = {

@@ -1,5 +1,6 @@
 // `storyBarEntries/{viewerId}_{authorId}` points a follower at the author's newest story.
 import { FieldPath } from 'firebase-admin/firestore';
+import { deleteMatches } from '../core/drainQuery.js';
 import { getRecord, queryRecords } from '../core/records.js';
 import { getLatestStory } from './storyQueries.js';
 
@@ -30,8 +31,7 @@ export async function fanOutLatestStory(context, { authorId, afterFollowId }) {
   const { db, tasks } = context;
   const story = await getLatestStory(context, authorId);
   if (!story) {
-    const deletedCount = await deleteEntryPage(db, 'authorId', authorId);
-    if (deletedCount === FAN_OUT_PAGE_SIZE) await tasks.enqueue('fanOutLatestStory', { authorId });
+    await deleteEntries(db, 'authorId', authorId);
     return;
   }
 
@@ -68,20 +68,10 @@ export async function syncStoryBarEntry(context, { followerId, followeeId }) {
   });
 }
 
-export async function deleteUserStoryBarEntries({ db, tasks }, { userId }) {
-  const deletedCounts = await Promise.all(
-    ['viewerId', 'authorId'].map((field) => deleteEntryPage(db, field, userId)),
-  );
-  if (deletedCounts.includes(FAN_OUT_PAGE_SIZE)) {
-    await tasks.enqueue('deleteUserStoryBarEntries', { userId });
-  }
+export async function deleteUserStoryBarEntries({ db }, { userId }) {
+  await Promise.all(['viewerId', 'authorId'].map((field) => deleteEntries(db, field, userId)));
 }
 
-async function deleteEntryPage(db, field, userId) {
-  const query = db.collection('storyBarEntries').where(field, '==', userId);
-  const { docs } = await query.limit(FAN_OUT_PAGE_SIZE).get();
-  const batch = db.batch();
-  for (const { ref } of docs) batch.delete(ref);
-  await batch.commit();
-  return docs.length;
+function deleteEntries(db, field, userId) {
+  return deleteMatches(db.collection('storyBarEntries').where(field, '==', userId));
 }

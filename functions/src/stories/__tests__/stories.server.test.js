@@ -90,11 +90,8 @@ describe('story bar', () => {
   test.each(['viewer', 'author'])('keeps no entry of a deleted %s', async (role) => {
     await followAuthor();
     await publishStory();
-    const batch = backend.db.batch();
-    backend.context.events.add(batch, 'accountDeleted', { userId: { viewer, author }[role].id });
-    await batch.commit();
 
-    await backend.runBackgroundWork();
+    await fixtures.publishEvent('accountDeleted', { userId: { viewer, author }[role].id });
 
     expect(await fixtures.listDocuments('storyBarEntries')).toEqual([]);
   });

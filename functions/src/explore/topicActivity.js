@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../common/time.js';
 import { getRecord } from '../core/records.js';
-import { enqueueBatchedTask } from '../feeds/batchedTask.js';
+import { enqueueBatchedTask } from '../core/batchedTask.js';
 import { isListedPost } from '../feeds/listedPosts.js';
 
 // A folded activity outlives the retries of its event, so a redelivery is not counted again.

@@ -1,7 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../common/time.js';
 import { queryRecords, toRecord } from '../core/records.js';
-import { enqueueBatchedTask } from './batchedTask.js';
+import { enqueueBatchedTask } from '../core/batchedTask.js';
 import { selectListedPosts } from './listedPosts.js';
 import { toCandidate } from './ranking.js';
 

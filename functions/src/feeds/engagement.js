@@ -1,5 +1,5 @@
 import { countRecords } from '../core/countRecords.js';
-import { enqueueBatchedTask } from './batchedTask.js';
+import { enqueueBatchedTask } from '../core/batchedTask.js';
 
 /** Notes that an account loved or commented on a post. The id counts each account once. */
 export async function recordEngagement(context, { postId, userId, authorId }) {

@@ -5,21 +5,9 @@ import { loadCardPage } from './listedPosts.js';
 import { getViewerInterests, loadRankedPosts } from './rankedPosts.js';
 import { listSuggestedCreators } from './suggestedCreators.js';
 
-const POST_LOADERS = {
-  following: loadTimelinePosts,
-  subscriptions: loadSubscribedPosts,
-  forYou: async (context, caller, cursor) =>
-    loadRankedPosts(context, {
-      cursor,
-      interests: cursor ? undefined : await getViewerInterests(context, caller),
-    }),
-};
-
 /** Returns a page of a feed. The first page also holds everything else that Home shows. */
 export async function getFeed(context, caller, { feed, cursor }) {
-  const pagePromise = loadCardPage(context, caller, cursor, (pageCursor) =>
-    POST_LOADERS[feed](context, caller, pageCursor),
-  );
+  const pagePromise = loadFeedPage(context, caller, { feed, cursor });
   if (cursor) return pagePromise;
 
   const [page, stories, liveSessions] = await Promise.all([
@@ -30,4 +18,24 @@ export async function getFeed(context, caller, { feed, cursor }) {
   const needsSuggestions = feed === 'following' && page.items.length === 0;
   const suggestedCreators = needsSuggestions ? await listSuggestedCreators(context, caller) : [];
   return { ...page, stories, liveSessions, suggestedCreators };
+}
+
+function loadFeedPage(context, caller, { feed, cursor }) {
+  if (feed === 'forYou') return loadForYouPage(context, caller, cursor);
+  const loadPosts = feed === 'following' ? loadTimelinePosts : loadSubscribedPosts;
+  return loadCardPage(context, caller, cursor, (pageCursor) =>
+    loadPosts(context, caller, pageCursor),
+  );
+}
+
+/** Each card carries the `ranking` that placed it. A post older than the candidates has no score. */
+async function loadForYouPage(context, caller, cursor) {
+  const interests = cursor ? undefined : await getViewerInterests(context, caller);
+  return loadCardPage(
+    context,
+    caller,
+    cursor,
+    (pageCursor) => loadRankedPosts(context, { cursor: pageCursor, interests }),
+    ({ ranking, publishedAt }) => ({ ranking: ranking ?? { publishedAt, score: null } }),
+  );
 }

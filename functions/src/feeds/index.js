@@ -8,10 +8,9 @@ import { getFeed } from './feedService.js';
 import { recordViews } from './postViews.js';
 import { rankedCursorSchema } from './rankedPosts.js';
 import { deletePostReach, deleteUserReach } from './reachCleanup.js';
-import { getRankingReasons, getReachReport } from './reachService.js';
+import { getReachReport } from './reachService.js';
 import { fanOutPost, retractPost, syncTimeline } from './timelineSync.js';
 
-const postInputSchema = z.strictObject({ postId: idSchema });
 const viewSchema = z.strictObject({ postId: idSchema, source: z.enum(VIEW_SOURCES) });
 
 export const callables = {
@@ -27,8 +26,7 @@ export const callables = {
     rateLimit: { limit: 600, windowSeconds: 3600 },
     handler: recordViews,
   },
-  getRankingReasons: { input: postInputSchema, handler: getRankingReasons },
-  getReachReport: { input: postInputSchema, handler: getReachReport },
+  getReachReport: { input: z.strictObject({ postId: idSchema }), handler: getReachReport },
 };
 
 export const eventHandlers = {

@@ -21,12 +21,17 @@ export function queryNewestPage(query, options) {
  * Returns a page of cards. A page whose posts are all hidden from the caller is skipped, because a
  * list that receives no rows does not ask for more.
  * @param {(cursor: ?object) => Promise<{ records: object[], nextCursor: ?object }>} loadPosts
+ * @param {(post: object) => object} [getExtraFields] Returns fields to add to the post's card.
  */
-export async function loadCardPage(context, caller, cursor, loadPosts) {
+export async function loadCardPage(context, caller, cursor, loadPosts, getExtraFields) {
   let page = { items: [], nextCursor: cursor };
   for (let skippedCount = 0; skippedCount <= MAX_SKIPPED_PAGE_COUNT; skippedCount += 1) {
     const { records, nextCursor } = await loadPosts(page.nextCursor);
-    const items = await assemblePostCards(context, caller, records.filter(isListedPost));
+    const cards = await assemblePostCards(context, caller, records.filter(isListedPost));
+    const items = cards.map((card) => ({
+      ...card,
+      ...getExtraFields?.(records.find(({ id }) => id === card.id)),
+    }));
     page = { items, nextCursor };
     if (items.length > 0 || !nextCursor) break;
   }

@@ -24,8 +24,9 @@ export async function getViewerInterests({ db }, caller) {
 }
 
 /**
- * Returns a page of post records: the candidates by rank, then all older posts newest first.
- * The cursor fixes the list and the interests, so the order cannot change between pages.
+ * Returns a page of post records: the candidates by rank, each with its `ranking`, then
+ * all older posts newest first. The cursor fixes the list and the interests, so the order
+ * cannot change between pages.
  * @param {string[]} [request.interests] Used for the first page only.
  */
 export async function loadRankedPosts(context, { cursor, interests }) {
@@ -44,12 +45,16 @@ async function getCandidateList(db, listId) {
 }
 
 async function loadListPage(db, list, { interests, offset }) {
-  const rankedIds = rankCandidates(list.candidates, { interests, now: list.createdAt });
+  const rankedPosts = rankCandidates(list.candidates, { interests, now: list.createdAt });
   const nextOffset = offset + PAGE_SIZE;
+  const rankings = new Map(
+    rankedPosts.slice(offset, nextOffset).map(({ id, ranking }) => [id, ranking]),
+  );
+  const posts = await getRecordsById(db.collection('posts'), [...rankings.keys()]);
   return {
-    records: await getRecordsById(db.collection('posts'), rankedIds.slice(offset, nextOffset)),
+    records: posts.map((post) => ({ ...post, ranking: rankings.get(post.id) })),
     nextCursor:
-      nextOffset < rankedIds.length
+      nextOffset < rankedPosts.length
         ? { listId: list.id, interests, offset: nextOffset }
         : getOlderPostsCursor(list),
   };

@@ -33,10 +33,9 @@ export function scoreCandidate(candidate, { interests, now }) {
   };
 }
 
-/** Returns post ids by descending score. Equal scores keep the order of `candidates`. */
+/** Returns `{ id, ranking }` by descending score. Equal scores keep the order of `candidates`. */
 export function rankCandidates(candidates, viewer) {
   return candidates
-    .map((candidate) => ({ id: candidate.id, score: scoreCandidate(candidate, viewer).score }))
-    .sort((first, second) => second.score - first.score)
-    .map(({ id }) => id);
+    .map((candidate) => ({ id: candidate.id, ranking: scoreCandidate(candidate, viewer) }))
+    .sort((first, second) => second.ranking.score - first.ranking.score);
 }

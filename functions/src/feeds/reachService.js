@@ -7,23 +7,14 @@ import { createPostNotFoundRefusal, getVisiblePost } from '../posts/postAccessSe
 import { assemblePostCards } from '../posts/postCards.js';
 import { getLatestCandidateList } from './candidateLists.js';
 import { isListedPost } from './listedPosts.js';
-import { getViewerInterests } from './rankedPosts.js';
 import { scoreCandidate, toCandidate } from './ranking.js';
 import { selectDeliveries } from './timelineSync.js';
 
-/** Returns the inputs and factors of a post's For You score for the caller. */
-export async function getRankingReasons(context, caller, { postId }) {
-  const [post, interests] = await Promise.all([
-    getListedPost(context, caller, postId),
-    getViewerInterests(context, caller),
-  ]);
-  return explainRanking(context, post, interests);
-}
-
-/** Returns how far one of the caller's posts has travelled, and what it has earned. */
+/** Returns how widely one of the caller's posts was delivered and viewed, and what it has earned. */
 export async function getReachReport(context, caller, { postId }) {
   const { db } = context;
-  const post = await getListedPost(context, caller, postId);
+  const { post } = await getVisiblePost(context, caller, postId);
+  if (!isListedPost(post)) throw createPostNotFoundRefusal(postId);
   if (post.authorId !== caller.id) {
     const message = `post ${postId} does not belong to user ${caller.id}`;
     throw createRefusal('permission-denied', 'not-author', message);
@@ -37,8 +28,7 @@ export async function getReachReport(context, caller, { postId }) {
       countViewsBySource(db, postId),
       getPostEarnings(context, post),
       countRecords(db.collection('subscriptions').where('sourcePostId', '==', postId)),
-      // Scored for a viewer who has every interest that the post is tagged with.
-      explainRanking(context, post, post.hashtags),
+      explainRanking(context, post),
     ]);
   const { followerCount } = author;
   return {
@@ -53,17 +43,14 @@ export async function getReachReport(context, caller, { postId }) {
   };
 }
 
-async function getListedPost(context, caller, postId) {
-  const { post } = await getVisiblePost(context, caller, postId);
-  if (!isListedPost(post)) throw createPostNotFoundRefusal(postId);
-  return post;
-}
-
-/** `isRanked` is false for a post older than every candidate, which For You lists by date. */
-async function explainRanking(context, post, interests) {
+/**
+ * Scores a post for a viewer who has every interest that it is tagged with. `isRanked` is false for
+ * a post older than every candidate, which For You lists by date.
+ */
+async function explainRanking(context, post) {
   const oldestCandidate = (await getLatestCandidateList(context))?.candidates.at(-1);
   return {
-    ...scoreCandidate(toCandidate(post), { interests, now: context.clock.now() }),
+    ...scoreCandidate(toCandidate(post), { interests: post.hashtags, now: context.clock.now() }),
     isRanked: post.publishedAt >= (oldestCandidate?.publishedAt ?? 0),
   };
 }

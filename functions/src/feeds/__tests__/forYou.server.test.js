@@ -44,8 +44,12 @@ test('a loved post outranks a slightly newer one', async () => {
 
 test('reports against a post leave its rank unchanged', async () => {
   const [, reportedPost] = await publishPair();
-  const explainRank = () => callAs(viewer, 'getRankingReasons', { postId: reportedPost.id });
-  const expected = [await getRankedIds(), await explainRank()];
+  const listRankings = async () => {
+    await fixtures.runSchedule('refreshCandidateList');
+    const { items } = await callAs(viewer, 'getFeed', { feed: 'forYou' });
+    return items.map(({ id, ranking }) => ({ id, score: ranking.score }));
+  };
+  const expected = await listRankings();
 
   for (let reportCount = 0; reportCount < 3; reportCount += 1) {
     await fixtures.call(await fixtures.createUser(), 'createReport', {
@@ -55,7 +59,7 @@ test('reports against a post leave its rank unchanged', async () => {
     });
   }
 
-  expect([await getRankedIds(), await explainRank()]).toEqual(expected);
+  expect(await listRankings()).toEqual(expected);
 });
 
 test('every published post is reachable after the ranked candidates', async () => {

@@ -19,22 +19,22 @@ export function createPlayVerifier(options) {
 
     const { purchaseState } = resource.purchaseStateContext;
     const [{ productId, productOfferDetails }] = resource.productLineItem;
-    const wasPaid = purchaseState === 'PURCHASED' || Boolean(resource.purchaseCompletionTime);
+    const hasRefund = Boolean(resource.orderId) && (await isOrderRefunded(resource.orderId, token));
+    // CANCELLED also describes a pending payment that was abandoned, which is not a charge.
+    const wasPaid = purchaseState === 'PURCHASED' || resource.purchaseCompletionTime || hasRefund;
     // A promo purchase has no order, so the token identifies the charge.
-    const charge = wasPaid && {
+    const charge = {
       id: token,
       intentId: resource.obfuscatedExternalProfileId ?? null,
       productId,
       quantity: productOfferDetails?.quantity ?? 1,
-      isRefunded:
-        purchaseState === 'CANCELLED' ||
-        (Boolean(resource.orderId) && (await isOrderRefunded(resource.orderId, token))),
+      isRefunded: hasRefund || purchaseState === 'CANCELLED',
     };
     return {
       isPending: purchaseState === 'PENDING',
       isSandbox: Boolean(resource.testPurchaseContext),
       needsAcknowledgement: resource.acknowledgementState === UNACKNOWLEDGED,
-      charges: charge ? [charge] : [],
+      charges: wasPaid ? [charge] : [],
       subscription: null,
     };
   }

@@ -9,7 +9,9 @@ export async function getUnlockedPost(context, caller, postId) {
   if (post.status !== 'published') throw createPostNotFoundRefusal(postId);
   if (isLocked) {
     const message = `comments of post ${postId} require a subscription`;
-    throw createRefusal('permission-denied', 'comments-locked', message);
+    throw createRefusal('permission-denied', 'comments-locked', message, {
+      creatorId: post.authorId,
+    });
   }
   return post;
 }

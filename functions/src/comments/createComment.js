@@ -9,14 +9,15 @@ const REQUEST_RECORD_TTL_MS = 30 * DAY_MS;
 
 /**
  * Adds a comment whose id is `requestId`. A repeated request adds nothing.
- * @returns {Promise<{ comment: ?object }>} Null when the comment has been deleted since.
+ * @returns {Promise<{ comment: ?object, commentCount: number }>} `comment` is null once deleted.
  */
 export async function createComment(context, caller, { postId, requestId, text }) {
   const post = await getUnlockedPost(context, caller, postId);
   const requestRef = context.db.doc(`commentRequests/${requestId}`);
   const commentsRef = context.db.collection(`posts/${postId}/comments`);
 
-  if (!(await requestRef.get()).exists) {
+  const isRepeat = (await requestRef.get()).exists;
+  if (!isRepeat) {
     if (!post.areCommentsEnabled) {
       const message = `areCommentsEnabled is false on post ${postId}`;
       throw createRefusal('failed-precondition', 'comments-disabled', message);
@@ -28,7 +29,7 @@ export async function createComment(context, caller, { postId, requestId, text }
   const comments = await getRecordsById(commentsRef, [requestId]);
   const ownComments = comments.filter(({ authorId }) => authorId === caller.id);
   const [comment = null] = await assembleCommentItems(context, caller, post, ownComments);
-  return { comment };
+  return { comment, commentCount: post.commentCount + (isRepeat ? 0 : 1) };
 }
 
 async function commitComment(context, { post, authorId, text, requestRef, commentRef }) {

@@ -16,5 +16,10 @@ export async function listComments(context, caller, { postId, cursor }) {
       comment.authorId === caller.id ||
       !(caller.hiddenUserIds.includes(comment.authorId) || hasHiddenWord(comment)),
   );
-  return { items: await assembleCommentItems(context, caller, post, comments), nextCursor };
+  return {
+    items: await assembleCommentItems(context, caller, post, comments),
+    nextCursor,
+    postAuthorId: post.authorId,
+    areCommentsEnabled: post.areCommentsEnabled,
+  };
 }

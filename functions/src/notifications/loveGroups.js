@@ -1,22 +1,16 @@
-import { SECOND_MS } from '../../common/time.js';
 import { queryPage } from '../core/pagination.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { getPostEarnings } from '../earnings/postEarnings.js';
+import { enqueueBatchedTask } from '../feeds/batchedTask.js';
 import { getRecipient } from './deliverNotification.js';
 import { createNotificationData, getNotificationsRef } from './notificationRecords.js';
 import { sendPush } from './sendPush.js';
 
-const GROUPING_WINDOW_SECONDS = 3;
 const MAX_STORED_ACTOR_COUNT = 5;
 
 /** One task per post and window, so a burst of loves writes the notification once per window. */
-export function scheduleLoveGrouping({ tasks, clock }, { postId }) {
-  const windowIndex = Math.floor(clock.now() / (GROUPING_WINDOW_SECONDS * SECOND_MS));
-  return tasks.enqueue(
-    'groupPostLoves',
-    { postId },
-    { delaySeconds: GROUPING_WINDOW_SECONDS, deduplicationKey: `${postId}:${windowIndex}` },
-  );
+export function scheduleLoveGrouping(context, { postId }) {
+  return enqueueBatchedTask(context, 'groupPostLoves', { postId });
 }
 
 /** Rebuilds a post's one love notification from its latest loves. */

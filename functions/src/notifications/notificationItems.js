@@ -10,10 +10,10 @@ const SHOWN_ACTOR_COUNT = 2;
 const DETAIL_BUILDERS = {
   follow: ({ actorIds: [userId] }, { followedIds }) => ({
     isFollowing: followedIds.includes(userId),
-    target: { route: 'UserProfile', params: { userId } },
+    target: { route: 'Profile', params: { userId } },
   }),
   subscriber: ({ actorIds: [userId] }) => ({
-    target: { route: 'UserProfile', params: { userId } },
+    target: { route: 'Profile', params: { userId } },
   }),
   love({ postId }, { posts }) {
     const post = findById(posts, postId);
@@ -31,8 +31,8 @@ const DETAIL_BUILDERS = {
     if (!session) return null;
     const isLive = session.state === 'live';
     const target = isLive
-      ? { route: 'LiveRoom', params: { sessionId } }
-      : { route: 'UserProfile', params: { userId } };
+      ? { route: 'Session', params: { sessionId } }
+      : { route: 'Profile', params: { userId } };
     return { isLive, body: session.title, target };
   },
 };

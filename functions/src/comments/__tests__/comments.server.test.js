@@ -57,7 +57,7 @@ describe('creating', () => {
     await createComment(input);
     await deleteComment(creator, input.requestId);
 
-    expect(await createComment(input)).toEqual({ comment: null });
+    expect(await createComment(input)).toEqual({ comment: null, commentCount: 0 });
   });
 
   test('a post with comments off refuses a comment', async () => {

@@ -11,7 +11,7 @@ const NOTICE = { type: 'payout', title: 'Payout sent', body: '$20.00 is on its w
 const listItems = async (filter) => (await callAs(creator, 'listNotifications', { filter })).items;
 const listHeadlines = async (filter) => (await listItems(filter)).map(formatNotificationHeadline);
 const listStored = () => fixtures.listDocuments(`users/${creator.id}/notifications`);
-const followCreator = () => fixtures.call(viewer, 'followUser', { userId: creator.id });
+const followCreator = () => fixtures.followUser(viewer, creator.id);
 
 function lovePost(user) {
   clock.advance(1);

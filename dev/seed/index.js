@@ -7,6 +7,7 @@ import { seedImagePosts } from './imagePosts.js';
 import { seedSessions } from './sessions.js';
 import { seedLoves } from './loves.js';
 import { seedMediaPosts } from './mediaPosts.js';
+import { seedPayouts } from './payouts.js';
 import { seedPurchases } from './purchases.js';
 import { seedReports } from './reports.js';
 
@@ -24,6 +25,8 @@ export async function seedAll(backend) {
   }
   await seedFollows(seed);
   seed.posts.push(...(await seedImagePosts(seed)), ...(await seedMediaPosts(seed)));
+  // A payout takes the whole balance, so it must precede the later earnings.
+  await seedPayouts(seed);
   await seedPurchases(seed);
   await seedLoves(seed);
   await seedComments(seed);

@@ -9,7 +9,7 @@ import { addCleanupStep } from './lifecycle.js';
 import { LOOPBACK, ports, runtimeDirectory } from './machine.js';
 
 /** Starts the stand-ins and the Auth, Firestore and Functions emulators, and returns the local backend. */
-export async function startStack({ publicHost = LOOPBACK, isSeeded }) {
+export async function startStack({ publicHost = LOOPBACK, isSeeded, environmentOverrides }) {
   const bindAddress = publicHost === LOOPBACK ? LOOPBACK : '0.0.0.0';
   const clockOffsetFile = path.join(runtimeDirectory, 'clock-offset');
   const clock = createSharedClock(clockOffsetFile);
@@ -26,7 +26,7 @@ export async function startStack({ publicHost = LOOPBACK, isSeeded }) {
   const emulators = startEmulators({
     bindAddress,
     hasFunctions: true,
-    environment: { ...environment, CLOCK_OFFSET_FILE: clockOffsetFile },
+    environment: { ...environment, CLOCK_OFFSET_FILE: clockOffsetFile, ...environmentOverrides },
   });
   addCleanupStep(emulators.stop);
   await emulators.ready;

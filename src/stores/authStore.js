@@ -14,9 +14,13 @@ let stopQueryPersistence;
 /** Follows sign-in and sign-out. Returns the stop function. */
 export function startAuthTracking() {
   let lastSwitch = Promise.resolve();
-  return listenToAuthState((userId) => {
+  const unsubscribe = listenToAuthState((userId) => {
     lastSwitch = lastSwitch.then(() => switchAccount(userId));
   });
+  return () => {
+    unsubscribe();
+    useAuthStore.setState(useAuthStore.getInitialState());
+  };
 }
 
 async function switchAccount(userId) {

@@ -2,6 +2,8 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -15,7 +17,9 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const { transform: presetTransform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = presetTransform[SCRIPT_PATTERN];
+  const transform = [transformer, { ...babelOptions, presets: ['expo/internal/babel-preset'] }];
   return {
     rootDir: `${import.meta.dirname}/../..`,
     preset: `jest-expo/${platform}`,
@@ -23,7 +27,7 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/test/config/screenEnvironment.cjs',
     resolver: '<rootDir>/test/config/screenResolver.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/config/screenSetup.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPT_PATTERN]: transform, '\\.mjs$': transform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }
@@ -31,6 +35,8 @@ function createProject(platform) {
 export default {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
+  // Firestore's gRPC channel outlives deleteApp.
+  forceExit: true,
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    height: '60%',
+    bottom: 290,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,

@@ -5,6 +5,7 @@ import {
   SIGN_IN_RESEND_COOLDOWN_SECONDS,
 } from '../../../functions/common/limits';
 import { SECOND_MS } from '../../../functions/common/time';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { CodeInput } from '../../components/onboarding/CodeInput';
@@ -57,14 +58,19 @@ export function CodeScreen({ route }) {
     >
       <CodeInput code={code} onChange={changeCode} isInvalid={signIn.isError} />
       {error && <Notice icon={CircleAlert} tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        label={cooldownSeconds > 0 ? `Send a new code in ${cooldownSeconds}s` : 'Send a new code'}
-        variant="text"
-        isCompact
-        isDisabled={cooldownSeconds > 0}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate({ channel, destination }, { onSuccess: restartCodeEntry })}
-      />
+      {cooldownSeconds > 0 ? (
+        <AppText variant="label" color="textMuted" align="center">
+          You can ask for a new code in {cooldownSeconds}s
+        </AppText>
+      ) : (
+        <Button
+          label="Send a new code"
+          variant="text"
+          isCompact
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate({ channel, destination }, { onSuccess: restartCodeEntry })}
+        />
+      )}
     </StepLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_TOPIC_POST_COUNT } from '../../common/discovery.js';
 import { normalizeHashtag } from '../../common/hashtags.js';
 import { countRecords } from '../core/countRecords.js';
-import { loadCardPage, loadNewestCardPage } from '../feeds/listedPosts.js';
+import { createCardPage, loadNewestCardPage } from '../feeds/listedPosts.js';
 import { loadRankedPosts } from '../feeds/rankedPosts.js';
 import { listLiveSessions } from '../live/sessionListing.js';
 import { searchCreators } from './creatorSearch.js';
@@ -9,8 +9,8 @@ import { listTrendingTopics, searchTopics, selectHashtagPosts } from './topicQue
 
 /** Returns posts ranked without the caller's interests. The first page adds topics and live rooms. */
 export async function getExplore(context, caller, { cursor }) {
-  const pagePromise = loadCardPage(context, caller, cursor, (pageCursor) =>
-    loadRankedPosts(context, { cursor: pageCursor, interests: [] }),
+  const pagePromise = loadRankedPosts(context, { cursor, interests: [] }).then((posts) =>
+    createCardPage(context, caller, posts),
   );
   if (cursor) return pagePromise;
 

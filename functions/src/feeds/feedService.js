@@ -1,7 +1,7 @@
 import { listLiveSessions } from '../live/sessionListing.js';
 import { getStoryBar } from '../stories/storyBar.js';
 import { loadSubscribedPosts, loadTimelinePosts } from './followingPosts.js';
-import { loadCardPage } from './listedPosts.js';
+import { createCardPage } from './listedPosts.js';
 import { getViewerInterests, loadRankedPosts } from './rankedPosts.js';
 import { listSuggestedCreators } from './suggestedCreators.js';
 
@@ -20,22 +20,20 @@ export async function getFeed(context, caller, { feed, cursor }) {
   return { ...page, stories, liveSessions, suggestedCreators };
 }
 
-function loadFeedPage(context, caller, { feed, cursor }) {
+async function loadFeedPage(context, caller, { feed, cursor }) {
   if (feed === 'forYou') return loadForYouPage(context, caller, cursor);
   const loadPosts = feed === 'following' ? loadTimelinePosts : loadSubscribedPosts;
-  return loadCardPage(context, caller, cursor, (pageCursor) =>
-    loadPosts(context, caller, pageCursor),
-  );
+  return createCardPage(context, caller, await loadPosts(context, caller, cursor));
 }
 
-/** Each card carries the `ranking` that placed it. A post older than the candidates has no score. */
+/** Each card carries the `ranking` that ordered it. A post older than the candidates has no score. */
 async function loadForYouPage(context, caller, cursor) {
   const interests = cursor ? undefined : await getViewerInterests(context, caller);
-  return loadCardPage(
-    context,
-    caller,
-    cursor,
-    (pageCursor) => loadRankedPosts(context, { cursor: pageCursor, interests }),
-    ({ ranking, publishedAt }) => ({ ranking: ranking ?? { publishedAt, score: null } }),
-  );
+  const posts = await loadRankedPosts(context, { cursor, interests });
+  const rankings = new Map(posts.records.map(({ id, ranking }) => [id, ranking]));
+  const { items, nextCursor } = await createCardPage(context, caller, posts);
+  return {
+    items: items.map((card) => ({ ...card, ranking: rankings.get(card.id) ?? { score: null } })),
+    nextCursor,
+  };
 }

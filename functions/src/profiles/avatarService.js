@@ -6,7 +6,9 @@ import { decodeImage } from '../media/decodeImage.js';
 const AVATAR_SIZE_PX = 720;
 
 export async function setAvatar(context, caller, { avatarBase64 }) {
-  await replaceAvatarKey(context, caller.id, await storeAvatar(context, caller.id, avatarBase64));
+  const avatarKey = await storeAvatar(context, caller.id, avatarBase64);
+  await replaceAvatarKey(context, caller.id, avatarKey);
+  return { avatarKey };
 }
 
 export async function removeAvatar(context, caller) {

@@ -1,0 +1,31 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { getFeed } from '../../services/feedService';
+import { POSTS_QUERY_KEY } from '../../stores/postCache';
+import { queryClient } from '../../stores/queryClient';
+import { usePagedQuery } from '../usePagedQuery';
+
+const getFeedKey = (feed) => [POSTS_QUERY_KEY, 'feed', feed];
+
+/** @param {'following' | 'subscriptions' | 'forYou'} feed */
+export function useFeed(feed) {
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.refetchQueries(
+        { queryKey: getFeedKey(feed), predicate: (query) => query.state.isInvalidated },
+        { cancelRefetch: false },
+      );
+    }, [feed]),
+  );
+
+  return usePagedQuery({
+    queryKey: getFeedKey(feed),
+    fetchPage: (cursor) => getFeed(feed, cursor),
+    isPersisted: true,
+  });
+}
+
+/** Reloads a feed when it is next focused, so that it does not change under the user's finger. */
+export function markFeedStale(feed) {
+  queryClient.invalidateQueries({ queryKey: getFeedKey(feed), refetchType: 'none' });
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BookUser from 'lucide-react-native/icons/book-user';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
+import { ListRow } from '../../components/ListRow';
+import { useOwnProfile } from '../../hooks/useAccount';
+import { spacing } from '../../theme';
+import { formatQuantity } from '../../utils/format';
+import { FollowableUserRow } from '../profile/FollowableUserRow';
+
+/** Fills an empty Following feed. It stays after a follow, so that several can be made in a row. */
+export function SuggestedCreators({ feedQuery }) {
+  const navigation = useNavigation();
+  const { followingCount } = useOwnProfile();
+  const [initialFollowingCount] = useState(followingCount);
+  const creators = feedQuery.firstPage.suggestedCreators;
+
+  if (creators.length === 0) {
+    return (
+      <EmptyView
+        icon={Users}
+        title="No posts yet"
+        message="Posts from the people you follow appear here, newest first."
+        actionLabel="Find creators"
+        onAction={() => navigation.navigate('Explore')}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      <View style={styles.intro}>
+        <View style={styles.introText}>
+          <AppText variant="heading" role="heading">
+            Suggested creators
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            Follow a few to fill your feed.
+          </AppText>
+        </View>
+        {followingCount > initialFollowingCount && (
+          <Button
+            label="See posts"
+            icon={ArrowUp}
+            isCompact
+            isLoading={feedQuery.isFetching}
+            onPress={feedQuery.refresh}
+          />
+        )}
+      </View>
+      {creators.map((creator) => (
+        <Card key={creator.id} style={styles.card}>
+          <FollowableUserRow
+            user={creator}
+            subtitle={`@${creator.handle} · ${formatQuantity(creator.followerCount, 'follower')}`}
+          />
+          {Boolean(creator.bio) && (
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {creator.bio}
+            </AppText>
+          )}
+        </Card>
+      ))}
+      <ListRow
+        icon={BookUser}
+        title="Find friends"
+        subtitle="See which of your contacts are here"
+        onPress={() => navigation.navigate('FindFriends')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  intro: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  introText: { flex: 1 },
+  card: { gap: spacing.sm, padding: spacing.md },
+});

@@ -1,16 +1,17 @@
+import { enqueueBatchedTask } from '../core/batchedTask.js';
 import { queryPage } from '../core/pagination.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { getPostEarnings } from '../earnings/postEarnings.js';
-import { enqueueBatchedTask } from '../feeds/batchedTask.js';
 import { getRecipient } from './deliverNotification.js';
 import { createNotificationData, getNotificationsRef } from './notificationRecords.js';
 import { sendPush } from './sendPush.js';
 
+const GROUPING_WINDOW_SECONDS = 2;
 const MAX_STORED_ACTOR_COUNT = 5;
 
 /** One task per post and window, so a burst of loves writes the notification once per window. */
 export function scheduleLoveGrouping(context, { postId }) {
-  return enqueueBatchedTask(context, 'groupPostLoves', { postId });
+  return enqueueBatchedTask(context, 'groupPostLoves', { postId }, GROUPING_WINDOW_SECONDS);
 }
 
 /** Rebuilds a post's one love notification from its latest loves. */

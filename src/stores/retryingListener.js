@@ -1,7 +1,5 @@
+import { getRetryDelayMs } from '../utils/backoff';
 import { useConnectionStore } from './connectionStore';
-
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /**
  * Keeps a Firestore listener alive: after an error it shows the connection banner and subscribes
@@ -27,7 +25,7 @@ export function startRetryingListener(subscribe, { onData, onError }) {
       onData(data);
     },
     onError(error) {
-      const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+      const delayMs = getRetryDelayMs(failureCount);
       setFailureCount(failureCount + 1);
       onError?.(error);
       retryTimer = setTimeout(() => {

@@ -1,3 +1,6 @@
+import { useOfflineQueueStore } from '../../stores/offlineQueueStore';
+
+/** Returns how many loves and comments the server has not accepted yet. */
 export function useQueuedActionCount() {
-  return 0;
+  return useOfflineQueueStore(({ actions }) => actions.length);
 }

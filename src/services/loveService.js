@@ -1,0 +1,5 @@
+import { callFunction } from './callFunction';
+
+export function lovePost(postId) {
+  return callFunction('lovePost', { postId });
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { formatCents } from '../../utils/format';
+import { AppText } from '../AppText';
+
+/** A labelled amount. `markerColor` adds the legend dot of a chart series. */
+export function AmountRow({ label, cents, markerColor, isTotal = false }) {
+  const amountText = formatCents(cents);
+  return (
+    <View accessible aria-label={`${label} ${amountText}`} style={styles.row}>
+      {markerColor && <View style={[styles.marker, { backgroundColor: colors[markerColor] }]} />}
+      <AppText
+        color={isTotal ? 'text' : 'textMuted'}
+        weight={isTotal && 'bold'}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <AppText weight="bold" color={isTotal ? 'earnings' : 'text'}>
+        {amountText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  marker: { width: 10, height: 10, borderRadius: radii.full },
+  label: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { validatePayoutRequest } from '../../../functions/common/payout';
+import { Button } from '../../components/Button';
+import { BalanceCard } from '../../components/creator/BalanceCard';
+import { CardsSkeleton } from '../../components/creator/CardsSkeleton';
+import { PayoutRow } from '../../components/creator/PayoutRow';
+import { EmptyView } from '../../components/EmptyView';
+import { Notice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
+import { QueryView } from '../../components/QueryView';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
+import { useDashboard } from '../../hooks/creator/useEarnings';
+import { usePayouts } from '../../hooks/creator/usePayouts';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessages';
+
+const FINAL_PAYOUT_MESSAGE = 'There’s no minimum when you’re closing your account.';
+
+/** `route.params.isFinal` offers the payout that precedes account deletion. */
+export function PayoutsScreen({ navigation, route }) {
+  const isFinal = Boolean(route.params?.isFinal);
+  const dashboardQuery = useDashboard();
+  const payoutsQuery = usePayouts();
+  const refresh = () => Promise.all([dashboardQuery.refetch(), payoutsQuery.refresh()]);
+
+  function renderHeader({ balanceCents, reservedCents }) {
+    const reason = validatePayoutRequest({ balanceCents, reservedCents, isFinal });
+    return (
+      <View style={styles.header}>
+        <BalanceCard balanceCents={balanceCents} reservedCents={reservedCents} />
+        {(reason || isFinal) && (
+          <Notice
+            icon={Info}
+            message={reason ? getErrorMessage({ reason }) : FINAL_PAYOUT_MESSAGE}
+          />
+        )}
+        <Button
+          label={isFinal ? 'Request final payout' : 'Request payout'}
+          isDisabled={reason !== null}
+          onPress={() => navigation.navigate('PayoutRequest', { isFinal })}
+        />
+        <Section title="History" />
+      </View>
+    );
+  }
+
+  return (
+    <ScreenLayout title="Payouts" isScrollable={!dashboardQuery.data}>
+      <QueryView query={dashboardQuery} skeleton={<CardsSkeleton heights={[150, 52, 100]} />}>
+        {(dashboard) => (
+          <PagedList
+            query={{ ...payoutsQuery, refresh }}
+            ListHeaderComponent={renderHeader(dashboard)}
+            renderItem={({ item }) => <PayoutRow payout={item} />}
+            skeleton={<CardsSkeleton heights={[100, 100]} />}
+            emptyView={
+              <EmptyView
+                icon={Banknote}
+                tone="earnings"
+                title="No payouts yet"
+                message="You can follow each request here, from review to paid."
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg, paddingBottom: spacing.sm } });

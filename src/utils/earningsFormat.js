@@ -1,0 +1,12 @@
+import { FULL_SHARE_BASIS_POINTS } from '../../functions/common/revenueShare';
+
+export const PAYOUT_METHOD_LABELS = { paypal: 'PayPal', bank: 'Bank transfer' };
+
+export function formatBasisPoints(basisPoints) {
+  return `${(basisPoints * 100) / FULL_SHARE_BASIS_POINTS}%`;
+}
+
+/** Names a payout's destination without showing a whole bank account number. */
+export function formatDestination({ method, account }) {
+  return method === 'bank' ? `Bank account ending ${account.slice(-4)}` : `PayPal · ${account}`;
+}

@@ -1,1 +1,59 @@
-export function useBillingEffects() {}
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { getEntitlementEnd } from '../../../functions/common/entitlement';
+import { MINUTE_MS } from '../../../functions/common/time';
+import { reportError } from '../../adapters/crashReporting';
+import { getAdapters } from '../../adapters/registry';
+import { completeUnfinishedPurchases } from '../../services/purchaseService';
+import { POSTS_QUERY_KEY } from '../../stores/postCache';
+import { queryClient } from '../../stores/queryClient';
+import { showToast } from '../overlays';
+import { useCurrentTime } from '../time';
+import { useIsOnline } from '../useConnection';
+import { useWallet } from '../useWallet';
+import { SUBSCRIPTION_LIST_QUERY_KEY, WALLET_ACTIVITY_QUERY_KEY } from './queryKeys';
+import { useSubscriptions } from './useSubscriptions';
+
+const ENTITLEMENT_QUERY_KEYS = [POSTS_QUERY_KEY, 'profile', 'comments'];
+
+/** Completes interrupted purchases, and reloads what a purchase, refund or expiry has made stale. */
+export function useBillingEffects() {
+  const subscriptions = useSubscriptions().data;
+  const credits = useWallet().data?.credits;
+  const now = useCurrentTime(MINUTE_MS);
+  const entitledCreatorIds = subscriptions
+    ?.filter((subscription) => now < getEntitlementEnd(subscription))
+    .map(({ creatorId }) => creatorId);
+
+  useInvalidateOnChange(entitledCreatorIds?.join(), ENTITLEMENT_QUERY_KEYS);
+  useInvalidateOnChange(subscriptions, [SUBSCRIPTION_LIST_QUERY_KEY, WALLET_ACTIVITY_QUERY_KEY]);
+  useInvalidateOnChange(credits, [WALLET_ACTIVITY_QUERY_KEY]);
+
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    recoverPurchases();
+    return getAdapters().billing.onRenewalEvent(recoverPurchases);
+  }, [isOnline]);
+}
+
+/** The first loaded `value` is the baseline, not a change. */
+function useInvalidateOnChange(value, rootKeys) {
+  const previousValue = useRef(value);
+  const invalidateQueries = useEffectEvent(() => {
+    for (const rootKey of rootKeys) queryClient.invalidateQueries({ queryKey: [rootKey] });
+  });
+  useEffect(() => {
+    if (previousValue.current !== undefined && previousValue.current !== value) invalidateQueries();
+    previousValue.current = value;
+  }, [value]);
+}
+
+/** A transaction that cannot be verified now stays unfinished, and the next start tries it again. */
+async function recoverPurchases() {
+  try {
+    const results = await completeUnfinishedPurchases();
+    if (results.some(({ status }) => status === 'granted')) showToast('Your purchase is complete');
+  } catch (error) {
+    if (!error.reason) reportError(error);
+  }
+}

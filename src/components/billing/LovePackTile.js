@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { formatInteger } from '../../utils/format';
+import { AppText } from '../AppText';
+import { Logo } from '../Logo';
+import { PressableScale } from '../PressableScale';
+
+/** `coinCount` pictures the size of the pack. */
+export function LovePackTile({ credits, price, coinCount, isSelected, isDisabled, onPress }) {
+  return (
+    <PressableScale
+      role="radio"
+      aria-label={`${formatInteger(credits)} loves, ${price}`}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      <View style={styles.coins}>
+        {Array.from({ length: coinCount }, (_, index) => (
+          <Logo key={index} size={24} />
+        ))}
+      </View>
+      <AppText variant="heading">{formatInteger(credits)}</AppText>
+      <AppText variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
+        {price}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
+    backgroundColor: colors.surface,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.border,
+  },
+  selected: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
+  coins: { flexDirection: 'row', marginBottom: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { parseProductId } from '../../../functions/common/storeProducts';
+import { buyLovePack, buySubscription } from '../../services/purchaseService';
+import { queryClient } from '../../stores/queryClient';
+import { formatInteger } from '../../utils/format';
+import { showErrorToast, showToast } from '../overlays';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { OFFER_QUERY_KEY } from './queryKeys';
+
+const SLOW_PURCHASE_MS = 3000;
+
+/** `mutate(productId)` buys a love pack. */
+export function useBuyLovePack() {
+  return usePurchase({
+    buy: buyLovePack,
+    describeSuccess: (productId) =>
+      `${formatInteger(parseProductId(productId).credits)} loves added to your wallet`,
+  });
+}
+
+/** `mutate()` subscribes at the price that `creator` carries. */
+export function useBuySubscription(creator, sourcePostId) {
+  return usePurchase({
+    buy: () =>
+      buySubscription({ creatorId: creator.id, priceCents: creator.subPriceCents, sourcePostId }),
+    describeSuccess: () => `You’re subscribed to ${creator.displayName}`,
+  });
+}
+
+/** A granted purchase closes the sheet. `data` is any other status, and the sheet explains it. */
+function usePurchase({ buy, describeSuccess }) {
+  const navigation = useNavigation();
+  const mutation = useMutation({
+    mutationFn: buy,
+    meta: { showsErrorInline: true },
+    onSuccess(status, variables) {
+      if (status !== 'granted') return;
+      showToast(describeSuccess(variables));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    onError(error) {
+      if (!navigation.isFocused()) showErrorToast(error);
+      if (error.reason === 'price-changed') {
+        queryClient.invalidateQueries({ queryKey: [OFFER_QUERY_KEY] });
+      }
+    },
+  });
+  const settledStartTime = useDebouncedValue(mutation.submittedAt, SLOW_PURCHASE_MS);
+  return { ...mutation, isSlow: mutation.isPending && settledStartTime === mutation.submittedAt };
+}

@@ -1,0 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+import { restorePurchases } from '../../services/purchaseService';
+import { formatQuantity } from '../../utils/format';
+import { showErrorToast, showToast } from '../overlays';
+
+/** `mutate()` verifies the purchases of the phone's store account and reports the result. */
+export function useRestorePurchases() {
+  return useMutation({ mutationFn: restorePurchases, onSuccess: showRestoreResult });
+}
+
+function showRestoreResult(results) {
+  const restoredCount = results.filter(({ status }) => status === 'granted').length;
+  const failure = results.find(({ error }) => error);
+  const isDelayed = results.some(({ status }) => status === 'pending' || status === 'unverified');
+
+  if (failure && restoredCount === 0) showErrorToast(failure.error);
+  else if (failure) showToast(`Restored ${restoredCount} of ${results.length} purchases`);
+  else if (isDelayed) showToast('A purchase is still waiting on the store. We’ll keep checking.');
+  else if (restoredCount > 0) showToast(`Restored ${formatQuantity(restoredCount, 'purchase')}`);
+  else showToast('No purchases to restore');
+}

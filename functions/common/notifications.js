@@ -1,6 +1,3 @@
-/** The types that `users/{uid}/preferences/notifications.mutedTypes` can hold. */
-export const MUTABLE_NOTIFICATION_TYPES = ['follow', 'love', 'subscriber', 'comment', 'live'];
-
 /** Messages from Fondly itself. They cannot be muted. */
 const NOTICE_TYPES = ['removal', 'report', 'payout', 'billing', 'account', 'reminder'];
 

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMediaUrl } from '../hooks/useMediaUrl';
+import { useImageSource } from '../hooks/useImageSource';
 import { motion } from '../theme';
 
 /**
@@ -8,14 +8,14 @@ import { motion } from '../theme';
  * @param {boolean} [props.isExclusive] Keeps the image out of the disk cache.
  */
 export function MediaImage({ link, preview, isExclusive = false, ...props }) {
-  const url = useMediaUrl(link);
+  const { source, cachePolicy } = useImageSource(link, isExclusive);
   return (
     <Image
-      source={url ? { uri: url, cacheKey: link.key } : null}
+      source={source}
       recyclingKey={link?.key}
       placeholder={preview ? { uri: preview } : null}
       placeholderContentFit={props.contentFit ?? 'cover'}
-      cachePolicy={isExclusive ? 'memory' : 'memory-disk'}
+      cachePolicy={cachePolicy}
       transition={motion.fadeMs}
       {...props}
     />

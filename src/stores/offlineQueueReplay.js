@@ -18,8 +18,12 @@ export function startQueueReplay(handlersByType) {
   let retryTimer = null;
 
   async function sendNextAction() {
+    if (retryTimer || !useConnectionStore.getState().isOnline) {
+      markActionsDelayed();
+      return;
+    }
     const action = useOfflineQueueStore.getState().actions.find(({ refusal }) => !refusal);
-    if (!action || isSending || retryTimer || !useConnectionStore.getState().isOnline) return;
+    if (!action || isSending) return;
 
     isSending = true;
     const handler = handlersByType[action.type];
@@ -30,7 +34,6 @@ export function startQueueReplay(handlersByType) {
     if (TRANSIENT_REASONS.includes(error?.reason)) {
       retryTimer = setTimeout(retryNow, getRetryDelayMs(failureCount));
       failureCount += 1;
-      markActionsDelayed();
     } else {
       failureCount = 0;
       if (error) handler.onRefusal(action, error);

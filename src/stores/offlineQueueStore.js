@@ -1,5 +1,4 @@
 import { AppError } from '../utils/AppError';
-import { useConnectionStore } from './connectionStore';
 import { createAccountStore } from './createAccountStore';
 
 export const MAX_QUEUED_ACTION_COUNT = 200;
@@ -15,8 +14,7 @@ export function enqueueAction(action) {
   if (useOfflineQueueStore.getState().actions.length >= MAX_QUEUED_ACTION_COUNT) {
     throw new AppError('queue-full', `the queue holds ${MAX_QUEUED_ACTION_COUNT} actions`);
   }
-  const isDelayed = !useConnectionStore.getState().isOnline;
-  setActions((actions) => [...actions, { ...action, isDelayed }]);
+  setActions((actions) => [...actions, { ...action, isDelayed: false }]);
 }
 
 export function updateAction(id, fields) {
@@ -29,7 +27,9 @@ export function removeAction(id) {
   setActions((actions) => actions.filter((action) => action.id !== id));
 }
 
+/** A delayed action is shown as pending. */
 export function markActionsDelayed() {
+  if (useOfflineQueueStore.getState().actions.every(({ isDelayed }) => isDelayed)) return;
   setActions((actions) => actions.map((action) => ({ ...action, isDelayed: true })));
 }
 

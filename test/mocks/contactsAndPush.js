@@ -1,1 +1,5 @@
-export {};
+jest.mock('expo-contacts', () => ({
+  Contact: { getAllDetails: jest.fn(async () => []) },
+  ContactField: { EMAILS: 'emails', PHONES: 'phones' },
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));

@@ -1,3 +1,5 @@
+import { useUnreadNotifications } from './useUnreadNotifications';
+
 export function useUnreadNotificationCount() {
-  return 0;
+  return useUnreadNotifications()?.length ?? 0;
 }

@@ -1,1 +1,3 @@
-export const commentRoutes = [];
+import { CommentsScreen } from './CommentsScreen';
+
+export const commentRoutes = [{ name: 'Comments', component: CommentsScreen }];

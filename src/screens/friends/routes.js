@@ -1,1 +1,3 @@
-export const friendRoutes = [];
+import { FindFriendsScreen } from './FindFriendsScreen';
+
+export const friendRoutes = [{ name: 'FindFriends', component: FindFriendsScreen }];

@@ -1,1 +1,5 @@
-export const notificationRoutes = [];
+import { NotificationPreferencesScreen } from './NotificationPreferencesScreen';
+
+export const notificationRoutes = [
+  { name: 'NotificationPreferences', component: NotificationPreferencesScreen },
+];

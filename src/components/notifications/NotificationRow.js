@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  describeNotification,
+  formatNotificationHeadline,
+} from '../../../functions/common/notifications';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatAge } from '../../utils/format';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { MediaImage } from '../MediaImage';
+import { PressableScale } from '../PressableScale';
+import { NotificationAvatar } from './NotificationAvatar';
+
+const MAX_QUOTED_LINE_COUNT = 2;
+
+/** `trailing` is a control beside the row. A notice's text is never cut, because it may have no target. */
+export function NotificationRow({ notification, now, trailing, onPress }) {
+  const { type, actors, body, post, isNew, isLive, createdAt } = notification;
+  const { subject, action } = describeNotification(notification);
+  const age = formatAge(createdAt, now);
+  const labelParts = [isNew && 'New', formatNotificationHeadline(notification), body, age];
+  const Container = onPress ? PressableScale : View;
+
+  return (
+    <View style={[styles.row, isNew && styles.newRow]}>
+      <Container
+        accessible
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        style={styles.content}
+        {...(onPress && { onPress })}
+      >
+        <NotificationAvatar type={type} actors={actors} />
+        <View style={styles.text}>
+          <AppText align="left">
+            <AppText weight="bold">{subject}</AppText>
+            {action && ` ${action}`}
+          </AppText>
+          {Boolean(body) && (
+            <AppText
+              color="textMuted"
+              align="left"
+              numberOfLines={actors.length > 0 ? MAX_QUOTED_LINE_COUNT : undefined}
+            >
+              {body}
+            </AppText>
+          )}
+          <AppText variant="caption" color={isNew ? 'accent' : 'textMuted'}>
+            {isNew ? `New · ${age}` : age}
+          </AppText>
+        </View>
+        {isLive && <Badge label="LIVE" tone="live" />}
+        {post?.thumbnail && (
+          <MediaImage
+            link={post.thumbnail}
+            isExclusive={post.access === 'exclusive'}
+            style={styles.thumbnail}
+          />
+        )}
+      </Container>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+  },
+  newRow: { backgroundColor: colors.surface },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  thumbnail: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: radii.small,
+  },
+});

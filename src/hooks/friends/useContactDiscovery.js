@@ -1,0 +1,20 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { getContactDiscovery, setContactDiscovery } from '../../services/friendService';
+import { queryClient } from '../../stores/queryClient';
+
+const QUERY_KEY = ['contactDiscovery'];
+
+/** Whether people who have the user's sign-in address can find them. */
+export function useContactDiscovery() {
+  const query = useQuery({ queryKey: QUERY_KEY, queryFn: getContactDiscovery });
+  const change = useMutation({
+    mutationFn: setContactDiscovery,
+    onSuccess: (_response, isEnabled) => queryClient.setQueryData(QUERY_KEY, { isEnabled }),
+  });
+  return {
+    query,
+    isEnabled: change.isPending ? change.variables : query.data?.isEnabled,
+    isSaving: change.isPending,
+    setEnabled: (isEnabled) => change.mutate(isEnabled),
+  };
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/AppText';
+import { CommentRow } from '../../components/comments/CommentRow';
+import { useCommentMenu } from '../../hooks/comments/useCommentMenu';
+import { getCurrentTime } from '../../hooks/time';
+
+export function CommentItem({ comment, postAuthorId, numberOfLines }) {
+  const navigation = useNavigation();
+  const showCommentMenu = useCommentMenu(postAuthorId);
+
+  return (
+    <CommentRow
+      comment={comment}
+      now={getCurrentTime()}
+      onOpenAuthor={() => navigation.push('Profile', { userId: comment.author.id })}
+      onOpenMenu={() => showCommentMenu(comment)}
+    >
+      <AppText numberOfLines={numberOfLines}>{comment.text}</AppText>
+    </CommentRow>
+  );
+}

@@ -27,7 +27,7 @@ export const push = {
     });
     const currentPermission = await Notifications.getPermissionsAsync();
     const { granted } =
-      currentPermission.status === 'undetermined'
+      !currentPermission.granted && currentPermission.canAskAgain
         ? await Notifications.requestPermissionsAsync()
         : currentPermission;
     if (!granted) return null;

@@ -1,1 +1,3 @@
-export const exploreRoutes = [];
+import { HashtagScreen } from './HashtagScreen';
+
+export const exploreRoutes = [{ name: 'Hashtag', component: HashtagScreen }];

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { StyleSheet, View } from 'react-native';
+import { EmptyView } from '../../components/EmptyView';
+import { TopicRow } from '../../components/explore/TopicRow';
+import { RowsSkeleton } from '../../components/RowsSkeleton';
+import { Section } from '../../components/Section';
+import { useSearchResults } from '../../hooks/discovery/useExplore';
+import { spacing } from '../../theme';
+import { PostGrid } from '../post/PostGrid';
+import { FollowableUserRow } from '../profile/FollowableUserRow';
+
+export function SearchResults({ text, onOpenResult }) {
+  const navigation = useNavigation();
+  const resultsQuery = useSearchResults(text);
+  const { creators = [], topics = [], items = [] } = resultsQuery.firstPage ?? {};
+
+  function openTopic(tag) {
+    onOpenResult();
+    navigation.push('Hashtag', { tag });
+  }
+
+  const matches = (
+    <View style={styles.matches}>
+      {creators.length > 0 && (
+        <Section title="Creators">
+          {creators.map((creator) => (
+            <FollowableUserRow key={creator.id} user={creator} onOpen={onOpenResult} />
+          ))}
+        </Section>
+      )}
+      {topics.length > 0 && (
+        <Section title="Hashtags">
+          {topics.map((topic) => (
+            <TopicRow key={topic.tag} topic={topic} onPress={() => openTopic(topic.tag)} />
+          ))}
+        </Section>
+      )}
+      {items.length > 0 && <Section title="Posts" />}
+    </View>
+  );
+  const noResults = (
+    <EmptyView
+      icon={SearchX}
+      tone="neutral"
+      title={`No results for “${text}”`}
+      message="Check the spelling, or try a shorter name or another hashtag."
+    />
+  );
+
+  return (
+    <PostGrid
+      query={resultsQuery}
+      source="explore"
+      ListHeaderComponent={matches}
+      emptyView={creators.length + topics.length === 0 ? noResults : null}
+      skeleton={
+        <View style={styles.skeleton}>
+          <RowsSkeleton />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  matches: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  skeleton: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,62 @@
+import { expect, fixtures, test } from '../support/app.js';
+import { createFollowedPost, suspendCallable, waitUntilStored } from '../support/discovery.js';
+
+test('following a suggested creator fills the feed', async ({ openApp }) => {
+  await fixtures.createPublishedPost();
+  const page = await openApp(await fixtures.createUser());
+
+  await page.getByRole('button', { name: 'Follow', exact: true }).first().click();
+  await page.getByRole('button', { name: 'See posts' }).click();
+
+  await expect(page.getByRole('button', { name: 'Post options' }).first()).toBeVisible();
+});
+
+test('a warm launch draws the stored feed before the server answers', async ({ openApp }) => {
+  const { viewer, post } = await createFollowedPost();
+  const page = await openApp(viewer);
+  await waitUntilStored(page, post.caption);
+  await suspendCallable(page, 'getFeed');
+
+  await page.reload();
+
+  await expect(page.getByText(post.caption)).toBeVisible();
+});
+
+test('Home needs at most two callables from launch', async ({ openApp }) => {
+  const { viewer, post } = await createFollowedPost();
+  const page = await openApp(viewer);
+
+  await expect(page.getByText(post.caption)).toBeVisible();
+
+  const callableUrls = await page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .map((entry) => entry.name)
+      .filter((url) => url.includes('/fondly-api/')),
+  );
+  // The Welcome screen, which the test passes through, asks for the sign-in channels.
+  const homeUrls = callableUrls.filter((url) => !url.endsWith('getSignInChannels'));
+  console.log(homeUrls);
+  expect(homeUrls).toContainEqual(expect.stringContaining('getFeed'));
+  expect(homeUrls.length).toBeLessThanOrEqual(2);
+});
+
+test('Following pages to its end and keeps its position across For You', async ({ openApp }) => {
+  const { author, viewer, post } = await createFollowedPost();
+  await fixtures.advanceClock(1000);
+  const newerPost = await fixtures.createPublishedPost({ author });
+  await fixtures.copyPost(newerPost.id, Array(20).fill({}));
+  await fixtures.publishEvent('userFollowed', { followerId: viewer.id, followeeId: author.id });
+  const page = await openApp(viewer);
+  const oldestCaption = page.getByText(post.caption).first();
+  await page.getByRole('button', { name: 'Post options' }).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(oldestCaption).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  await page.getByRole('tab', { name: 'For You' }).click();
+  await page.getByRole('tab', { name: 'Following' }).click();
+
+  await expect(oldestCaption).toBeInViewport();
+});

@@ -35,7 +35,8 @@ test('a creator with earnings', async ({ openApp }) => {
   await page.getByRole('button', { name: 'This month' }).click();
 
   await captureRoute(page, 'Payouts', /^Requested/, 'payouts');
-  await captureRoute(page, 'PayoutRequest', /^Paid after/, 'payout-request');
+  await page.getByRole('button', { name: 'Request payout' }).click();
+  await takeScreenshots(page, 'creator/payout-request');
   await page.getByRole('button', { name: 'Bank transfer' }).click();
   await page.getByRole('button', { name: /^Request \$/ }).click();
   await takeScreenshots(page, 'creator/payout-request-error');

@@ -1,8 +1,7 @@
-import { FieldPath } from 'firebase-admin/firestore';
-import { PAGE_SIZE } from '../../common/limits.js';
 import { MIN_PAYOUT_CENTS } from '../../common/payout.js';
 import { formatCents } from '../../common/price.js';
-import { getRecordsById, queryRecords, toRecord } from '../core/records.js';
+import { queryPage } from '../core/pagination.js';
+import { getRecordsById, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { addAuditEntry } from '../moderation/auditLog.js';
 import { createUserSummary } from '../profiles/userSummary.js';
@@ -11,15 +10,8 @@ import { getPayoutAccountRef, toPayoutAccount } from './balance.js';
 /** Lists open payouts, oldest first. A block between staff and a creator does not hide one. */
 export async function listOpenPayouts(context, caller, { cursor }) {
   const { db, clock } = context;
-  const query = db
-    .collection('payouts')
-    .where('state', '==', 'requested')
-    .orderBy('createdAt')
-    .orderBy(FieldPath.documentId())
-    .limit(PAGE_SIZE);
-  const payouts = await queryRecords(
-    cursor ? query.startAfter(new Date(cursor.timestamp), cursor.id) : query,
-  );
+  const query = db.collection('payouts').where('state', '==', 'requested');
+  const { records: payouts, nextCursor } = await queryPage(query, { cursor, direction: 'asc' });
   const creatorIds = payouts.map((payout) => payout.creatorId);
   const payoutIds = payouts.map((payout) => payout.id);
   const [creators, assessments] = await Promise.all([
@@ -39,8 +31,6 @@ export async function listOpenPayouts(context, caller, { cursor }) {
       };
     }),
   );
-  const lastPayout = payouts[PAGE_SIZE - 1];
-  const nextCursor = lastPayout ? { timestamp: lastPayout.createdAt, id: lastPayout.id } : null;
   return { items, nextCursor };
 }
 

@@ -1,9 +1,7 @@
-import { SECOND_MS } from '../../common/time.js';
+import { enqueueBatchedTask } from '../core/batchedTask.js';
 import { incrementCounter, readCounter } from './counters.js';
 
 const FOLD_WINDOW_SECONDS = 2;
-// Longer than the window, so the task reads after every commit that it was deduplicated against.
-const FOLD_DELAY_SECONDS = FOLD_WINDOW_SECONDS + 1;
 
 const getShards = (db, postId) => db.collection(`postTotals/${postId}/shards`);
 
@@ -26,13 +24,8 @@ export async function getPostEarnings({ db }, post) {
 }
 
 /** Enqueues one fold per post and time window, however many loves arrive in it. */
-export function enqueuePostFold({ clock, tasks }, { postId }) {
-  const windowIndex = Math.floor(clock.now() / (FOLD_WINDOW_SECONDS * SECOND_MS));
-  return tasks.enqueue(
-    'foldPostTotals',
-    { postId },
-    { delaySeconds: FOLD_DELAY_SECONDS, deduplicationKey: `${postId}:${windowIndex}` },
-  );
+export function enqueuePostFold(context, { postId }) {
+  return enqueueBatchedTask(context, 'foldPostTotals', { postId }, FOLD_WINDOW_SECONDS);
 }
 
 /**

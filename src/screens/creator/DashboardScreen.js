@@ -47,14 +47,28 @@ export function DashboardScreen({ navigation }) {
         }
       >
         <QueryView query={dashboardQuery} skeleton={<CardsSkeleton heights={[150, 350, 64]} />}>
-          {({ balanceCents, reservedCents, paidCents, lifetime, days, topPosts, rates }) => (
+          {({
+            balanceCents,
+            reservedCents,
+            paidCents,
+            lifetime,
+            days,
+            topPosts,
+            rates,
+            payoutReviewDays,
+          }) => (
             <>
               <BalanceCard balanceCents={balanceCents} reservedCents={reservedCents}>
                 {!validatePayoutRequest({ balanceCents, reservedCents }) && (
                   <Button
                     label="Request payout"
                     variant="secondary"
-                    onPress={() => navigation.navigate('PayoutRequest')}
+                    onPress={() =>
+                      navigation.navigate('PayoutRequest', {
+                        amountCents: balanceCents,
+                        payoutReviewDays,
+                      })
+                    }
                   />
                 )}
               </BalanceCard>

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { DestinationFields } from '../../components/creator/DestinationFields';
 import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { useDashboard } from '../../hooks/creator/useEarnings';
 import { usePayouts, useRequestPayout } from '../../hooks/creator/usePayouts';
 import { confirmAction, showToast } from '../../hooks/overlays';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -14,10 +13,8 @@ import { formatCents, formatQuantity } from '../../utils/format';
 
 const EMPTY_DESTINATION = { method: 'paypal', holderName: '', account: '', bankCode: '' };
 
-/** Opens from a screen that has loaded the Dashboard's data. */
 export function PayoutRequestScreen({ navigation, route }) {
-  const isFinal = Boolean(route.params?.isFinal);
-  const { balanceCents, reservedCents, payoutReviewDays } = useDashboard().data;
+  const { amountCents, payoutReviewDays, isFinal = false } = route.params;
   const lastDestination = usePayouts().data?.[0]?.destination;
   const payoutRequest = useRequestPayout();
   const [editedDestination, setEditedDestination] = useState(null);
@@ -27,7 +24,7 @@ export function PayoutRequestScreen({ navigation, route }) {
   const typedDestination = editedDestination ?? lastDestination ?? EMPTY_DESTINATION;
   const destination = normalizeDestination(typedDestination);
   const reasons = validateDestination(destination);
-  const amountText = formatCents(balanceCents + reservedCents);
+  const amountText = formatCents(amountCents);
 
   async function submitRequest() {
     setShowsErrors(true);
@@ -40,8 +37,8 @@ export function PayoutRequestScreen({ navigation, route }) {
     if (isConfirmed) payoutRequest.mutate({ destination, isFinal }, { onSuccess: showPayouts });
   }
 
-  function showPayouts({ amountCents }) {
-    showToast(`You requested ${formatCents(amountCents)}.`);
+  function showPayouts(payout) {
+    showToast(`You requested ${formatCents(payout.amountCents)}.`);
     allowLeaving();
     navigation.popTo('Payouts', { isFinal });
   }

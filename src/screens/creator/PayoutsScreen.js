@@ -26,7 +26,8 @@ export function PayoutsScreen({ navigation, route }) {
   const payoutsQuery = usePayouts();
   const refresh = () => Promise.all([dashboardQuery.refetch(), payoutsQuery.refresh()]);
 
-  function renderHeader({ balanceCents, reservedCents }) {
+  function renderHeader({ balanceCents, reservedCents, payoutReviewDays }) {
+    const request = { amountCents: balanceCents + reservedCents, payoutReviewDays, isFinal };
     const reason = validatePayoutRequest({ balanceCents, reservedCents, isFinal });
     return (
       <View style={styles.header}>
@@ -40,7 +41,7 @@ export function PayoutsScreen({ navigation, route }) {
         <Button
           label={isFinal ? 'Request final payout' : 'Request payout'}
           isDisabled={reason !== null}
-          onPress={() => navigation.navigate('PayoutRequest', { isFinal })}
+          onPress={() => navigation.navigate('PayoutRequest', request)}
         />
         <Section title="History" />
       </View>

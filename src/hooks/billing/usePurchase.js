@@ -1,22 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { parseProductId } from '../../../functions/common/storeProducts';
 import { buyLovePack, buySubscription } from '../../services/purchaseService';
 import { queryClient } from '../../stores/queryClient';
 import { formatInteger } from '../../utils/format';
 import { showErrorToast, showToast } from '../overlays';
 import { useDebouncedValue } from '../useDebouncedValue';
+import { useWallet } from '../useWallet';
 import { OFFER_QUERY_KEY } from './queryKeys';
 
 const SLOW_PURCHASE_MS = 3000;
 
 /** `mutate(productId)` buys a love pack. */
 export function useBuyLovePack() {
-  return usePurchase({
+  const purchase = usePurchase({
     buy: buyLovePack,
     describeSuccess: (productId) =>
       `${formatInteger(parseProductId(productId).credits)} loves added to your wallet`,
   });
+
+  // A delayed purchase arrives as credits, which ends the notice about the delay.
+  const credits = useWallet().data?.credits;
+  const clearStatus = useEffectEvent(() => {
+    if (purchase.isSuccess) purchase.reset();
+  });
+  useEffect(() => clearStatus(), [credits]);
+  return purchase;
 }
 
 /** `mutate()` subscribes at the price that `creator` carries. */

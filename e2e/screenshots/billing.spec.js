@@ -48,7 +48,7 @@ test('love store and wallet', async ({ openApp }) => {
   await captureAfterText(page, /Post ·|No loves sent/, 'wallet-loves');
 
   await page.getByRole('button', { name: 'Get loves' }).click();
-  await captureAfterText(page, 'Loves never expire', 'love-store');
+  await captureAfterText(page, 'never expires', 'love-store');
   await fixtures.setNextPurchaseOutcome('sam', 'interrupted');
   await getBuyPackButton(page).click();
   await captureAfterText(page, 'Waiting for the store', 'love-store-slow');

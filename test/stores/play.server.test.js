@@ -182,7 +182,7 @@ describe('a subscription', () => {
 
     await notifyOfVoid(ORDER_ID);
 
-    expect(await getSubscription()).toMatchObject({ state: 'expired' });
+    expect(await getSubscription()).toMatchObject({ state: 'expired', isRecoverable: true });
     expect(await getEarnedCents()).toBe(0);
   });
 

@@ -1,6 +1,6 @@
 import { toRecord } from '../core/records.js';
 import { addBillingNotice, describeRevocation } from './billingNotices.js';
-import { getSubscriptionRef, writeSubscriberCount } from './subscriptionWriter.js';
+import { getSubscriptionRef, mayRenew, writeSubscriberCount } from './subscriptionWriter.js';
 
 const REVOCATION_PAGE_SIZE = 100;
 
@@ -50,8 +50,7 @@ function revokeSubscription(context, transaction, snapshot, { isSubscriberNotifi
   const revokedAt = new Date(context.clock.now());
   transaction.update(snapshot.ref, { revokedAt });
   writeSubscriberCount(context, transaction, subscription, { ...subscription, revokedAt });
-  const mayRenew = ['active', 'grace'].includes(subscription.state) || subscription.isRecoverable;
-  if (isSubscriberNotified && mayRenew) {
+  if (isSubscriberNotified && mayRenew(subscription)) {
     const notice = describeRevocation(subscription);
     addBillingNotice(context, transaction, subscription.subscriberId, notice);
   }

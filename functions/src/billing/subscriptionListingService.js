@@ -1,3 +1,4 @@
+import { countRecords } from '../core/countRecords.js';
 import { queryPage } from '../core/pagination.js';
 import { getRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
@@ -32,10 +33,10 @@ export async function getSubscriptionOffer(context, caller, { creatorId }) {
     .where('status', '==', 'published')
     .where('access', '==', 'exclusive');
   const countEntries = await Promise.all(
-    PERMANENT_POST_KINDS.map(async (kind) => {
-      const snapshot = await exclusivePosts.where('kind', '==', kind).count().get();
-      return [kind, snapshot.data().count];
-    }),
+    PERMANENT_POST_KINDS.map(async (kind) => [
+      kind,
+      await countRecords(exclusivePosts.where('kind', '==', kind)),
+    ]),
   );
   return {
     creator: await createUserSummary(context, creator),

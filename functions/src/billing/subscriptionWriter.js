@@ -25,7 +25,8 @@ export function writeSubscription(context, transaction, sale, { purchase, previo
       postId: sourcePostId,
     });
   }
-  if (hasPaymentProblem(next) && !hasPaymentProblem(previous) && !next.revokedAt) {
+  const isPaymentFailing = !purchase.isSuperseded && hasPaymentProblem(purchase.subscription);
+  if (isPaymentFailing && !hasPaymentProblem(previous) && !next.revokedAt) {
     addBillingNotice(context, transaction, subscriberId, describeFailedRenewal(next));
   }
   return isCounted(next);
@@ -37,6 +38,10 @@ export function writeSubscriberCount({ db }, transaction, previous, next) {
   transaction.update(db.doc(`users/${next.creatorId}`), {
     subscriberCount: FieldValue.increment(change),
   });
+}
+
+export function mayRenew({ state, isRecoverable }) {
+  return state === 'active' || state === 'grace' || isRecoverable;
 }
 
 function createSubscription({ intent, product, isRevoked }, purchase, previous, now) {
@@ -59,8 +64,9 @@ function createSubscription({ intent, product, isRevoked }, purchase, previous, 
 
 function getLifecycleFields({ subscription, charges, isSuperseded }, knownPeriodEnd) {
   if (isSuperseded) return { ...ENDED_FIELDS, periodEnd: knownPeriodEnd };
-  // Play can refund a period without ending the subscription.
-  return charges.at(-1).isRefunded ? { ...subscription, ...ENDED_FIELDS } : subscription;
+  if (!charges.at(-1).isRefunded) return subscription;
+  // Play can refund a period without ending the subscription, which then renews as usual.
+  return { ...subscription, ...ENDED_FIELDS, isRecoverable: mayRenew(subscription) };
 }
 
 /**

@@ -9,7 +9,7 @@ const UPDATE_PAYMENT_LABEL = 'Update payment method';
  * link to the store, and `isUrgent` marks the statuses in which the subscriber has to act.
  */
 export function describeSubscription(subscription, status) {
-  const { periodEnd, graceEnd, storeProductId } = subscription;
+  const { createdAt, periodEnd, graceEnd, storeProductId } = subscription;
   switch (status) {
     case 'active':
       return {
@@ -37,7 +37,7 @@ export function describeSubscription(subscription, status) {
       return {
         label: 'On hold',
         tone: 'danger',
-        message: 'Your access is paused until the store collects your payment.',
+        message: 'Your access is paused until the store collects your next payment.',
         actionLabel: UPDATE_PAYMENT_LABEL,
         isUrgent: true,
       };
@@ -50,6 +50,10 @@ export function describeSubscription(subscription, status) {
         isUrgent: true,
       };
     default:
-      return { label: 'Ended', tone: 'neutral', message: 'You’re no longer being charged.' };
+      return {
+        label: 'Ended',
+        tone: 'neutral',
+        message: `You subscribed on ${formatDate(createdAt)} and are no longer being charged.`,
+      };
   }
 }

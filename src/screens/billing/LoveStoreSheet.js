@@ -65,7 +65,7 @@ export function LoveStoreSheet({ navigation }) {
           onPress={() => purchase.mutate(pack.productId)}
         />
       )}
-      <PurchaseTerms text="Every love you send pays its creator 1¢. Loves never expire.">
+      <PurchaseTerms text="Each love pays a creator 1¢ and never expires.">
         <Button
           label="Wallet"
           variant="text"

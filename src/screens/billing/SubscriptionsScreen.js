@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { getSubscriptionStatus } from '../../../functions/common/subscriptionStatus';
 import { SubscriptionCard } from '../../components/billing/SubscriptionCard';
+import { SubscriptionsSkeleton } from '../../components/billing/SubscriptionsSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { PagedList } from '../../components/PagedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -18,6 +19,7 @@ export function SubscriptionsScreen({ navigation }) {
     <ScreenLayout title="Subscriptions" footer={<RestoreButton />}>
       <PagedList
         query={query}
+        skeleton={<SubscriptionsSkeleton />}
         renderItem={({ item }) => (
           <SubscriptionCard
             subscription={item}

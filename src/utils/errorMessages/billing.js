@@ -10,7 +10,7 @@ export const billingMessages = {
     'The store sold a different item than you chose. Ask the store for a refund, then try again.',
   'sandbox-not-allowed': 'Test purchases don’t work on this account.',
   'purchase-other-account':
-    'This phone’s purchases belong to another Fondly account. Sign in to that account to use them.',
+    'Some purchases on this phone belong to another Fondly account. Sign in to it to use them.',
   'already-subscribed': 'You already have this subscription.',
   'payment-overdue': 'Update your payment method in the store to continue this subscription.',
   'price-changed': 'The price has just changed. Check the new price before you subscribe.',

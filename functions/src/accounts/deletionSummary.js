@@ -1,7 +1,6 @@
+import { getSubscriptionStatus } from '../../common/subscriptionStatus.js';
 import { getRecord, getRecordsById, queryRecords } from '../core/records.js';
 import { getBalance } from '../earnings/balance.js';
-
-const RENEWING_STATES = ['active', 'grace'];
 
 /** Returns what the caller gives up by deleting their account, and what the store would still charge. */
 export async function getDeletionSummary(context, caller) {
@@ -10,7 +9,7 @@ export async function getDeletionSummary(context, caller) {
     getBalance(context, caller.id),
     getRecord(db.doc(`loveWallets/${caller.id}`)),
     getRecord(db.doc(`users/${caller.id}`)),
-    listRenewingSubscriptions(db, caller.id),
+    listRenewingSubscriptions(context, caller.id),
   ]);
   return {
     balanceCents,
@@ -22,12 +21,11 @@ export async function getDeletionSummary(context, caller) {
 }
 
 /** Includes blocked and deleted creators, because the store keeps renewing those subscriptions too. */
-async function listRenewingSubscriptions(db, subscriberId) {
-  const subscriptions = await queryRecords(
-    db
-      .collection('subscriptions')
-      .where('subscriberId', '==', subscriberId)
-      .where('state', 'in', RENEWING_STATES),
+async function listRenewingSubscriptions({ db, clock }, subscriberId) {
+  const query = db.collection('subscriptions').where('subscriberId', '==', subscriberId);
+  const subscriptions = (await queryRecords(query)).filter(
+    (subscription) =>
+      subscription.state !== 'cancelled' && getSubscriptionStatus(subscription, clock.now()) !== 'ended',
   );
   const creators = await getRecordsById(
     db.collection('users'),

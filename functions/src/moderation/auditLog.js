@@ -22,6 +22,7 @@ export async function listAuditLog(context, _caller, { cursor }) {
   const summaries = await getAccountSummaries(context, userIds);
   const items = records.map(({ moderatorId, userId, ...entry }) => ({
     ...entry,
+    isByOperator: moderatorId === null,
     moderator: summaries.get(moderatorId) ?? null,
     user: summaries.get(userId) ?? null,
   }));

@@ -83,7 +83,6 @@ async function createCaseSummaries(context, cases) {
     text: snapshot.text,
     contextText: snapshot.contextText,
     postKind: snapshot.postKind,
-    preview: snapshot.preview,
     hasMedia: moderationCase.targetType === 'post' || snapshot.imageKeys.length > 0,
   }));
 }

@@ -2,7 +2,7 @@ import { getRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { getVisiblePost } from '../posts/postAccessService.js';
 
-const EMPTY_SNAPSHOT = { contextText: null, postKind: null, preview: null, imageKeys: [] };
+const EMPTY_SNAPSHOT = { contextText: null, postKind: null, imageKeys: [] };
 
 export function getTargetPath({ targetType, targetId, parentId }) {
   return {
@@ -33,7 +33,6 @@ const CAPTURE_BY_TARGET_TYPE = {
       authorId: post.authorId,
       text: post.caption,
       postKind: post.kind,
-      preview: post.preview,
       imageKeys: post.media.map((item) => item.feedKey).filter(Boolean),
     };
   },

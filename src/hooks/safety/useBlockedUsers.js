@@ -1,6 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { getBlockImpact, listBlockedUsers, unblockUser } from '../../services/blockService';
 import { queryClient } from '../../stores/queryClient';
+import { describeBlockImpact } from '../../utils/blockImpact';
 import { usePagedQuery } from '../usePagedQuery';
 
 const queryKey = ['blockedUsers'];
@@ -13,11 +14,10 @@ export function useUnblockUser() {
   return useMutation({ mutationFn: unblockUser, onSuccess: invalidateBlockedUsers });
 }
 
-export function useBlockImpact(userId) {
-  return useQuery({
-    queryKey: ['blockImpact', userId],
-    queryFn: () => getBlockImpact(userId),
-    gcTime: 0,
+/** Loads the warning about subscriptions that blocking a user would end. */
+export function useBlockWarning() {
+  return useMutation({
+    mutationFn: async (userId) => describeBlockImpact(await getBlockImpact(userId)),
   });
 }
 

@@ -1,0 +1,33 @@
+import { Button } from '../../components/Button';
+import { UserRow } from '../../components/UserRow';
+import { confirmAction } from '../../hooks/overlays';
+import { useUnblockUser } from '../../hooks/safety/useBlockedUsers';
+
+export function BlockedUserRow({ user }) {
+  const unblocking = useUnblockUser();
+
+  async function confirmUnblock() {
+    const isConfirmed = await confirmAction({
+      title: `Unblock ${user.displayName}?`,
+      message: 'You’ll be able to see each other again. Follows don’t come back by themselves.',
+      confirmLabel: 'Unblock',
+    });
+    if (isConfirmed) unblocking.mutate(user.id);
+  }
+
+  return (
+    <UserRow
+      user={user}
+      trailing={
+        <Button
+          label="Unblock"
+          aria-label={`Unblock ${user.displayName}`}
+          variant="secondary"
+          isCompact
+          isLoading={unblocking.isPending}
+          onPress={confirmUnblock}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Clock from 'lucide-react-native/icons/clock';
+import Heart from 'lucide-react-native/icons/heart';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { useAccount } from '../../hooks/useAccount';
+import { formatCents, formatQuantity } from '../../utils/format';
+
+/** Shows the money that is at stake in a deletion. A suspended account cannot open the linked screens. */
+export function DeletionMoneySections({ summary }) {
+  const { balanceCents, reservedCents, credits, subscriberCount, subscriptions } = summary;
+  const navigation = useNavigation();
+  const isSuspended = Boolean(useAccount().suspendedAt);
+  const hasStake = [balanceCents, reservedCents, credits, subscriberCount].some((value) => value > 0);
+
+  return (
+    <>
+      {hasStake && (
+        <Section title="Before you go">
+          {balanceCents > 0 && (
+            <ListRow
+              icon={Banknote}
+              tone="earnings"
+              title={`${formatCents(balanceCents)} not paid out`}
+              subtitle={isSuspended ? 'Contact support about it first, or you lose it.' : 'Request it first, or you lose it. There’s no minimum.'}
+            />
+          )}
+          {balanceCents > 0 && !isSuspended && (
+            <Button label="Request final payout" variant="secondary" onPress={() => navigation.navigate('Payouts', { isFinal: true })} />
+          )}
+          {reservedCents > 0 && (
+            <ListRow icon={Clock} tone="earnings" title={`${formatCents(reservedCents)} payout in review`} subtitle="We still process it after you leave." />
+          )}
+          {credits > 0 && (
+            <ListRow icon={Heart} tone="credit" title={formatQuantity(credits, 'unspent love')} subtitle="Loves aren’t refunded or moved to a new account." />
+          )}
+          {subscriberCount > 0 && (
+            <ListRow icon={Users} title={formatQuantity(subscriberCount, 'subscriber')} subtitle="Their access ends, and we tell them to cancel." />
+          )}
+        </Section>
+      )}
+      {subscriptions.length > 0 && (
+        <Section title="Subscriptions to cancel">
+          <Notice icon={TriangleAlert} tone="credit" message="Deleting doesn’t cancel these. Cancel them in your app store, or it keeps charging you." />
+          {subscriptions.map(({ creatorId, creatorName, priceCents }) => (
+            <ListRow
+              key={creatorId}
+              icon={Star}
+              tone="credit"
+              title={creatorName}
+              subtitle={`${formatCents(priceCents)} a month`}
+              onPress={isSuspended ? undefined : () => navigation.navigate('Subscriptions')}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { expect, fixtures, test } from '../support/app.js';
+
+test('deleting an account names what is at stake, signs out and removes its posts', async ({ openApp }) => {
+  const user = await fixtures.createUserWithBalance(750, { credits: 40 });
+  const creator = await fixtures.createUser({ subPriceCents: 499 });
+  await fixtures.subscribe(user, creator.id);
+  const post = await fixtures.createPublishedPost({ author: user });
+  const page = await openApp(user, { route: 'Settings' });
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByRole('button', { name: `${creator.displayName} $4.99 a month` })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Request final payout' })).toBeVisible();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('You give up $7.50 in earnings and 40 unspent loves.')).toBeVisible();
+  await page.getByRole('button', { name: 'Delete forever' }).click();
+
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+  await expect.poll(() => fixtures.getDocument(`posts/${post.id}`)).toBeNull();
+});
+
+test('a hidden word hides a comment from the creator', async ({ openApp }) => {
+  const creator = await fixtures.createUser();
+  const post = await fixtures.createPublishedPost({ author: creator });
+  await fixtures.createComment(await fixtures.createUser(), post.id, 'What a SCAM');
+  const page = await openApp(creator, { route: 'HiddenWords' });
+
+  await page.getByLabel('Add a word, phrase or emoji').fill('scam');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+  await expect(page.getByLabel('Add a word, phrase or emoji')).toHaveValue('');
+  expect((await fixtures.call(creator, 'listComments', { postId: post.id })).items).toEqual([]);
+});
+
+test('signing out works offline', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser(), { route: 'Settings' });
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+});

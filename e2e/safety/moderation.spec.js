@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { expect, fixtures, navigate, test } from '../support/app.js';
+
+const getButton = (page, name) => page.getByRole('button', { name }).last();
+
+async function createReportedPost() {
+  const author = await fixtures.createUser();
+  const post = await fixtures.createPublishedPost({ author, caption: `Spam ${randomUUID()}` });
+  const target = { targetType: 'post', targetId: post.id };
+  const { id: caseId } = await fixtures.createReport(await fixtures.createUser(), target);
+  return { author, post, caseId };
+}
+
+test('a viewer reports a post and blocks its author in the same step', async ({ openApp }) => {
+  const viewer = await fixtures.createUser();
+  const post = await fixtures.createPublishedPost();
+  const params = { targetType: 'post', targetId: post.id, userId: post.authorId };
+  const page = await openApp(viewer, { route: 'Report', params });
+
+  await getButton(page, 'Spam or scams').click();
+  await page.getByRole('switch', { name: 'Also block this account' }).click();
+  await page.getByLabel('Anything we should know?').fill('Sells followers');
+  await getButton(page, 'Report and block').click();
+
+  await expect(page.getByText('Report sent and account blocked')).toBeVisible();
+  expect(await fixtures.listDocuments('reports')).toContainEqual(
+    expect.objectContaining({ targetId: post.id, reason: 'spam', details: 'Sells followers' }),
+  );
+  expect(await fixtures.getDocument(`userBlocks/${viewer.id}_${post.authorId}`)).not.toBeNull();
+});
+
+test('a moderator removes a reported post, and its author reads why', async ({ openApp }) => {
+  const { author, post } = await createReportedPost();
+  const moderator = await fixtures.createUser({ role: 'moderator' });
+  const page = await openApp(moderator, { route: 'Settings' });
+
+  await getButton(page, 'Moderation').click();
+  await page.getByText(post.caption).last().click();
+  await getButton(page, 'Show media').click();
+  await expect(page.getByRole('img', { name: 'Reported image' })).toBeVisible();
+  await getButton(page, 'Remove post').click();
+  await page.getByLabel('Note to the author').fill('Selling followers is a scam');
+  await getButton(page, 'Confirm and notify').click();
+  await expect(getButton(page, 'Restore post')).toBeVisible();
+
+  const authorPage = await openApp(author, { route: 'AccountStatus' });
+  await expect(authorPage.getByText('Your post was removed')).toBeVisible();
+  await expect(authorPage.getByText('Selling followers is a scam')).toBeVisible();
+});
+
+test('a suspended user appeals, and returns when a moderator agrees', async ({ openApp }) => {
+  const { author, caseId } = await createReportedPost();
+  const moderator = await fixtures.createUser({ role: 'moderator' });
+  const [authorPage, moderatorPage] = await Promise.all([openApp(author), openApp(moderator)]);
+  await fixtures.applySanction(moderator, caseId, 'suspension');
+
+  await expect(authorPage.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
+  await getButton(authorPage, 'Appeal').click();
+  await authorPage.getByLabel('Why was this a mistake?').fill('It was satire');
+  await getButton(authorPage, 'Send appeal').click();
+  await expect(authorPage.getByText('Appeal in review')).toBeVisible();
+
+  await navigate(moderatorPage, 'ModerationCase', { caseId });
+  await expect(moderatorPage.getByText('It was satire')).toBeVisible();
+  await getButton(moderatorPage, 'Lift suspension').click();
+  await getButton(moderatorPage, 'Reverse decision').click();
+
+  await expect(authorPage.getByRole('tab', { name: 'Home' })).toBeVisible();
+});

@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fixtures, renderApp } from '../../../../test/support/renderApp';
+
+async function createReportedPost() {
+  const author = await fixtures.createUser();
+  const post = await fixtures.createPublishedPost({ author, caption: 'Buy followers' });
+  const target = { targetType: 'post', targetId: post.id };
+  const { id: caseId } = await fixtures.createReport(await fixtures.createUser(), target);
+  return { author, caseId, moderator: await fixtures.createUser({ role: 'moderator' }) };
+}
+
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+
+test('each safety row of Settings opens its screen', async () => {
+  await renderApp({ user: await fixtures.createUser(), route: 'Settings' });
+  const expectedTextByRow = {
+    'Blocked accounts': 'You haven’t blocked anyone',
+    'Hidden words': 'No hidden words yet',
+    'Account status': 'You’re in good standing',
+    'Community guidelines': 'No quiet penalties',
+    Credits: 'Aitzol Berasategi',
+    'Delete account': 'Your profile and posts are erased',
+  };
+
+  for (const [rowTitle, expectedText] of Object.entries(expectedTextByRow)) {
+    await pressText(rowTitle);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  }
+});
+
+test('an ordinary user has no access to the staff screens', async () => {
+  const { author } = await createReportedPost();
+  const { navigate } = await renderApp({ user: author, route: 'Settings' });
+  expect(screen.queryByText('Moderation')).toBeNull();
+
+  await navigate('Moderation');
+
+  expect(await screen.findByText('Only Fondly staff can do that.')).toBeOnTheScreen();
+});
+
+test('a report is sent with the chosen reason', async () => {
+  const [user, other] = await Promise.all([fixtures.createUser(), fixtures.createUser()]);
+  const params = { targetType: 'user', targetId: other.id, userId: other.id };
+  await renderApp({ user, route: 'Report', params });
+
+  await pressText('Hate speech');
+  await pressText('Send report');
+
+  await screen.findByText(/Report sent/);
+  expect(await fixtures.listDocuments('reports')).toContainEqual(
+    expect.objectContaining({ targetId: other.id, reason: 'hate' }),
+  );
+});
+
+test('a suspension appears in the audit log', async () => {
+  const { author, caseId, moderator } = await createReportedPost();
+  const { navigate } = await renderApp({ user: moderator, route: 'ModerationCase', params: { caseId } });
+
+  await pressText('Suspend account');
+  await pressText('Confirm and notify');
+  await screen.findByText('Lift suspension');
+  await navigate('AuditLog');
+
+  expect(await screen.findByText(`Suspended @${author.handle}`)).toBeOnTheScreen();
+});
+
+test('a suspended user cannot send an empty appeal', async () => {
+  const { author, caseId, moderator } = await createReportedPost();
+  await fixtures.applySanction(moderator, caseId, 'suspension');
+  await renderApp({ user: author });
+
+  await pressText('Appeal');
+
+  expect(await screen.findByRole('button', { name: 'Send appeal' })).toBeDisabled();
+});

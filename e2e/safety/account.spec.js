@@ -1,6 +1,8 @@
 import { expect, fixtures, test } from '../support/app.js';
 
-test('deleting an account names what is at stake, signs out and removes its posts', async ({ openApp }) => {
+test('deleting an account names what is at stake, signs out and removes its posts', async ({
+  openApp,
+}) => {
   const user = await fixtures.createUserWithBalance(750, { credits: 40 });
   const creator = await fixtures.createUser({ subPriceCents: 499 });
   await fixtures.subscribe(user, creator.id);
@@ -8,7 +10,9 @@ test('deleting an account names what is at stake, signs out and removes its post
   const page = await openApp(user, { route: 'Settings' });
 
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await expect(page.getByRole('button', { name: `${creator.displayName} $4.99 a month` })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: `${creator.displayName} $4.99 a month` }),
+  ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Request final payout' })).toBeVisible();
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('You give up $7.50 in earnings and 40 unspent loves.')).toBeVisible();

@@ -14,14 +14,19 @@ test('a block empties the open feed of the blocked user', async ({ openApp }) =>
   await expect(page.getByText(creator.displayName)).toBeHidden();
 });
 
-test('a creator is warned before blocking a subscriber, and can unblock them', async ({ openApp }) => {
+test('a creator is warned before blocking a subscriber, and can unblock them', async ({
+  openApp,
+}) => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
   const subscriber = await fixtures.createUser();
   await fixtures.subscribe(subscriber, creator.id);
   const page = await openApp(creator, { route: 'Profile', params: { userId: subscriber.id } });
 
   await page.getByRole('button', { name: /More/ }).last().click();
-  await page.getByText(/^Block/).last().click();
+  await page
+    .getByText(/^Block/)
+    .last()
+    .click();
   await expect(page.getByText('They subscribe to you')).toBeVisible();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(page.getByText(`${subscriber.displayName} is blocked`)).toBeVisible();

@@ -54,7 +54,9 @@ test('a suspended user appeals, and returns when a moderator agrees', async ({ o
   const [authorPage, moderatorPage] = await Promise.all([openApp(author), openApp(moderator)]);
   await fixtures.applySanction(moderator, caseId, 'suspension');
 
-  await expect(authorPage.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
+  await expect(
+    authorPage.getByRole('heading', { name: 'Your account is suspended' }),
+  ).toBeVisible();
   await getButton(authorPage, 'Appeal').click();
   await authorPage.getByLabel('Why was this a mistake?').fill('It was satire');
   await getButton(authorPage, 'Send appeal').click();

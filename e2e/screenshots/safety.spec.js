@@ -23,7 +23,9 @@ test('settings', async ({ openApp }) => {
     await navigate(page, route);
     await captureWhenShown(page, text, name);
   }
-  await page.getByLabel('Add a word').fill(`scam, free followers, 🤮, احتيال, ${'very long '.repeat(8)}`);
+  await page
+    .getByLabel('Add a word')
+    .fill(`scam, free followers, 🤮, احتيال, ${'very long '.repeat(8)}`);
   await getButton(page, /^Add$/).click();
   await captureWhenShown(page, '5 hidden', 'hidden-words');
 });
@@ -31,7 +33,9 @@ test('settings', async ({ openApp }) => {
 test('reporting and blocking', async ({ openApp }) => {
   const user = await fixtures.createUser({ credits: 1280 });
   await fixtures.subscribe(user, 'noor_cooks');
-  const longName = await fixtures.createUser({ displayName: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff' });
+  const longName = await fixtures.createUser({
+    displayName: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff',
+  });
   for (const id of [longName.id, 'growfast', 'jonas']) await fixtures.blockUser(user, id);
   const params = { targetType: 'user', targetId: 'noor_cooks', userId: 'noor_cooks' };
   const page = await openApp(user, { route: 'Report', params });
@@ -41,7 +45,10 @@ test('reporting and blocking', async ({ openApp }) => {
   await page.getByRole('switch').last().click();
   await captureWhenShown(page, 'You subscribe to them', 'report-details');
 
-  await takeStateScreenshots(page, 'safety/blocked', { route: 'BlockedUsers', callable: 'listBlockedUsers' });
+  await takeStateScreenshots(page, 'safety/blocked', {
+    route: 'BlockedUsers',
+    callable: 'listBlockedUsers',
+  });
   await captureWhenShown(page, 'GrowFast', 'blocked');
 
   await navigate(page, 'DeleteAccount');
@@ -72,7 +79,10 @@ test('moderation', async ({ openApp }) => {
 });
 
 test('suspension', async ({ openApp }) => {
-  const user = await fixtures.createUser({ displayName: 'Fast Cash', bio: 'Double your money in a day' });
+  const user = await fixtures.createUser({
+    displayName: 'Fast Cash',
+    bio: 'Double your money in a day',
+  });
   const report = { targetType: 'user', targetId: user.id };
   const { id: caseId } = await fixtures.createReport({ id: 'sam' }, report);
   await fixtures.applySanction({ id: 'robin', role: 'moderator' }, caseId, 'suspension');

@@ -1,11 +1,10 @@
 import { TARGET_NOUNS } from '../../functions/common/moderation';
-import { POST_KINDS } from '../../functions/common/postKinds';
 import { capitalizeWord } from './format';
 
 export const DELETED_USER = { displayName: 'Deleted account' };
 
 export function describeTarget({ targetType, postKind }) {
-  return postKind ? POST_KINDS[postKind].label : capitalizeWord(TARGET_NOUNS[targetType]);
+  return capitalizeWord(postKind?.replace('_', ' ') ?? TARGET_NOUNS[targetType]);
 }
 
 /** Returns the words that staff see for a sanction: its button, its effect, its result and its undoing. */
@@ -13,7 +12,8 @@ export function getSanctionLabels({ type, targetType }) {
   if (type === 'suspension') {
     return {
       action: 'Suspend account',
-      effect: 'They lose access at once and any live room ends. Their posts stay unless you remove them.',
+      effect:
+        'They lose access at once and any live room ends. Their posts stay unless you remove them.',
       result: 'Account suspended',
       reversal: 'Lift suspension',
     };

@@ -25,7 +25,8 @@ async function listRenewingSubscriptions({ db, clock }, subscriberId) {
   const query = db.collection('subscriptions').where('subscriberId', '==', subscriberId);
   const subscriptions = (await queryRecords(query)).filter(
     (subscription) =>
-      subscription.state !== 'cancelled' && getSubscriptionStatus(subscription, clock.now()) !== 'ended',
+      subscription.state !== 'cancelled' &&
+      getSubscriptionStatus(subscription, clock.now()) !== 'ended',
   );
   const creators = await getRecordsById(
     db.collection('users'),

@@ -53,7 +53,11 @@ export function AuditLogScreen({ navigation }) {
         query={logQuery}
         renderItem={renderEntry}
         emptyView={
-          <EmptyView icon={ScrollText} title="Nothing logged yet" message="Every staff action is recorded here." />
+          <EmptyView
+            icon={ScrollText}
+            title="Nothing logged yet"
+            message="Every staff action is recorded here."
+          />
         }
       />
     </ScreenLayout>

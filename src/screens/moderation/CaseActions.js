@@ -55,7 +55,9 @@ export function CaseActions({ moderationCase }) {
           tone="danger"
           title={getSanctionLabels({ type, targetType }).action}
           subtitle={type === 'sessionEnd' && `Live now: ${liveSessionTitle}`}
-          onPress={() => navigation.navigate('Sanction', { caseId, type, targetType, reason: reasons[0] })}
+          onPress={() =>
+            navigation.navigate('Sanction', { caseId, type, targetType, reason: reasons[0] })
+          }
         />
       ))}
       {state === 'open' && (

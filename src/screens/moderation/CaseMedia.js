@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { MediaImage } from '../../components/MediaImage';
 import { Notice } from '../../components/Notice';
-import { useScreenCaptureBlock } from '../../hooks/playback/useScreenCaptureBlock';
 import { colors, radii } from '../../theme';
 import { CasePlayer } from './CasePlayer';
 
 /** Reported media can be exclusive or harmful, so it is neither cached on disk nor capturable. */
 export function CaseMedia({ items }) {
-  useScreenCaptureBlock(true);
   if (items.length === 0) return <Notice message="The media is no longer stored." />;
 
   return items.map(({ type, link, altText }) =>

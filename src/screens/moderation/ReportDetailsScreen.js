@@ -31,7 +31,9 @@ export function ReportDetailsScreen({ navigation, route }) {
   function submitReport() {
     const report = { targetType, targetId, parentId, reason, details };
     const onSuccess = () => {
-      showToast(`Report sent${shouldBlock ? ' and account blocked' : ''}. We’ll tell you the outcome.`);
+      showToast(
+        `Report sent${shouldBlock ? ' and account blocked' : ''}. We’ll tell you the outcome.`,
+      );
       allowLeaving();
       navigation.goBack();
     };

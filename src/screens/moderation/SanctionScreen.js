@@ -49,7 +49,12 @@ export function SanctionScreen({ navigation, route }) {
       <Section title="Guideline broken">
         <View style={styles.reasons}>
           {Object.entries(GUIDELINES).map(([value, { title }]) => (
-            <Chip key={value} label={title} isSelected={value === reason} onPress={() => setReason(value)} />
+            <Chip
+              key={value}
+              label={title}
+              isSelected={value === reason}
+              onPress={() => setReason(value)}
+            />
           ))}
         </View>
       </Section>

@@ -20,7 +20,12 @@ export function AccountExitSection() {
         trailing={isPending && <ActivityIndicator color={colors.accent} />}
         onPress={confirmSignOut}
       />
-      <ListRow icon={Trash2} tone="danger" title="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
+      <ListRow
+        icon={Trash2}
+        tone="danger"
+        title="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Section>
   );
 }

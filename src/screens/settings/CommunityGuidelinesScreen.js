@@ -20,9 +20,24 @@ export function CommunityGuidelinesScreen() {
         ))}
       </Section>
       <Section title="How we enforce them">
-        <ListRow icon={Flag} tone="earnings" title="A person reviews every report" subtitle="The number of reports never hides anything." />
-        <ListRow icon={Eye} tone="earnings" title="No quiet penalties" subtitle="We never lower your reach. If we remove something, we tell you what and why." />
-        <ListRow icon={Undo2} tone="earnings" title="You can appeal" subtitle="Every decision can be appealed once, from Account status in Settings." />
+        <ListRow
+          icon={Flag}
+          tone="earnings"
+          title="A person reviews every report"
+          subtitle="The number of reports never hides anything."
+        />
+        <ListRow
+          icon={Eye}
+          tone="earnings"
+          title="No quiet penalties"
+          subtitle="We never lower your reach. If we remove something, we tell you what and why."
+        />
+        <ListRow
+          icon={Undo2}
+          tone="earnings"
+          title="You can appeal"
+          subtitle="Every decision can be appealed once, from Account status in Settings."
+        />
       </Section>
     </ScreenLayout>
   );

@@ -13,7 +13,11 @@ const CC0 = { name: 'CC0', url: 'https://creativecommons.org/publicdomain/zero/1
 
 // Mirrors assets/welcome/CREDITS.md.
 const PHOTO_CREDITS = [
-  { author: 'Aitzol Berasategi', works: 'Autumn ridge, forest stream, mountain trail, summit sunset, two dogs', license: CC_BY },
+  {
+    author: 'Aitzol Berasategi',
+    works: 'Autumn ridge, forest stream, mountain trail, summit sunset, two dogs',
+    license: CC_BY,
+  },
   { author: 'Trevor “Freespace”', works: 'Fig bowl, paint brushes', license: CC_BY },
   { author: 'Jakub Mede', works: 'Drum room', license: CC_BY },
   { author: 'Clemens Engelhardt', works: 'Dandelion', license: CC0 },
@@ -26,7 +30,8 @@ export function CreditsScreen() {
   return (
     <ScreenLayout title="Credits" isScrollable>
       <AppText color="textMuted">
-        The photos on the welcome screen were cropped, resized and recompressed. Tap one to read its license.
+        The photos on the welcome screen were cropped, resized and recompressed. Tap one to read its
+        license.
       </AppText>
       <Section title="Photos">
         {PHOTO_CREDITS.map(({ author, works, license }) => (
@@ -40,8 +45,16 @@ export function CreditsScreen() {
         ))}
       </Section>
       <Section title="Type and icons">
-        <ListRow icon={Type} title="Quicksand" subtitle="The Quicksand Project Authors · SIL Open Font License 1.1" />
-        <ListRow icon={Shapes} title="Lucide" subtitle="Lucide Icons and Contributors · ISC License" />
+        <ListRow
+          icon={Type}
+          title="Quicksand"
+          subtitle="The Quicksand Project Authors · SIL Open Font License 1.1"
+        />
+        <ListRow
+          icon={Shapes}
+          title="Lucide"
+          subtitle="Lucide Icons and Contributors · ISC License"
+        />
       </Section>
     </ScreenLayout>
   );

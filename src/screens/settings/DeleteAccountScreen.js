@@ -63,9 +63,21 @@ export function DeleteAccountScreen() {
           <>
             <DeletionMoneySections summary={summary} />
             <Section title="What happens">
-              <ListRow icon={ImageOff} title="Your profile and posts are erased" subtitle="So are your follows. Your handle and sign-in address become free to use again." />
-              <ListRow icon={MessageCircle} title="Comments and chat lose your name" subtitle="They stay where you wrote them, shown as from a deleted account." />
-              <ListRow icon={Receipt} title="Some records are kept" subtitle="Purchases, earnings and payouts, and any moderation records." />
+              <ListRow
+                icon={ImageOff}
+                title="Your profile and posts are erased"
+                subtitle="So are your follows. Your handle and sign-in address become free to use again."
+              />
+              <ListRow
+                icon={MessageCircle}
+                title="Comments and chat lose your name"
+                subtitle="They stay where you wrote them, shown as from a deleted account."
+              />
+              <ListRow
+                icon={Receipt}
+                title="Some records are kept"
+                subtitle="Purchases, earnings and payouts, and any moderation records."
+              />
             </Section>
           </>
         )}

@@ -17,7 +17,9 @@ export function DeletionMoneySections({ summary }) {
   const { balanceCents, reservedCents, credits, subscriberCount, subscriptions } = summary;
   const navigation = useNavigation();
   const isSuspended = Boolean(useAccount().suspendedAt);
-  const hasStake = [balanceCents, reservedCents, credits, subscriberCount].some((value) => value > 0);
+  const hasStake = [balanceCents, reservedCents, credits, subscriberCount].some(
+    (value) => value > 0,
+  );
 
   return (
     <>
@@ -28,26 +30,52 @@ export function DeletionMoneySections({ summary }) {
               icon={Banknote}
               tone="earnings"
               title={`${formatCents(balanceCents)} not paid out`}
-              subtitle={isSuspended ? 'Contact support about it first, or you lose it.' : 'Request it first, or you lose it. There’s no minimum.'}
+              subtitle={
+                isSuspended
+                  ? 'Contact support about it first, or you lose it.'
+                  : 'Request it first, or you lose it. There’s no minimum.'
+              }
             />
           )}
           {balanceCents > 0 && !isSuspended && (
-            <Button label="Request final payout" variant="secondary" onPress={() => navigation.navigate('Payouts', { isFinal: true })} />
+            <Button
+              label="Request final payout"
+              variant="secondary"
+              onPress={() => navigation.navigate('Payouts', { isFinal: true })}
+            />
           )}
           {reservedCents > 0 && (
-            <ListRow icon={Clock} tone="earnings" title={`${formatCents(reservedCents)} payout in review`} subtitle="We still process it after you leave." />
+            <ListRow
+              icon={Clock}
+              tone="earnings"
+              title={`${formatCents(reservedCents)} payout in review`}
+              subtitle="We still process it after you leave."
+            />
           )}
           {credits > 0 && (
-            <ListRow icon={Heart} tone="credit" title={formatQuantity(credits, 'unspent love')} subtitle="Loves aren’t refunded or moved to a new account." />
+            <ListRow
+              icon={Heart}
+              tone="credit"
+              title={formatQuantity(credits, 'unspent love')}
+              subtitle="Loves aren’t refunded or moved to a new account."
+            />
           )}
           {subscriberCount > 0 && (
-            <ListRow icon={Users} title={formatQuantity(subscriberCount, 'subscriber')} subtitle="Their access ends, and we tell them to cancel." />
+            <ListRow
+              icon={Users}
+              title={formatQuantity(subscriberCount, 'subscriber')}
+              subtitle="Their access ends, and we tell them to cancel."
+            />
           )}
         </Section>
       )}
       {subscriptions.length > 0 && (
         <Section title="Subscriptions to cancel">
-          <Notice icon={TriangleAlert} tone="credit" message="Deleting doesn’t cancel these. Cancel them in your app store, or it keeps charging you." />
+          <Notice
+            icon={TriangleAlert}
+            tone="credit"
+            message="Deleting doesn’t cancel these. Cancel them in your app store, or it keeps charging you."
+          />
           {subscriptions.map(({ creatorId, creatorName, priceCents }) => (
             <ListRow
               key={creatorId}

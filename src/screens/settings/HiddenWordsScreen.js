@@ -66,17 +66,33 @@ export function HiddenWordsScreen() {
               onChangeText={setDraft}
               onSubmitEditing={addWords}
               trailing={
-                <IconButton icon={Plus} label="Add" color="accent" isDisabled={!canAdd} onPress={addWords} style={styles.add} />
+                <IconButton
+                  icon={Plus}
+                  label="Add"
+                  color="accent"
+                  isDisabled={!canAdd}
+                  onPress={addWords}
+                  style={styles.add}
+                />
               }
             />
             {words.length === 0 ? (
-              <EmptyView icon={MessageSquareOff} title="No hidden words yet" message="Capitals and accents don’t matter." />
+              <EmptyView
+                icon={MessageSquareOff}
+                title="No hidden words yet"
+                message="Capitals and accents don’t matter."
+              />
             ) : (
               <Section title={`${words.length} hidden`}>
                 <View style={styles.words}>
                   {words.map((word) => (
                     <View key={word} style={styles.word}>
-                      <Chip icon={X} label={word} aria-label={`Remove ${word}`} onPress={() => removeWord(word)} />
+                      <Chip
+                        icon={X}
+                        label={word}
+                        aria-label={`Remove ${word}`}
+                        onPress={() => removeWord(word)}
+                      />
                     </View>
                   ))}
                 </View>

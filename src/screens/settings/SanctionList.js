@@ -16,9 +16,17 @@ export function SanctionList(listProps) {
       query={sanctionsQuery}
       skeleton={<CardsSkeleton />}
       renderItem={({ item: sanction }) => (
-        <SanctionCard sanction={sanction} title={describeSanction(sanction)} excerpt={sanction.excerpt}>
+        <SanctionCard
+          sanction={sanction}
+          title={describeSanction(sanction)}
+          excerpt={sanction.excerpt}
+        >
           {sanction.state === 'active' && !sanction.appeal && (
-            <Button label="Appeal" variant="secondary" onPress={() => navigation.navigate('Appeal', { sanction })} />
+            <Button
+              label="Appeal"
+              variant="secondary"
+              onPress={() => navigation.navigate('Appeal', { sanction })}
+            />
           )}
         </SanctionCard>
       )}

@@ -18,8 +18,18 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 // A row opens either `route` or the configured `link`.
 export const STAFF_ROWS = [
-  { icon: Gavel, title: 'Moderation', subtitle: 'Reports, appeals and the audit log', route: 'Moderation' },
-  { icon: Banknote, title: 'Payout review', subtitle: 'Pay or reject requests', route: 'PayoutReview' },
+  {
+    icon: Gavel,
+    title: 'Moderation',
+    subtitle: 'Reports, appeals and the audit log',
+    route: 'Moderation',
+  },
+  {
+    icon: Banknote,
+    title: 'Payout review',
+    subtitle: 'Pay or reject requests',
+    route: 'PayoutReview',
+  },
 ];
 
 export const ACTIVITY_ROWS = [
@@ -30,15 +40,43 @@ export const ACTIVITY_ROWS = [
 ];
 
 export const MONEY_ROWS = [
-  { icon: ChartColumn, tone: 'earnings', title: 'Creator dashboard', subtitle: 'Your price, earnings and payouts', route: 'Dashboard' },
-  { icon: Wallet, tone: 'credit', title: 'Wallet', subtitle: 'Your loves and purchases', route: 'Wallet' },
-  { icon: Star, tone: 'credit', title: 'Manage subscriptions', subtitle: 'Renewal dates and how to cancel', route: 'Subscriptions' },
+  {
+    icon: ChartColumn,
+    tone: 'earnings',
+    title: 'Creator dashboard',
+    subtitle: 'Your price, earnings and payouts',
+    route: 'Dashboard',
+  },
+  {
+    icon: Wallet,
+    tone: 'credit',
+    title: 'Wallet',
+    subtitle: 'Your loves and purchases',
+    route: 'Wallet',
+  },
+  {
+    icon: Star,
+    tone: 'credit',
+    title: 'Manage subscriptions',
+    subtitle: 'Renewal dates and how to cancel',
+    route: 'Subscriptions',
+  },
 ];
 
 export const SAFETY_ROWS = [
   { icon: Ban, title: 'Blocked accounts', route: 'BlockedUsers' },
-  { icon: MessageSquareOff, title: 'Hidden words', subtitle: 'Filter comments and chat on your content', route: 'HiddenWords' },
-  { icon: ShieldCheck, title: 'Account status', subtitle: 'Removals and appeals', route: 'AccountStatus' },
+  {
+    icon: MessageSquareOff,
+    title: 'Hidden words',
+    subtitle: 'Filter comments and chat on your content',
+    route: 'HiddenWords',
+  },
+  {
+    icon: ShieldCheck,
+    title: 'Account status',
+    subtitle: 'Removals and appeals',
+    route: 'AccountStatus',
+  },
   { icon: BookOpen, title: 'Community guidelines', route: 'CommunityGuidelines' },
 ];
 

@@ -23,6 +23,12 @@ export function removeCachedPosts(isRemoved) {
   );
 }
 
+/** Returns a cached card of the post from any list, or undefined. */
+export function findCachedPost(postId) {
+  const cachedData = queryClient.getQueriesData({ queryKey: [POSTS_QUERY_KEY] });
+  return cachedData.flatMap(([, data]) => listPostCards(data)).find(({ id }) => id === postId);
+}
+
 export function invalidatePosts() {
   return queryClient.invalidateQueries({ queryKey: [POSTS_QUERY_KEY] });
 }
@@ -48,4 +54,9 @@ function mapPostCards(value, mapPost) {
   return Object.fromEntries(
     Object.entries(value).map(([key, child]) => [key, mapPostCards(child, mapPost)]),
   );
+}
+
+function listPostCards(value) {
+  if (value === null || typeof value !== 'object') return [];
+  return isPostCard(value) ? [value] : Object.values(value).flatMap(listPostCards);
 }

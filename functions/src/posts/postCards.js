@@ -5,15 +5,12 @@ import { getPostAccessLevels } from './postAccessService.js';
 
 /** Turns post records into what every list and Post Detail return. Hidden posts are dropped. */
 export async function assemblePostCards(context, caller, posts) {
-  const [accessLevels, loves] = await Promise.all([
+  const { db } = context;
+  const [accessLevels, lovedPostIds, savedPostIds] = await Promise.all([
     getPostAccessLevels(context, caller, posts),
-    queryRecordsIn(
-      context.db.collection('loves').where('fromUserId', '==', caller.id),
-      'postId',
-      posts.map((post) => post.id),
-    ),
+    findPostIds(db.collection('loves').where('fromUserId', '==', caller.id), posts),
+    findPostIds(db.collection(`users/${caller.id}/savedPosts`), posts),
   ]);
-  const lovedPostIds = new Set(loves.map((love) => love.postId));
 
   return Promise.all(
     posts
@@ -22,10 +19,17 @@ export async function assemblePostCards(context, caller, posts) {
         createPostCard(context, post, {
           isLocked: accessLevels.get(post.id) === 'preview',
           isLoved: lovedPostIds.has(post.id),
+          isSaved: savedPostIds.has(post.id),
           isOwn: post.authorId === caller.id,
         }),
       ),
   );
+}
+
+/** Returns the ids of the `posts` that a document of `query` names in its `postId`. */
+async function findPostIds(query, posts) {
+  const postIds = posts.map((post) => post.id);
+  return new Set((await queryRecordsIn(query, 'postId', postIds)).map(({ postId }) => postId));
 }
 
 /** Lists its fields one by one, so that a new field of a post is private until it is added here. */

@@ -1,3 +1,37 @@
-export function PostFeed() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+import { PagedList } from '../../components/PagedList';
+import { PostSkeleton } from '../../components/post/PostSkeleton';
+import { useIsAutoplayOn } from '../../hooks/playback/useIsAutoplayOn';
+import { useViewedPosts } from '../../hooks/playback/useViewedPosts';
+import { spacing } from '../../theme';
+import { PostCard } from './PostCard';
+
+const getMediaType = (post) => post.media[0]?.type ?? 'locked';
+
+/** A `PagedList` of post cards, in which the first visible video plays. */
+export function PostFeed({ query, source, ...listProps }) {
+  const isAutoplayOn = useIsAutoplayOn();
+  const { visiblePosts, viewabilityProps } = useViewedPosts(query.data, source);
+  const playingPostId =
+    isAutoplayOn && visiblePosts.find((post) => getMediaType(post) === 'video')?.id;
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={({ item }) => (
+        <PostCard post={item} source={source} shouldPlay={item.id === playingPostId} />
+      )}
+      getItemType={getMediaType}
+      ItemSeparatorComponent={CardSeparator}
+      skeleton={<PostSkeleton />}
+      {...viewabilityProps}
+      {...listProps}
+    />
+  );
 }
+
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({ separator: { height: spacing.lg } });

@@ -1,1 +1,5 @@
-export const storyRoutes = [];
+import { StoryViewerScreen } from './StoryViewerScreen';
+
+export const storyRoutes = [
+  { name: 'StoryViewer', component: StoryViewerScreen, presentation: 'fullScreen' },
+];

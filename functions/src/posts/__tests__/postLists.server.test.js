@@ -55,3 +55,12 @@ test('a saved post that was deleted is omitted', async () => {
 
   expect(await listIds(viewer, 'listSavedPosts')).toEqual([]);
 });
+
+test('a card is marked as saved only for the user who saved it', async () => {
+  const [viewer, post] = await Promise.all([fixtures.createUser(), fixtures.createPublishedPost()]);
+
+  await fixtures.savePost(viewer, post.id);
+
+  expect((await callAs(viewer, 'getPost', { postId: post.id })).isSaved).toBe(true);
+  expect((await callAs({ id: post.authorId }, 'getPost', { postId: post.id })).isSaved).toBe(false);
+});

@@ -1,0 +1,39 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
+
+/** Fills its parent with swipeable pages. Only the current page and its neighbors are rendered. */
+export function HorizontalPager({ pageCount, index, onIndexChange, renderPage, isLocked }) {
+  const [size, handleLayout] = useLayoutSize();
+  const scrollRef = useRef(null);
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    const nearestIndex = Math.round(contentOffset.x / size.width);
+    onIndexChange(Math.min(pageCount - 1, Math.max(0, nearestIndex)));
+  }
+
+  return (
+    <View onLayout={handleLayout} style={StyleSheet.absoluteFill}>
+      {size && (
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          pagingEnabled
+          scrollEnabled={!isLocked}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={handleScroll}
+          onContentSizeChange={() =>
+            scrollRef.current.scrollTo({ x: index * size.width, animated: false })
+          }
+        >
+          {Array.from({ length: pageCount }, (_, pageIndex) => (
+            <View key={pageIndex} style={size}>
+              {Math.abs(pageIndex - index) <= 1 && renderPage(pageIndex, size)}
+            </View>
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { findHashtags } from '../../functions/common/hashtags';
+import { normalizeHandle, validateHandle } from '../../functions/common/handle';
+
+// The lookbehind excludes email addresses and URL paths.
+const MENTION_PATTERN = /(?<![\p{L}\p{N}_/@])@[\p{L}\p{N}_]+/gu;
+
+/** Splits a caption into consecutive `{ text, start, tag?, handle? }` segments. */
+export function splitCaption(caption) {
+  const links = [...findHashtags(caption), ...findMentions(caption)].sort(
+    (first, second) => first.start - second.start,
+  );
+  const segments = [];
+  let offset = 0;
+  for (const { start, end, ...target } of links) {
+    segments.push({ text: caption.slice(offset, start), start: offset });
+    segments.push({ text: caption.slice(start, end), start, ...target });
+    offset = end;
+  }
+  segments.push({ text: caption.slice(offset), start: offset });
+  return segments.filter(({ text }) => text !== '');
+}
+
+function findMentions(caption) {
+  return [...caption.matchAll(MENTION_PATTERN)]
+    .map(({ 0: text, index }) => ({
+      handle: normalizeHandle(text),
+      start: index,
+      end: index + text.length,
+    }))
+    .filter(({ handle }) => validateHandle(handle) === null);
+}

@@ -27,7 +27,9 @@ export function updatePost({ db, events }, caller, { postId, ...input }) {
 }
 
 function createChanges(input) {
-  const changes = Object.fromEntries(Object.entries(input).filter(([, value]) => value !== null && value !== undefined));
+  const changes = Object.fromEntries(
+    Object.entries(input).filter(([, value]) => value !== null && value !== undefined),
+  );
   if (Object.keys(changes).length === 0) {
     const message = 'one of caption, access and areCommentsEnabled is required';
     throw createRefusal('invalid-argument', 'invalid-input', message);

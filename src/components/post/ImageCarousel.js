@@ -55,6 +55,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrimLight,
     borderRadius: radii.full,
   },
-  dot: { width: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.white, opacity: 0.5 },
+  dot: {
+    width: 6,
+    height: 6,
+    borderRadius: radii.full,
+    backgroundColor: colors.white,
+    opacity: 0.5,
+  },
   activeDot: { width: 16, opacity: 1 },
 });

@@ -3,9 +3,9 @@ import { spacing } from '../../theme';
 import { RowsSkeleton } from '../RowsSkeleton';
 import { Skeleton } from '../Skeleton';
 
-export function PostSkeleton({ postCount = 2, style }) {
+export function PostSkeleton({ postCount = 2 }) {
   return Array.from({ length: postCount }, (_, index) => (
-    <View key={index} style={[styles.post, style]}>
+    <View key={index} style={styles.post}>
       <RowsSkeleton rowCount={1} />
       <Skeleton radius="media" style={styles.media} />
       <Skeleton width="80%" height={14} />
@@ -15,6 +15,6 @@ export function PostSkeleton({ postCount = 2, style }) {
 }
 
 const styles = StyleSheet.create({
-  post: { gap: spacing.sm, marginBottom: spacing.xl },
+  post: { gap: spacing.sm, marginHorizontal: spacing.gutter, marginBottom: spacing.xl },
   media: { aspectRatio: 5 / 4, marginBottom: spacing.xs },
 });

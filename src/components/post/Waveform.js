@@ -13,7 +13,10 @@ export function Waveform({ levels, fraction, height }) {
         const barHeight = Math.max(MIN_BAR_HEIGHT, level * height);
         const isPlayed = index < fraction * BAR_COUNT;
         return (
-          <View key={index} style={[styles.bar, { height: barHeight }, isPlayed && styles.played]} />
+          <View
+            key={index}
+            style={[styles.bar, { height: barHeight }, isPlayed && styles.played]}
+          />
         );
       })}
     </View>

@@ -31,7 +31,11 @@ export function StoryRing({ user, name, state, label, onPress }) {
           </View>
         )}
       </View>
-      <AppText variant="caption" color={state === 'unseen' ? 'text' : 'textMuted'} numberOfLines={1}>
+      <AppText
+        variant="caption"
+        color={state === 'unseen' ? 'text' : 'textMuted'}
+        numberOfLines={1}
+      >
         {name}
       </AppText>
     </PressableScale>

@@ -58,11 +58,12 @@ export function useAuthorActions(post, onDeleted) {
   }
 
   return [
-    post.status === 'published' && {
-      label: 'Reach report',
-      icon: ChartNoAxesColumn,
-      onPress: () => navigation.navigate('ReachReport', { postId }),
-    },
+    post.status === 'published' &&
+      post.kind !== 'story' && {
+        label: 'Reach report',
+        icon: ChartNoAxesColumn,
+        onPress: () => navigation.navigate('ReachReport', { postId }),
+      },
     {
       label: 'Edit caption',
       icon: Pencil,

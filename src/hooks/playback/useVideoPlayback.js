@@ -62,7 +62,16 @@ export function useVideoPlayback(
   const isLoading = isPlaying && !error && (!hasLoaded || status === 'loading');
   // A poster would flash when a renewed URL loads in the middle of the video.
   const needsPoster = !url || positionSec === 0;
-  return { player, needsPoster, positionSec, isPlaying, isLoading, error, seekTo, retry: renewer.renewUrl };
+  return {
+    player,
+    needsPoster,
+    positionSec,
+    isPlaying,
+    isLoading,
+    error,
+    seekTo,
+    retry: renewer.renewUrl,
+  };
 }
 
 /** `hasLoaded` stays true while the same player buffers again. */

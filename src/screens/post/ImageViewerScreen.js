@@ -16,7 +16,9 @@ export function ImageViewerScreen({ route: { params } }) {
 
   return (
     <MediaScreenLayout
-      headerCenter={imageCount > 1 && <Badge label={`${index + 1} of ${imageCount}`} tone="overlay" />}
+      headerCenter={
+        imageCount > 1 && <Badge label={`${index + 1} of ${imageCount}`} tone="overlay" />
+      }
       headerRight={
         query.data?.status === 'published' && (
           <ShareButton post={query.data} mediaIndex={index} variant="overlay" />

@@ -32,6 +32,6 @@ export function PostActions({ post, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
   save: { marginLeft: 'auto' },
 });

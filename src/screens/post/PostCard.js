@@ -46,6 +46,7 @@ export const PostCard = memo(function PostCard({ post, source, shouldPlay }) {
 
 const styles = StyleSheet.create({
   card: {
+    marginHorizontal: spacing.gutter,
     backgroundColor: colors.surface,
     borderRadius: radii.media,
     borderWidth: 1,

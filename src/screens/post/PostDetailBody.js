@@ -36,7 +36,7 @@ export function PostDetailBody({ post }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.sm },
+  actions: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   unpublished: { paddingTop: spacing.md },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

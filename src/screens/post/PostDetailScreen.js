@@ -34,7 +34,7 @@ function PostDetail({ postId, source, shouldPlay }) {
       header={isFullScreen ? null : undefined}
     >
       {isFullScreen && <StatusBar hidden style="light" />}
-      <PostQueryView query={query} skeleton={<PostSkeleton postCount={1} style={styles.skeleton} />}>
+      <PostQueryView query={query} skeleton={<PostSkeleton postCount={1} />}>
         {(post) => (
           <ScrollView scrollEnabled={!isFullScreen} contentContainerStyle={styles.content}>
             <CaptureBlock post={post} />
@@ -60,7 +60,6 @@ function PostDetail({ postId, source, shouldPlay }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: spacing.gutter },
   content: { flexGrow: 1 },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },
 });

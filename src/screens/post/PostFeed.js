@@ -8,7 +8,7 @@ import { PostCard } from './PostCard';
 
 const getMediaType = (post) => post.media[0]?.type ?? 'locked';
 
-/** A `PagedList` of post cards, in which the first visible video plays. */
+/** A `PagedList` of post cards, in which the first visible video plays. A header brings its own gutter. */
 export function PostFeed({ query, source, ...listProps }) {
   const isAutoplayOn = useIsAutoplayOn();
   const { visiblePosts, viewabilityProps } = useViewedPosts(query.data, source);
@@ -24,6 +24,7 @@ export function PostFeed({ query, source, ...listProps }) {
       getItemType={getMediaType}
       ItemSeparatorComponent={CardSeparator}
       skeleton={<PostSkeleton />}
+      contentContainerStyle={styles.content}
       {...viewabilityProps}
       {...listProps}
     />
@@ -34,4 +35,7 @@ function CardSeparator() {
   return <View style={styles.separator} />;
 }
 
-const styles = StyleSheet.create({ separator: { height: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0, paddingTop: 0 },
+  separator: { height: spacing.lg },
+});

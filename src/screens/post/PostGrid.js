@@ -6,7 +6,7 @@ import { PostTile, TILE_ASPECT_RATIO, TILE_MARGIN } from './PostTile';
 const COLUMN_COUNT = 3;
 const SKELETON_TILE_COUNT = 12;
 
-/** A `PagedList` of post thumbnails. A view is recorded when one is opened. */
+/** A `PagedList` of post thumbnails. A header brings its own gutter. */
 export function PostGrid({ query, source, ...listProps }) {
   return (
     <PagedList
@@ -23,12 +23,14 @@ export function PostGrid({ query, source, ...listProps }) {
           ))}
         </View>
       }
+      contentContainerStyle={styles.content}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0, paddingTop: 0 },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: `${Math.floor(10_000 / COLUMN_COUNT) / 100}%` },
   tile: { aspectRatio: TILE_ASPECT_RATIO, margin: TILE_MARGIN },

@@ -18,10 +18,10 @@ export function ShortVideoPager({ firstPost, source = 'other' }) {
   const { visiblePosts, viewabilityProps } = useViewedPosts(posts, 'other');
   const currentPostId = visiblePosts[0]?.id;
 
-  // This runs before the list has reported a visible page, so the first post keeps its source.
+  // Only the first post was reached from `source`.
   useEffect(() => {
- recordPostView(firstPost.id, source);
-}, [firstPost.id, source]);
+    recordPostView(firstPost.id, source);
+  }, [firstPost.id, source]);
   useEffect(() => {
     if (query.error) showErrorToast(query.error);
   }, [query.error]);

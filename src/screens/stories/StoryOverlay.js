@@ -32,7 +32,10 @@ export function StoryOverlay({ story, segments, isHidden, isPaused, onTogglePaus
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
       </View>
-      <View pointerEvents="box-none" style={[styles.footer, { bottom: insets.bottom + spacing.md }]}>
+      <View
+        pointerEvents="box-none"
+        style={[styles.footer, { bottom: insets.bottom + spacing.md }]}
+      >
         <View pointerEvents="box-none" style={styles.summary}>
           <ExclusiveBadge post={story} />
           <Caption text={story.caption} linkColor="white" numberOfLines={4} />

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { getSubscriptionProductId } from '../../../functions/common/storeProducts';
 import { Button } from '../../components/Button';
+import { useStorePrices } from '../../hooks/billing/useStorePrices';
 import { useSubscription } from '../../hooks/billing/useSubscriptions';
-import { formatCents } from '../../utils/format';
 
 const SUBSCRIBED = { label: 'Subscribed', icon: Check, variant: 'secondary' };
 const PAYMENT_DUE = { label: 'Update payment', icon: CircleAlert, variant: 'credit' };
@@ -19,8 +20,10 @@ const PROPS_BY_STATUS = {
 export function SubscribeButton({ creator, style }) {
   const navigation = useNavigation();
   const { status } = useSubscription(creator.id);
-  const offerProps = creator.subPriceCents && {
-    label: `Subscribe · ${formatCents(creator.subPriceCents)}/mo`,
+  const productId = creator.subPriceCents && getSubscriptionProductId(1, creator.subPriceCents);
+  const { getPrice } = useStorePrices(productId ? [productId] : []);
+  const offerProps = productId && {
+    label: `Subscribe · ${getPrice(productId)}/mo`,
     variant: 'credit',
   };
   const buttonProps = PROPS_BY_STATUS[status] ?? offerProps;

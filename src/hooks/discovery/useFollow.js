@@ -1,4 +1,4 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
 import { listenToFollow, listFollows, setFollowing } from '../../services/followService';
 import { queryClient } from '../../stores/queryClient';
 import { useUserId } from '../useAccount';
@@ -26,6 +26,10 @@ export function useIsFollowing(userId, initialValue = false) {
   });
   const pendingChange = pendingChanges.filter((change) => change.userId === userId).at(-1);
   return pendingChange?.isFollowing ?? data ?? initialValue;
+}
+
+export function useIsFollowPending() {
+  return useIsMutating({ mutationKey: FOLLOW_MUTATION_KEY }) > 0;
 }
 
 export function useSetFollowing() {

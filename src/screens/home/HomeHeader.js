@@ -6,6 +6,8 @@ import { TextTabs } from '../../components/TextTabs';
 import { useAvailableCredits } from '../../hooks/useWallet';
 import { spacing } from '../../theme';
 
+const LOGO_SIZE = 28;
+const SIDE_WIDTH = 84;
 const FEED_OPTIONS = [
   { value: 'Following', label: 'Following' },
   { value: 'ForYou', label: 'For You' },
@@ -18,7 +20,7 @@ export function HomeHeader({ feedName, onSelectFeed }) {
   return (
     <View style={styles.header}>
       <View style={styles.logo}>
-        <Logo size={28} />
+        <Logo size={LOGO_SIZE} />
       </View>
       <TextTabs
         options={FEED_OPTIONS}
@@ -40,8 +42,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },
-  // As wide as a typical credit pill, which centers the tabs; it gives way first on a narrow screen.
-  logo: { width: 92, minWidth: 28, flexShrink: 100 },
+  // Takes spare width until it balances the credit pill, which centers the tabs.
+  logo: { flex: 100, minWidth: LOGO_SIZE, maxWidth: SIDE_WIDTH },
   tabs: { flexGrow: 1, flexShrink: 1 },
-  credits: { minWidth: 92, alignItems: 'flex-end' },
+  credits: { minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
 });

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { ListRow } from '../../components/ListRow';
+import { useIsFollowPending } from '../../hooks/discovery/useFollow';
 import { useOwnProfile } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatQuantity } from '../../utils/format';
@@ -19,6 +20,7 @@ export function SuggestedCreators({ feedQuery }) {
   const navigation = useNavigation();
   const { followingCount } = useOwnProfile();
   const [initialFollowingCount] = useState(followingCount);
+  const isFollowPending = useIsFollowPending();
   const creators = feedQuery.firstPage.suggestedCreators;
 
   if (creators.length === 0) {
@@ -49,7 +51,7 @@ export function SuggestedCreators({ feedQuery }) {
             label="See posts"
             icon={ArrowUp}
             isCompact
-            isLoading={feedQuery.isFetching}
+            isLoading={isFollowPending || feedQuery.isFetching}
             onPress={feedQuery.refresh}
           />
         )}

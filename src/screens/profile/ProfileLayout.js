@@ -44,7 +44,6 @@ export function ProfileLayout({ profile, onRefresh, leftButton, rightButton, chi
         ref={listRef}
         query={{ ...postsQuery, refresh: refreshAll }}
         source="profile"
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <ProfileSummary profile={profile}>
             {children}
@@ -63,7 +62,6 @@ export function ProfileLayout({ profile, onRefresh, leftButton, rightButton, chi
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingHorizontal: 0 },
   tabs: { justifyContent: 'space-around', marginBottom: spacing.xs },
   leftButton: { position: 'absolute', top: spacing.sm, left: spacing.gutter },
   rightButton: { position: 'absolute', top: spacing.sm, right: spacing.gutter },

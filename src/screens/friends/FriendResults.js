@@ -5,9 +5,8 @@ import { EmptyView } from '../../components/EmptyView';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Section } from '../../components/Section';
-import { UserRow } from '../../components/UserRow';
 import { formatQuantity } from '../../utils/format';
-import { FollowButton } from '../profile/FollowButton';
+import { FollowableUserRow } from '../profile/FollowableUserRow';
 
 /** Shows the state of a `useFriendSearch` mutation. */
 export function FriendResults({ search }) {
@@ -48,12 +47,7 @@ export function FriendResults({ search }) {
   return (
     <Section title={`${formatQuantity(users.length, 'contact')} on Fondly`}>
       {users.map((user) => (
-        <UserRow
-          key={user.id}
-          user={user}
-          onPress={() => navigation.navigate('Profile', { userId: user.id })}
-          trailing={<FollowButton userId={user.id} isInitiallyFollowing={user.isFollowing} />}
-        />
+        <FollowableUserRow key={user.id} user={user} />
       ))}
     </Section>
   );

@@ -1,0 +1,89 @@
+import { expect, fixtures, navigate, test } from '../support/app.js';
+import { createFollowerWithPost, getButton, postComment } from '../support/conversation.js';
+
+const getTab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+async function listUserDevices(user) {
+  return (await fixtures.listDocuments('pushDevices')).filter(({ userId }) => userId === user.id);
+}
+
+test("a fan's love and comment reach the creator's open app, and are then read", async ({
+  openApp,
+}) => {
+  const { creator, viewer, post } = await createFollowerWithPost();
+  const creatorPage = await openApp(creator);
+  const viewerPage = await openApp(viewer);
+
+  await getButton(viewerPage, 'Love, 0 loves').click();
+  await navigate(viewerPage, 'Comments', { postId: post.id });
+  await postComment(viewerPage, 'Where is this?');
+
+  await getTab(creatorPage, 'Notifications, 3 unread').click();
+  await expect(creatorPage.getByText(`${viewer.displayName} loved your post`)).toBeVisible();
+  await expect(getTab(creatorPage, 'Notifications')).toBeVisible();
+  await creatorPage.getByRole('button', { name: /commented on your post, Where is this/ }).click();
+  await expect(creatorPage.getByRole('heading', { name: 'Comments' })).toBeVisible();
+});
+
+test('a notification that arrives on the open tab is listed without a refresh', async ({
+  openApp,
+}) => {
+  const viewer = await fixtures.createUser();
+  const host = await fixtures.createUser({ displayName: 'Kofi' });
+  await fixtures.followUser(viewer, host.id);
+  const page = await openApp(viewer, { route: 'Tabs', params: { screen: 'Notifications' } });
+  await page.getByText('Nothing here yet').waitFor();
+
+  const session = await fixtures.startSession({ host, title: 'Lunch groove' });
+
+  await expect(page.getByRole('button', { name: /Kofi is live now, Lunch groove/ })).toBeVisible();
+  await fixtures.call(host, 'endSession', { sessionId: session.id });
+});
+
+test('a tapped push opens its target', async ({ openApp }) => {
+  const { creator, viewer, post } = await createFollowerWithPost();
+  const page = await openApp(creator);
+  await expect.poll(() => listUserDevices(creator)).toHaveLength(1);
+  await fixtures.createComment(viewer, post.id, 'Pushed to you');
+
+  await page.evaluate(async () => {
+    const { push } = globalThis.fondlyDev.adapters;
+    push.openMessage((await push.listMessages()).at(-1));
+  });
+
+  await expect(page.getByText('Pushed to you')).toBeVisible();
+});
+
+test('signing out unregisters the device', async ({ openApp }) => {
+  const user = await fixtures.createUser();
+  const page = await openApp(user, { route: 'Settings' });
+  await expect.poll(() => listUserDevices(user)).toHaveLength(1);
+
+  await getButton(page, 'Sign out').click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: /sign out/i })
+    .click();
+
+  await expect.poll(() => listUserDevices(user)).toEqual([]);
+});
+
+test('a friend who opts in is found in contacts, and only hashes are sent', async ({ openApp }) => {
+  const [friend, privateFriend] = [await fixtures.createUser(), await fixtures.createUser()];
+  const friendPage = await openApp(friend, { route: 'FindFriends' });
+  const optInResponse = friendPage.waitForResponse(/setContactDiscovery/);
+  await friendPage.getByRole('switch', { name: 'Let friends find me' }).click();
+  await optInResponse;
+  const page = await openApp(await fixtures.createUser(), { route: 'FindFriends' });
+  await page.evaluate(
+    (emails) => globalThis.fondlyDev.adapters.contacts.setAddresses({ emails, phoneNumbers: [] }),
+    [` ${friend.email.toUpperCase()} `, privateFriend.email],
+  );
+  const matchRequest = page.waitForRequest(/matchContacts/);
+
+  await getButton(page, 'Check my contacts').click();
+
+  await expect(page.getByRole('heading', { name: '1 contact on Fondly' })).toBeVisible();
+  await expect(page.getByText(`@${friend.handle}`).last()).toBeVisible();
+  expect((await matchRequest).postData()).not.toContain('@');
+});

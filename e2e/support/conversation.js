@@ -1,0 +1,46 @@
+import { expect, fixtures, getCallableUrl } from './app.js';
+
+/** Creates a viewer whose Following feed holds one post. */
+export async function createFollowerWithPost({ credits = 5, ...postOptions } = {}) {
+  const creator = await fixtures.createUser({ subPriceCents: 499 });
+  const viewer = await fixtures.createUser({ credits });
+  await fixtures.followUser(viewer, creator.id);
+  const post = await fixtures.createPublishedPost({ author: creator, ...postOptions });
+  return { creator, viewer, post };
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function expectCredits(page, credits) {
+  await expect(getButton(page, `${credits} loves left. Get more`).last()).toBeVisible();
+}
+
+export async function postComment(page, text) {
+  await page.getByRole('textbox', { name: 'Comment' }).fill(text);
+  await getButton(page, 'Post comment').click();
+}
+
+/** Lets the server commit the next request of a callable, and drops its response. */
+export function dropNextResponse(page, callableName) {
+  const dropResponse = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  return page.route(getCallableUrl(callableName), dropResponse, { times: 1 });
+}
+
+/** Returns everything that the app has persisted, as one text. */
+export function readStorage(page) {
+  return page.evaluate(() => JSON.stringify({ ...localStorage }));
+}
+
+/** Restarts the app without a network. Its own files still load, as an installed app's do. */
+export async function restartOffline(page) {
+  await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await page.context().setOffline(true);
+  await page.goto('/');
+}

@@ -18,6 +18,15 @@ test('a subscription appears in the Dashboard, the subscribers list and the expo
 
   await page.getByRole('button', { name: 'Export CSV' }).click();
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'All time' }).click();
+  await page.getByRole('menuitem', { name: 'All time' }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(`"'=SUM(A1)"`);
+});
+
+test('tapping a bar of the chart shows the earnings of that day', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUserWithBalance(500), { route: 'Dashboard' });
+  await expect(page.getByLabel('Subscriptions $5.00', { exact: true })).toBeVisible();
+
+  await page.getByRole('slider', { name: 'Daily earnings' }).click();
+
+  await expect(page.getByLabel('Subscriptions $0.00', { exact: true })).toBeVisible();
 });

@@ -32,7 +32,7 @@ test('a creator with earnings', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Subscriptions' }).click();
   await page.getByRole('button', { name: 'Export CSV' }).click();
   await takeScreenshots(page, 'creator/statement-export');
-  await page.getByRole('button', { name: 'This month' }).click();
+  await page.getByRole('menuitem', { name: 'This month' }).click();
 
   await captureRoute(page, 'Payouts', /^Requested/, 'payouts');
   await page.getByRole('button', { name: 'Request payout' }).click();

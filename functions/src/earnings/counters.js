@@ -1,18 +1,21 @@
-import { randomInt } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 
 /** Firestore limits sustained writes per document, so a counter spreads them over this many. */
-export const SHARD_COUNT = 16;
+const SHARD_COUNT = 32;
 
 /**
- * Adds `amounts` to one random shard without reading it, so concurrent commits never conflict.
+ * Adds `amounts` to one shard without reading it, so concurrent commits never conflict.
  * @param writer A WriteBatch or a Transaction.
  * @param {CollectionReference} shards
- * @param {object} amounts Integers by field name; maps may be nested.
- * @param {string} [partition] Selects a separate set of shards, to bound the size of each.
+ * @param {object} increment.amounts Integers by field name; maps may be nested.
+ * @param {string} increment.shardKey Selects the shard. A commit uses one key for all its counters,
+ *   so that it waits only for commits whose key has the same shard.
+ * @param {string} [increment.partition] Selects a separate set of shards, to bound the size of each.
  */
-export function incrementCounter(writer, shards, amounts, partition = 'all') {
-  const shardRef = shards.doc(`${partition}_${randomInt(SHARD_COUNT)}`);
+export function incrementCounter(writer, shards, { amounts, shardKey, partition = 'all' }) {
+  const shardIndex = createHash('sha256').update(shardKey).digest().readUInt32BE() % SHARD_COUNT;
+  const shardRef = shards.doc(`${partition}_${shardIndex}`);
   writer.set(shardRef, toIncrements(amounts), { merge: true });
 }
 

@@ -7,10 +7,14 @@ const getShards = (db, creatorId) => db.collection(`creatorTotals/${creatorId}/s
 const formatUtcDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
 
 /** Adds a payable earning to the current UTC day. Shards are partitioned by year. */
-export function addToCreatorTotals({ db, clock }, writer, { creatorId, source, amountCents }) {
+export function addToCreatorTotals({ db, clock }, writer, earning) {
+  const { creatorId, fromUserId, source, amountCents } = earning;
   const date = formatUtcDate(clock.now());
-  const amounts = { days: { [date]: { [`${source}Cents`]: amountCents } } };
-  incrementCounter(writer, getShards(db, creatorId), amounts, date.slice(0, 4));
+  incrementCounter(writer, getShards(db, creatorId), {
+    amounts: { days: { [date]: { [`${source}Cents`]: amountCents } } },
+    shardKey: fromUserId,
+    partition: date.slice(0, 4),
+  });
 }
 
 /**

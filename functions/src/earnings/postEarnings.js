@@ -6,11 +6,13 @@ const FOLD_WINDOW_SECONDS = 2;
 const getShards = (db, postId) => db.collection(`postTotals/${postId}/shards`);
 
 /** A love bought with sandbox credits is counted, but adds no money. */
-export function addToPostTotals({ db }, writer, { postId, source, amountCents, isPayable }) {
-  incrementCounter(writer, getShards(db, postId), {
+export function addToPostTotals({ db }, writer, earning) {
+  const { postId, fromUserId, source, amountCents, isPayable } = earning;
+  const amounts = {
     loveCount: source === 'love' ? 1 : 0,
     [`${source}Cents`]: isPayable ? amountCents : 0,
-  });
+  };
+  incrementCounter(writer, getShards(db, postId), { amounts, shardKey: fromUserId });
 }
 
 /**

@@ -45,6 +45,7 @@ function describeBalance(balanceCents, reservedCents) {
   if (balanceCents < 0) return 'Refunds took your balance below zero. New earnings will cover it.';
   if (reservedCents > 0) return `Another ${formatCents(reservedCents)} is in review for payout.`;
   if (balanceCents >= MIN_PAYOUT_CENTS) return 'Ready to pay out.';
+  if (balanceCents === 0) return `Payouts start at ${formatCents(MIN_PAYOUT_CENTS)}.`;
   const missingText = formatCents(MIN_PAYOUT_CENTS - balanceCents);
   return `${missingText} to go until the ${formatCents(MIN_PAYOUT_CENTS)} payout minimum.`;
 }

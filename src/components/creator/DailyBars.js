@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
+import { formatCents } from '../../utils/format';
+import { AppText } from '../AppText';
 
 export const SERIES_COLORS = { loveCents: 'accent', subscriptionCents: 'credit' };
 
@@ -18,8 +20,19 @@ export function DailyBars({ days, selectedIndex, valueText, onSelect }) {
     cents > 0 ? Math.max((cents / maxCents) * CHART_HEIGHT, MIN_SEGMENT_HEIGHT) : 0;
   const selectDay = (index) => onSelect(Math.min(Math.max(index, 0), days.length - 1));
 
+  if (maxCents === 0) {
+    return (
+      <View style={[styles.chart, styles.empty]}>
+        <AppText variant="caption" color="textMuted" align="center">
+          Nothing earned on these days. Loves and subscriptions show up here as they arrive.
+        </AppText>
+      </View>
+    );
+  }
+
   return (
-    <Pressable
+    <View
+      accessible
       role="slider"
       aria-label="Daily earnings"
       aria-valuetext={valueText}
@@ -28,10 +41,16 @@ export function DailyBars({ days, selectedIndex, valueText, onSelect }) {
         selectDay((selectedIndex ?? days.length) + STEP_BY_ACTION[nativeEvent.actionName])
       }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onPressIn={({ nativeEvent }) =>
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent }) =>
         selectDay(Math.floor((nativeEvent.locationX / width) * days.length))
       }
     >
+      <View style={styles.scale}>
+        <AppText variant="caption" color="textMuted" align="right">
+          {formatCents(maxCents)}
+        </AppText>
+      </View>
       <View style={styles.chart}>
         {days.map((day, index) => (
           <View key={day.date} style={[styles.column, index === selectedIndex && styles.selected]}>
@@ -47,7 +66,7 @@ export function DailyBars({ days, selectedIndex, valueText, onSelect }) {
           </View>
         ))}
       </View>
-    </Pressable>
+    </View>
   );
 }
 
@@ -60,6 +79,8 @@ const styles = StyleSheet.create({
     // `locationX` is relative to the touched view, which must be the whole chart.
     pointerEvents: 'none',
   },
+  empty: { alignItems: 'center', justifyContent: 'center' },
+  scale: { borderBottomWidth: 1, borderColor: colors.border, pointerEvents: 'none' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   selected: { backgroundColor: colors.border },
   segment: { width: '68%' },

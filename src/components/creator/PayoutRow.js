@@ -23,7 +23,10 @@ export function PayoutRow({ payout }) {
       <View>
         <AppText variant="caption">{formatDestination(payout.destination)}</AppText>
         <AppText variant="caption" color="textMuted">
-          Requested {formatDate(payout.createdAt)} · {describeProgress(payout)}
+          Requested {formatDate(payout.createdAt)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {describeProgress(payout)}
         </AppText>
       </View>
       {Boolean(payout.rejectionReason) && <Notice message={payout.rejectionReason} />}

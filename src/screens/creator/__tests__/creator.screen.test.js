@@ -29,7 +29,7 @@ test('the statement is handed to the share sheet as a CSV file', async () => {
   await renderApp({ user, route: 'Statement', adapters: { fileSharing } });
 
   await pressButton('Export CSV');
-  await pressButton('All time');
+  fireEvent.press(await screen.findByRole('menuitem', { name: 'All time' }));
 
   await waitFor(() =>
     expect(fileSharing.shareText).toHaveBeenCalledWith(

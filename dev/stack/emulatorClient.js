@@ -1,9 +1,9 @@
-import { PROJECT_ID } from '../../dev/settings.js';
-import { LOOPBACK, ports } from '../../dev/stack/machine.js';
+import { PROJECT_ID } from '../settings.js';
+import { LOOPBACK, ports } from './machine.js';
 
-const SIGN_IN_URL = `http://${LOOPBACK}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=bench`;
+const SIGN_IN_URL = `http://${LOOPBACK}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`;
 const API_URL = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/us-central1/fondly-api`;
-const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 
 async function postJson(url, body, headers) {
   const response = await fetch(url, {

@@ -1,4 +1,4 @@
-import { expect, fixtures, test } from '../support/app.js';
+import { expect, fixtures, navigate, test } from '../support/app.js';
 
 test('deleting an account names what is at stake, signs out and removes its posts', async ({
   openApp,
@@ -35,11 +35,17 @@ test('a hidden word hides a comment from the creator', async ({ openApp }) => {
   expect((await fixtures.call(creator, 'listComments', { postId: post.id })).items).toEqual([]);
 });
 
-test('signing out works offline', async ({ openApp }) => {
-  const page = await openApp(await fixtures.createUser(), { route: 'Settings' });
+test('signing out offline warns of an unsent comment', async ({ openApp }) => {
+  const post = await fixtures.createPublishedPost();
+  const user = await fixtures.createUser();
+  const page = await openApp(user, { route: 'Comments', params: { postId: post.id } });
+  await page.getByLabel('Comment', { exact: true }).fill('Written on the train');
   await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Post comment' }).click();
 
+  await navigate(page, 'Settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('hasn’t been sent yet: 1 love or comment')).toBeVisible();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();

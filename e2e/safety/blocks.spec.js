@@ -22,7 +22,7 @@ test('a creator is warned before blocking a subscriber, and can unblock them', a
   await fixtures.subscribe(subscriber, creator.id);
   const page = await openApp(creator, { route: 'Profile', params: { userId: subscriber.id } });
 
-  await page.getByRole('button', { name: /More/ }).last().click();
+  await page.getByRole('button', { name: 'Profile options' }).click();
   await page
     .getByText(/^Block/)
     .last()

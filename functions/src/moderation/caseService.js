@@ -1,3 +1,4 @@
+import { countRecords } from '../core/countRecords.js';
 import { queryPage } from '../core/pagination.js';
 import { getRecord, queryRecords } from '../core/records.js';
 import { getAccountSummaries } from './accountSummaries.js';
@@ -25,12 +26,12 @@ export async function getCase(context, caller, { caseId }) {
   const { authorId } = moderationCase;
   const authorSanctions = db.collection('sanctions').where('userId', '==', authorId);
 
-  const [[summary], reports, sanctions, activeSanctions, account, [liveSession]] =
+  const [[summary], reports, sanctions, authorSanctionCount, account, [liveSession]] =
     await Promise.all([
       createCaseSummaries(context, [moderationCase]),
       queryPage(db.collection('reports').where('caseId', '==', caseId), {}),
       queryRecords(db.collection('sanctions').where('caseId', '==', caseId)),
-      authorSanctions.where('state', '==', 'active').count().get(),
+      countRecords(authorSanctions.where('state', '==', 'active')),
       authorId && getRecord(db.doc(`privateUserData/${authorId}`)),
       authorId ? queryRecords(getLiveSessionQuery(db, authorId)) : [],
     ]);
@@ -43,7 +44,7 @@ export async function getCase(context, caller, { caseId }) {
       createdAt,
     })),
     sanctions: sanctions.map(toSanctionView),
-    authorSanctionCount: activeSanctions.data().count,
+    authorSanctionCount,
     isAuthorSuspended: Boolean(account?.suspendedAt),
     liveSessionTitle: liveSession?.title ?? null,
   };

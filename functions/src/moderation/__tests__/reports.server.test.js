@@ -55,6 +55,14 @@ test('reporting own content is refused', async () => {
   expect(await getRefusalReason(reportPost(author))).toBe('self-report');
 });
 
+test('the 61st report in an hour is refused', async () => {
+  const report = { targetType: 'post', targetId: 'missing', reason: 'spam' };
+  const sendReport = () => getRefusalReason(callAs(reporter, 'createReport', report));
+  for (let count = 0; count < 60; count += 1) expect(await sendReport()).toBe('target-not-found');
+
+  expect(await sendReport()).toBe('rate-limited');
+});
+
 test('a user can report someone who blocked them', async () => {
   await fixtures.blockUser(author, reporter.id);
 

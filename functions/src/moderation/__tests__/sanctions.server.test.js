@@ -127,6 +127,16 @@ describe('in a live session', () => {
     expect(await fixtures.listDocuments(`sessions/${session.id}/messages`)).toEqual([]);
   });
 
+  test('a removed chat message can be restored', async () => {
+    const session = await fixtures.startSession();
+    const message = await fixtures.sendChatMessage(author, session.id, 'Rude message');
+    const target = { targetType: 'message', targetId: message.id, parentId: session.id };
+
+    await reverseSanction(await sanctionTarget('removal', target));
+
+    expect(await fixtures.listDocuments(`sessions/${session.id}/messages`)).toEqual([message]);
+  });
+
   test('a moderator can end the session of a reported host', async () => {
     const session = await fixtures.startSession({ host: author });
 

@@ -1,4 +1,7 @@
 import { HOUR_MS } from '../../functions/common/time.js';
+import { drainQuery } from '../../functions/src/core/drainQuery.js';
+
+const UNREAD_AGE_MS = HOUR_MS / 2;
 
 /** `[author handle, text]` by the first words of a free post's caption, oldest first. */
 const COMMENTS_BY_CAPTION = {
@@ -25,8 +28,8 @@ const COMMENTS_BY_CAPTION = {
   ],
 };
 
-/** Adds comments, and makes some accounts discoverable for the preview's sample contacts. */
-export async function seedComments({ fixtures, users, posts, setHoursAgo }) {
+/** Adds comments, marks older notifications read, and opts in the preview's sample contacts. */
+export async function seedComments({ backend, fixtures, users, posts, setHoursAgo }) {
   for (const [captionStart, comments] of Object.entries(COMMENTS_BY_CAPTION)) {
     const post = posts.find(({ caption }) => caption.startsWith(captionStart));
     const postAgeHours = (Date.now() - post.publishedAt) / HOUR_MS;
@@ -35,6 +38,13 @@ export async function seedComments({ fixtures, users, posts, setHoursAgo }) {
       await fixtures.createComment(users[handle], post.id, text);
     }
   }
+  await drainQuery(
+    backend.db
+      .collectionGroup('notifications')
+      .where('isRead', '==', false)
+      .where('createdAt', '<', new Date(Date.now() - UNREAD_AGE_MS)),
+    (batch, notification) => batch.update(notification.ref, { isRead: true }),
+  );
   for (const handle of ['priya', 'jonas', 'hana', 'wild_elena']) {
     await fixtures.call(users[handle], 'setContactDiscovery', { isEnabled: true });
   }

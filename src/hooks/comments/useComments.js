@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { listComments } from '../../services/commentService';
 import { getCommentsQueryKey } from '../../stores/commentActions';
 import { useOfflineQueueStore } from '../../stores/offlineQueueStore';
-import { useAccount, useOwnProfile } from '../useAccount';
+import { useOwnProfile } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
 
 const COMMENTS_STALE_TIME_MS = 5000;
@@ -20,20 +20,16 @@ export function useComments(postId, { isEnabled = true } = {}) {
   });
   const actions = useOfflineQueueStore((state) => state.actions);
   const author = useOwnProfile();
-  const { hiddenUserIds } = useAccount();
   const postedComments = query.data;
 
   const comments = useMemo(() => {
-    const visibleComments = (postedComments ?? []).filter(
-      (comment) => !hiddenUserIds.includes(comment.author?.id),
-    );
     const queuedComments = actions
       .filter((action) => action.type === 'comment' && action.postId === postId)
-      .filter((action) => !visibleComments.some(({ id }) => id === action.id))
+      .filter((action) => !postedComments?.some(({ id }) => id === action.id))
       .map((action) => toQueuedComment(action, author))
       .reverse();
-    return [...queuedComments, ...visibleComments];
-  }, [postedComments, hiddenUserIds, actions, postId, author]);
+    return [...queuedComments, ...(postedComments ?? [])];
+  }, [postedComments, actions, postId, author]);
 
   return { ...query, data: postedComments || comments.length > 0 ? comments : undefined };
 }

@@ -5,7 +5,7 @@ import { listNotifications, markNotificationsRead } from '../../services/notific
 import { queryClient } from '../../stores/queryClient';
 import { addSectionTitles } from '../../utils/notificationSections';
 import { getCurrentTime } from '../time';
-import { useUserId } from '../useAccount';
+import { useAccount, useUserId } from '../useAccount';
 import { useConnection } from '../useConnection';
 import { usePagedQuery } from '../usePagedQuery';
 import { useUnreadNotifications } from './useUnreadNotifications';
@@ -26,16 +26,16 @@ export function useNotifications(filter) {
   });
   const newIds = useReadMarking(filter === null && query.isSuccess);
   const items = query.data;
+  const { hiddenUserIds } = useAccount();
 
-  const data = useMemo(
-    () =>
-      items &&
-      addSectionTitles(items, getCurrentTime()).map((item) => ({
-        ...item,
-        isNew: newIds.includes(item.id),
-      })),
-    [items, newIds],
-  );
+  const data = useMemo(() => {
+    if (!items) return undefined;
+    // A page that was cached before a block still names the blocked user.
+    const visibleItems = items
+      .filter(({ actors }) => !actors.some(({ id }) => hiddenUserIds.includes(id)))
+      .map((item) => ({ ...item, isNew: newIds.includes(item.id) }));
+    return addSectionTitles(visibleItems, getCurrentTime());
+  }, [items, hiddenUserIds, newIds]);
   return { ...query, data };
 }
 

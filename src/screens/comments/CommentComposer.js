@@ -29,6 +29,7 @@ export function CommentComposer({ postId, isAutoFocused, onSent }) {
       <View style={styles.row}>
         <TextInput
           multiline
+          rows={text === '' ? 1 : undefined}
           aria-label="Comment"
           autoFocus={isAutoFocused}
           placeholder="Add a comment…"

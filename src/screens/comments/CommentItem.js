@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '../../components/AppText';
 import { CommentRow } from '../../components/comments/CommentRow';
+import { Caption } from '../../components/post/Caption';
 import { useCommentMenu } from '../../hooks/comments/useCommentMenu';
 import { getCurrentTime } from '../../hooks/time';
 
@@ -15,7 +15,7 @@ export function CommentItem({ comment, postAuthorId, numberOfLines }) {
       onOpenAuthor={() => navigation.push('Profile', { userId: comment.author.id })}
       onOpenMenu={() => showCommentMenu(comment)}
     >
-      <AppText numberOfLines={numberOfLines}>{comment.text}</AppText>
+      <Caption text={comment.text} numberOfLines={numberOfLines} />
     </CommentRow>
   );
 }

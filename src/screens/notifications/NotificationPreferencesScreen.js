@@ -12,8 +12,8 @@ import { useIsPushDenied } from '../../hooks/notifications/useIsPushDenied';
 import { usePreferences, useSavePreferences } from '../../hooks/usePreferences';
 
 const MUTABLE_TYPES = [
-  { type: 'love', title: 'Loves', subtitle: 'Someone loves one of your posts' },
-  { type: 'comment', title: 'Comments', subtitle: 'Someone comments on your post' },
+  { type: 'love', title: 'Loves', subtitle: 'Someone loves your post' },
+  { type: 'comment', title: 'Comments', subtitle: 'Someone replies to your post' },
   { type: 'follow', title: 'New followers', subtitle: 'Someone starts following you' },
   { type: 'subscriber', title: 'New subscribers', subtitle: 'Someone subscribes to you' },
   { type: 'live', title: 'Live now', subtitle: 'Someone you follow goes live' },

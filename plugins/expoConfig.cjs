@@ -40,6 +40,8 @@ exports.createExpoConfig = function createExpoConfig(root) {
         backgroundColor: BACKGROUND_COLOR,
       },
       blockedPermissions: [
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.WRITE_CONTACTS',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],

@@ -15,7 +15,7 @@ export function Chip({ label, icon: Icon, isSelected = false, isDisabled = false
     >
       <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
         {Icon && <Icon size={sizes.iconSmall} color={colors[contentColor]} />}
-        <AppText variant="label" color={contentColor} numberOfLines={1}>
+        <AppText variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -24,7 +24,8 @@ export function Chip({ label, icon: Icon, isSelected = false, isDisabled = false
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  label: { flexShrink: 1 },
+  target: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

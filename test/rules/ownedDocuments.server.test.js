@@ -24,6 +24,13 @@ const SERVER_ONLY_PATHS = [
   'purchaseIntents/intent',
   'reports/report',
   'events/event',
+  'config/billing',
+  'storeChecks/check',
+  'payoutAccounts/owner',
+  'creatorTotals/owner/shards/all_0',
+  'commentRequests/request',
+  'pushDevices/device',
+  'contactHashes/hash',
   'rateLimits/counter',
 ];
 

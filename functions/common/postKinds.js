@@ -6,7 +6,7 @@ const GIB = 1024 ** 3;
 export const STORY_LIFETIME_MS = DAY_MS;
 export const MAX_SCHEDULE_DAYS = 75;
 export const MAX_ALT_TEXT_LENGTH = 1000;
-export const MIN_DURATION_SEC = 1;
+export const UNPUBLISHED_STATUSES = ['uploading', 'processing', 'scheduled', 'failed'];
 
 // A recorder that is stopped at a limit overshoots it by a few frames.
 const DURATION_TOLERANCE_SEC = 0.5;

@@ -60,7 +60,7 @@ export function generateVideo(options = {}) {
   ]);
 }
 
-/** Incompressible frames, about 1.2 MB a second, for uploads of several parts. */
+/** Incompressible frames, about 2.3 MB a second, for uploads of several parts. */
 export function generateLargeVideo(durationSec) {
   return generateWithFfmpeg('large.mp4', [
     ...['-f', 'lavfi', '-i', 'color=gray:s=180x320:r=15,noise=alls=100:allf=t', '-t', durationSec],

@@ -1,8 +1,9 @@
+import { UNPUBLISHED_STATUSES } from '../../common/postKinds.js';
 import { drainQuery } from '../core/drainQuery.js';
 import { queryRecords, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { createPostNotFoundRefusal } from '../posts/postAccessService.js';
-import { failAttempt, UNPUBLISHED_STATUSES } from './uploadAttempt.js';
+import { failAttempt } from './uploadAttempt.js';
 
 const BATCH_SIZE = 200;
 const STALL_REASONS = { uploading: 'upload-stalled', processing: 'processing-failed' };

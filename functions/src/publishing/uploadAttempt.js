@@ -4,8 +4,6 @@ import { deleteAttemptMedia } from './deletePostMedia.js';
 
 // An attempt is `{ postId, attemptId }`: one upload of a post's files and their processing. Retry starts another.
 
-export const UNPUBLISHED_STATUSES = ['uploading', 'processing', 'scheduled', 'failed'];
-
 const STALL_TIMEOUTS_MS = { uploading: 3 * DAY_MS, processing: 2 * HOUR_MS };
 
 /** Returns when a post in `status` counts as stalled, if it makes no further progress. */

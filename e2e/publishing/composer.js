@@ -1,0 +1,71 @@
+import { expect, fixtures } from '../support/app.js';
+
+export const PART_URL_PATTERN = /\/original-\d+\?/;
+
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+}
+
+/** @param {string} tileName The name on a tile of the Create sheet, such as `Short Video`. */
+export async function openComposer(page, tileName) {
+  await clickButton(page, 'Create');
+  await clickButton(page, new RegExp(`^${tileName},`));
+}
+
+export async function chooseFiles(page, filePaths, buttonName = 'Choose from library') {
+  const chooser = page.waitForEvent('filechooser');
+  await clickButton(page, buttonName);
+  await (await chooser).setFiles(filePaths);
+}
+
+/** Goes from a tab to the details step without editing the media. */
+export async function composePost(page, tileName, filePaths, caption = '') {
+  await openComposer(page, tileName);
+  await chooseFiles(page, filePaths);
+  await clickButton(page, 'Next');
+  await page.getByLabel('Caption', { exact: true }).fill(caption);
+}
+
+export async function dragBy(page, locator, deltaX) {
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+export async function listPosts(author) {
+  return (await fixtures.listDocuments('posts')).filter(({ authorId }) => authorId === author.id);
+}
+
+/** Waits until the author has exactly one post, in `status`, and returns it. */
+export async function waitForOnlyPost(author, status = 'published') {
+  await expect
+    .poll(() => listPosts(author), { timeout: 90_000, intervals: [250] })
+    .toMatchObject([{ status }]);
+  return (await listPosts(author))[0];
+}
+
+/** Returns the first media item of a post, with signed links, as `viewer` receives it. */
+export async function getFirstMedia(viewer, post) {
+  return (await fixtures.call(viewer, 'getPost', { postId: post.id })).media[0];
+}
+
+/** Leaves the first request for `heldPartNumber` pending, and records the number of every part requested. */
+export async function holdUploadAtPart(page, heldPartNumber) {
+  const partNumbers = [];
+  await page.route(PART_URL_PATTERN, async (route) => {
+    const partNumber = Number(new URL(route.request().url()).searchParams.get('partNumber'));
+    const isHeld = partNumber === heldPartNumber && !partNumbers.includes(partNumber);
+    partNumbers.push(partNumber);
+    if (!isHeld) await route.continue();
+  });
+  return {
+    partNumbers,
+    waitUntilHeld: () => expect.poll(() => partNumbers).toContain(heldPartNumber),
+  };
+}
+
+export function getCurrentRoute(page) {
+  return page.evaluate(() => globalThis.fondlyDev.navigationRef.getCurrentRoute());
+}

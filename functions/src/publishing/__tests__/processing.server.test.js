@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import { backend, callAs, clock, fixtures } from '../../../../test/support/backend.js';
+import {
+  generateAudio,
+  generatePhoto,
+  generateVideo,
+  listFrameColors,
+  probeFile,
+  writeTemporaryFile,
+} from '../../../../test/support/mediaFiles.js';
+import { createUploadRequest } from '../../../../test/support/nodeUploads.js';
+import { DAY_MS, HOUR_MS } from '../../../common/time.js';
+import { MAX_TASK_ATTEMPTS } from '../../core/taskQueues.js';
+import { tasks } from '../index.js';
+import {
+  createMediaStoreFor,
+  createPhotoRequest,
+  getPost,
+  uploadAndProcess,
+} from './uploadHelpers.js';
+
+let author;
+
+beforeEach(async () => {
+  author = await fixtures.createUser({ subPriceCents: 499 });
+});
+
+const signServedFile = (post) => backend.context.objectStorage.signUrl(post.media[0].fullKey);
+
+function runProcessingTask({ postId, attemptId }, { retryCount = 0, ...contextOverrides } = {}) {
+  const context = { ...backend.context, ...contextOverrides };
+  return tasks.processUpload.handler(context, { attempt: { postId, attemptId } }, { retryCount });
+}
+
+test('photos are published in order, with their crop, alt text and hashtags', async () => {
+  const crop = { x: 0, y: 0, width: 0.5, height: 1 };
+  const files = [
+    { path: await generatePhoto(), crop, altText: 'A red wall' },
+    await generatePhoto(),
+  ];
+
+  const post = await uploadAndProcess(
+    author,
+    createUploadRequest('image', files, { caption: 'Walls #Café' }),
+  );
+
+  expect(post).toMatchObject({
+    status: 'published',
+    hashtags: ['café'],
+    aspectRatio: 200 / 300,
+    publishedAt: clock.now(),
+    media: [{ width: 200, altText: 'A red wall' }, { width: 400 }],
+  });
+});
+
+test('only the served files remain after publication', async () => {
+  const post = await uploadAndProcess(
+    author,
+    createUploadRequest('short_video', [await generateVideo()]),
+  );
+
+  expect((await fixtures.listMediaKeys(post.id)).sort()).toEqual([...post.mediaKeys].sort());
+});
+
+test('a viewer can renew the link of every served file', async () => {
+  const post = await uploadAndProcess(author, await createPhotoRequest());
+
+  const { links } = await callAs(await fixtures.createUser(), 'signMediaKeys', {
+    keys: post.mediaKeys,
+  });
+
+  const responses = await Promise.all(links.map(({ url }) => fetch(url)));
+  expect(responses.map(({ headers }) => headers.get('content-type'))).toEqual([
+    'image/jpeg',
+    'image/jpeg',
+  ]);
+});
+
+test('the 24 hours of a story start at publication', async () => {
+  const request = createUploadRequest('story', [await generateVideo()]);
+  await createMediaStoreFor(author).upload(request);
+  clock.advance(HOUR_MS);
+
+  await backend.runBackgroundWork();
+
+  expect((await getPost(request)).expiresAt).toBe(clock.now() + DAY_MS);
+});
+
+test('an audio post uses the uploaded cover', async () => {
+  const files = [await generateAudio(), { path: await generatePhoto(), mediaType: 'image' }];
+
+  const post = await uploadAndProcess(author, createUploadRequest('audio', files));
+
+  expect(post).toMatchObject({
+    durationSec: 4,
+    media: [{ type: 'audio', width: 400, height: 300 }],
+  });
+});
+
+test('a long video that qualifies is remuxed whole', async () => {
+  const path = await generateVideo({ durationSec: 200, frameRate: 1 });
+
+  const post = await uploadAndProcess(author, createUploadRequest('long_video', [path]));
+
+  expect((await probeFile(await signServedFile(post))).video).toMatchObject({
+    profile: 'Constrained Baseline',
+    nb_frames: '200',
+  });
+});
+
+test('a long transcode is split into tasks and joined without losing a frame', async () => {
+  const path = await generateVideo({ durationSec: 800, frameRate: 1, turnsBlueAtSec: 400 });
+  const trim = { startSec: 10, endSec: 790 };
+
+  const post = await uploadAndProcess(author, createUploadRequest('long_video', [{ path, trim }]));
+
+  const url = await signServedFile(post);
+  expect(await listFrameColors(url)).toEqual([
+    ...Array(390).fill('red'),
+    ...Array(390).fill('blue'),
+  ]);
+  expect(Number((await probeFile(url)).audio.duration)).toBeCloseTo(780, 0);
+});
+
+test.each([
+  ['a text file', 'not a video', 'file-unreadable'],
+  ['an empty file', '', 'file-empty'],
+])(
+  '%s named clip.mp4 fails with its reason and leaves no file',
+  async (_name, content, failureReason) => {
+    const request = createUploadRequest('short_video', [
+      await writeTemporaryFile('clip.mp4', content),
+    ]);
+
+    expect(await uploadAndProcess(author, request)).toMatchObject({
+      status: 'failed',
+      failureReason,
+    });
+    expect(await fixtures.listMediaKeys(request.postId)).toEqual([]);
+  },
+);
+
+test('a 61 s story fails untrimmed, and a retry with a trim publishes the same post', async () => {
+  const request = createUploadRequest('story', [
+    await generateVideo({ durationSec: 61, frameRate: 1 }),
+  ]);
+  expect((await uploadAndProcess(author, request)).failureReason).toBe('too-long');
+
+  const files = [{ ...request.files[0], trim: { startSec: 0, endSec: 60 } }];
+  await uploadAndProcess(author, { ...request, attemptId: randomUUID(), files });
+
+  expect(await fixtures.listDocuments('posts')).toMatchObject([
+    { status: 'published', durationSec: 60, failureReason: null },
+  ]);
+});
+
+test('a fault of the server is retried, and fails the post on the last try', async () => {
+  const request = createUploadRequest('story', [await generateVideo()]);
+  await createMediaStoreFor(author).upload(request);
+  const ffprobePath = await writeTemporaryFile('not-executable', '');
+
+  await expect(runProcessingTask(request, { ffprobePath })).rejects.toThrow('EACCES');
+  await runProcessingTask(request, { ffprobePath, retryCount: MAX_TASK_ATTEMPTS - 1 });
+
+  expect(await getPost(request)).toMatchObject({
+    status: 'failed',
+    failureReason: 'processing-failed',
+  });
+});
+
+test('a job that never finishes fails after two hours', async () => {
+  const request = await createPhotoRequest();
+  await createMediaStoreFor(author).upload(request);
+
+  clock.advance(2 * HOUR_MS);
+  await fixtures.runSchedule('failStalledPosts');
+
+  expect(await getPost(request)).toMatchObject({
+    status: 'failed',
+    failureReason: 'processing-failed',
+  });
+});
+
+test('a task that is delivered again keeps the published post and its files', async () => {
+  const request = await createPhotoRequest();
+  const post = await uploadAndProcess(author, request);
+  clock.advance(HOUR_MS);
+
+  await runProcessingTask(request);
+
+  expect(await getPost(request)).toEqual(post);
+  expect(await fixtures.listMediaKeys(post.id)).toHaveLength(2);
+});
+
+test('a post that is cancelled during processing leaves no file', async () => {
+  const request = await createPhotoRequest();
+  await createMediaStoreFor(author).upload(request);
+  const { objectStorage } = backend.context;
+  async function readThenCancel(key) {
+    const original = await objectStorage.get(key);
+    await callAs(author, 'cancelPost', { postId: request.postId });
+    return original;
+  }
+
+  await runProcessingTask(request, { objectStorage: { ...objectStorage, get: readThenCancel } });
+
+  expect(await getPost(request)).toBeNull();
+  expect(await fixtures.listMediaKeys(request.postId)).toEqual([]);
+});

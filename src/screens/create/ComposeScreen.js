@@ -1,0 +1,50 @@
+import { usePreventRemove } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { showActionMenu, showToast } from '../../hooks/overlays';
+import { useDraft } from '../../hooks/publishing/useDraft';
+import { CropStep } from './CropStep';
+import { DetailsStep } from './DetailsStep';
+import { PickStep } from './PickStep';
+import { TrimStep } from './TrimStep';
+
+/** Takes a draft through pick, crop or trim, and details. Back returns one step. */
+export function ComposeScreen({ navigation, route }) {
+  const editor = useDraft(route.params.draftId);
+  const { draft } = editor;
+  const [isOnDetails, setIsOnDetails] = useState(false);
+
+  usePreventRemove(Boolean(draft), ({ data: { action } }) => {
+    const leave = () => navigation.dispatch(action);
+    function discardAndLeave() {
+      leave();
+      editor.discard();
+    }
+    function keepAndLeave() {
+      leave();
+      showToast('Saved to your drafts.');
+    }
+
+    // Publishing, or a link that opens another screen: the draft is already saved.
+    if (!['GO_BACK', 'POP'].includes(action.type)) leave();
+    else if (isOnDetails) setIsOnDetails(false);
+    else if (editor.isEmpty) discardAndLeave();
+    else {
+      showActionMenu({
+        title: 'Keep this post for later?',
+        actions: [
+          { label: 'Save draft', icon: FileText, onPress: keepAndLeave },
+          { label: 'Discard', icon: Trash2, isDestructive: true, onPress: discardAndLeave },
+        ],
+      });
+    }
+  });
+
+  if (!draft) return null;
+  if (draft.files.length === 0) return <PickStep draft={draft} />;
+  if (isOnDetails) return <DetailsStep editor={editor} />;
+
+  const EditStep = draft.files[0].mediaType === 'image' ? CropStep : TrimStep;
+  return <EditStep editor={editor} onNext={() => setIsOnDetails(true)} />;
+}

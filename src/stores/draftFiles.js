@@ -1,0 +1,65 @@
+import { POST_KINDS } from '../../functions/common/postKinds';
+import { getAdapters } from '../adapters/registry';
+import { getInterruptedPick, stageAsset } from '../services/captureService';
+import { AppError } from '../utils/AppError';
+import { createCenteredCrop } from '../utils/publishing/crop';
+import { getDraft, isDraftEmpty, removeDraft, updateDraft, useDraftStore } from './draftStore';
+import { showToast } from './overlayStore';
+
+/** Stages picked assets and adds them to a draft: photos are appended, anything else is replaced. */
+export async function addAssets(draftId, assets) {
+  for (const asset of assets) {
+    const { kind, files } = getDraft(draftId);
+    const { maxFileCount } = POST_KINDS[kind];
+    if (files.length >= maxFileCount) {
+      throw new AppError('too-many-photos', `a post holds at most ${maxFileCount} photos`);
+    }
+    const file = await stageAsset(kind, asset);
+    updateDraft(draftId, (draft) => ({ files: insertFile(draft, file) }));
+    // The composer can be closed while a large file is staged.
+    if (!getDraft(draftId)) return;
+  }
+}
+
+function insertFile({ kind, files, cropAspect }, stagedFile) {
+  const crop = stagedFile.mediaType === 'image' ? createCenteredCrop(stagedFile, cropAspect) : null;
+  const file = { ...stagedFile, crop };
+  if (kind === 'image') return [...files, file];
+  const isAudioCover = kind === 'audio' && file.mediaType === 'image';
+  return isAudioCover ? [files[0], file] : [file];
+}
+
+/** Deletes each staged file as soon as no draft holds it, also at sign-out. Returns the stop function. */
+export function startFileCleanup(onError) {
+  return useDraftStore.subscribe((state, previousState) => {
+    removeUnusedFiles(listFileIds(previousState)).catch(onError);
+  });
+}
+
+/** Tidies up after a launch that ended in the middle of a pick. */
+export async function recoverDrafts() {
+  const { drafts } = useDraftStore.getState();
+  await removeUnusedFiles(await getAdapters().localFiles.listIds());
+
+  const assets = await getInterruptedPick();
+  const [latestDraft] = drafts
+    .filter(({ upload }) => !upload)
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+  if (assets.length > 0 && latestDraft) {
+    await addAssets(latestDraft.id, assets);
+    showToast('What you picked is saved in your drafts.');
+  }
+  for (const draft of drafts.map(({ id }) => getDraft(id))) {
+    if (draft && isDraftEmpty(draft)) removeDraft(draft.id);
+  }
+}
+
+async function removeUnusedFiles(fileIds) {
+  const usedIds = new Set(listFileIds(useDraftStore.getState()));
+  const unusedIds = fileIds.filter((fileId) => !usedIds.has(fileId));
+  await Promise.all(unusedIds.map((fileId) => getAdapters().localFiles.remove(fileId)));
+}
+
+function listFileIds({ drafts }) {
+  return drafts.flatMap(({ files }) => files.map(({ id }) => id));
+}

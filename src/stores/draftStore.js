@@ -1,0 +1,92 @@
+import { randomUUID } from 'expo-crypto';
+import { getAdapters } from '../adapters/registry';
+import { AppError } from '../utils/AppError';
+import { createAccountStore } from './createAccountStore';
+
+// Keeps this store's AsyncStorage entry far below Android's limit of about 2 MB.
+const MAX_DRAFT_COUNT = 50;
+const DEFAULT_DETAILS = {
+  caption: '',
+  access: 'free',
+  areCommentsEnabled: true,
+  scheduledAt: null,
+};
+
+/**
+ * A draft is `{ id, kind, files, details, cropAspect, upload, updatedAt }`, and its id becomes the
+ * post's. `upload` is null while it is edited, then `{ attemptId, phase, failureReason?, failureDetails? }` with
+ * `phase` of `queued`, `processing` or `failed`. The draft is kept until the post is published or
+ * scheduled, so Retry has its files.
+ *
+ * `withdrawnPostIds` are the posts that the server has yet to be told to cancel.
+ */
+export const useDraftStore = createAccountStore('drafts', { drafts: [], withdrawnPostIds: [] });
+
+export function getDraft(draftId) {
+  return useDraftStore.getState().drafts.find(({ id }) => id === draftId);
+}
+
+/** Returns the new draft's id. */
+export function createDraft(kind, details = DEFAULT_DETAILS) {
+  const { drafts } = useDraftStore.getState();
+  if (drafts.length >= MAX_DRAFT_COUNT) {
+    throw new AppError('too-many-drafts', `the draft count has reached ${MAX_DRAFT_COUNT}`);
+  }
+  const updatedAt = getAdapters().clock.now();
+  const draft = {
+    id: randomUUID(),
+    kind,
+    files: [],
+    details,
+    cropAspect: null,
+    upload: null,
+    updatedAt,
+  };
+  useDraftStore.setState({ drafts: [...drafts, draft] });
+  return draft.id;
+}
+
+/** @param {object | ((draft: object) => object)} change The fields to replace. */
+export function updateDraft(draftId, change) {
+  const applyChange = (draft) => ({
+    ...draft,
+    ...(typeof change === 'function' ? change(draft) : change),
+    updatedAt: getAdapters().clock.now(),
+  });
+  useDraftStore.setState(({ drafts }) => ({
+    drafts: drafts.map((draft) => (draft.id === draftId ? applyChange(draft) : draft)),
+  }));
+}
+
+export function removeDraft(draftId) {
+  useDraftStore.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) }));
+}
+
+export function isDraftEmpty({ files, details }) {
+  return files.length === 0 && details.caption.trim() === '';
+}
+
+/** Starts an upload, or a new attempt after a failure. */
+export function queueDraft(draftId) {
+  updateDraft(draftId, { upload: { attemptId: randomUUID(), phase: 'queued' } });
+}
+
+/** Stops an upload and makes it a draft again. Returns its new id, which the cancellation cannot affect. */
+export function withdrawDraft(draftId) {
+  const id = randomUUID();
+  updateDraft(draftId, { id, upload: null });
+  withdrawPost(draftId);
+  return id;
+}
+
+export function withdrawPost(postId) {
+  useDraftStore.setState(({ withdrawnPostIds }) => ({
+    withdrawnPostIds: [...withdrawnPostIds, postId],
+  }));
+}
+
+export function completeWithdrawal(postId) {
+  useDraftStore.setState(({ withdrawnPostIds }) => ({
+    withdrawnPostIds: withdrawnPostIds.filter((id) => id !== postId),
+  }));
+}

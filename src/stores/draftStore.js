@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
+import { createPostId } from '../../functions/common/postId';
 import { getAdapters } from '../adapters/registry';
 import { AppError } from '../utils/AppError';
+import { useAuthStore } from './authStore';
 import { createAccountStore } from './createAccountStore';
 
 // Keeps this store's AsyncStorage entry far below Android's limit of about 2 MB.
@@ -22,6 +24,10 @@ const DEFAULT_DETAILS = {
  */
 export const useDraftStore = createAccountStore('drafts', { drafts: [], withdrawnPostIds: [] });
 
+function createDraftId() {
+  return createPostId(useAuthStore.getState().userId, randomUUID());
+}
+
 export function getDraft(draftId) {
   return useDraftStore.getState().drafts.find(({ id }) => id === draftId);
 }
@@ -34,7 +40,7 @@ export function createDraft(kind, details = DEFAULT_DETAILS) {
   }
   const updatedAt = getAdapters().clock.now();
   const draft = {
-    id: randomUUID(),
+    id: createDraftId(),
     kind,
     files: [],
     details,
@@ -73,7 +79,7 @@ export function queueDraft(draftId) {
 
 /** Stops an upload and makes it a draft again. Returns its new id, which the cancellation cannot affect. */
 export function withdrawDraft(draftId) {
-  const id = randomUUID();
+  const id = createDraftId();
   updateDraft(draftId, { id, upload: null });
   withdrawPost(draftId);
   return id;

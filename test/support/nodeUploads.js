@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
+import { createPostId } from '../../functions/common/postId.js';
 import { POST_KINDS } from '../../functions/common/postKinds.js';
 
 /** Implements `LocalFiles.sendPart`. */
@@ -16,9 +17,9 @@ export async function sendPartFromDisk({ fileId, part, url, signal }) {
 }
 
 /** @param {({ path: string } | string)[]} files A path, or a path with edits such as `trim`. */
-export function createUploadRequest(kind, files, details) {
+export function createUploadRequest(author, kind, files, details) {
   return {
-    postId: randomUUID(),
+    postId: createPostId(author.id, randomUUID()),
     attemptId: randomUUID(),
     kind,
     details: { caption: '', access: 'free', areCommentsEnabled: true, ...details },

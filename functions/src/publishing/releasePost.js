@@ -1,7 +1,6 @@
 import { STORY_LIFETIME_MS } from '../../common/postKinds.js';
 import { toRecord } from '../core/records.js';
 import { toStoredSummary } from '../profiles/userSummary.js';
-import { createFailureFields } from './uploadAttempt.js';
 
 /**
  * Writes `fields` to a processed post and publishes it, or holds it until its `scheduledAt`.
@@ -22,12 +21,9 @@ export async function releasePost(context, transaction, post, fields = {}) {
     db.doc(`privateUserData/${authorId}`),
   );
   const [author, account] = snapshots.map(toRecord);
+  // A suspension can be lifted, so the post is held without a time, for its author to publish then.
   if (!account || account.deletedAt || account.suspendedAt) {
-    transaction.update(postRef, {
-      ...createFailureFields('account-suspended'),
-      media: [],
-      mediaKeys: [],
-    });
+    transaction.update(postRef, { ...fields, status: 'scheduled', scheduledAt: null });
     return;
   }
   transaction.update(postRef, {

@@ -3,7 +3,7 @@ import { createRefusal } from '../core/refusal.js';
 import { createPostNotFoundRefusal } from '../posts/postAccessService.js';
 import { toDetailFields } from './postDetails.js';
 import { releasePost } from './releasePost.js';
-import { deleteMediaIfAbandoned, updateAttempt } from './uploadAttempt.js';
+import { updateAttempt } from './uploadAttempt.js';
 
 const BATCH_SIZE = 100;
 
@@ -41,12 +41,10 @@ export async function publishDuePosts(context) {
   }
 }
 
-async function publishDuePost(context, { id: postId, attemptId }) {
-  const attempt = { postId, attemptId };
-  await updateAttempt(context, attempt, 'scheduled', (transaction, _postRef, post) =>
+function publishDuePost(context, { id: postId, attemptId }) {
+  return updateAttempt(context, { postId, attemptId }, 'scheduled', (transaction, _postRef, post) =>
     releasePost(context, transaction, post),
   );
-  await deleteMediaIfAbandoned(context, attempt);
 }
 
 function replaceAltTexts(media, altTexts) {

@@ -36,7 +36,7 @@ const detailsSchema = z.strictObject({
 export const postIdInputSchema = z.strictObject({ postId: idSchema });
 
 export const attemptInputSchema = z.strictObject({
-  postId: requestIdSchema,
+  postId: idSchema,
   attemptId: requestIdSchema,
 });
 

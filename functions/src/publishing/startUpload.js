@@ -1,3 +1,4 @@
+import { isPostIdOf } from '../../common/postId.js';
 import { getMaxFileBytes } from '../../common/postKinds.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
@@ -17,8 +18,9 @@ const REPLACEABLE_STATUSES = ['uploading', 'failed'];
  * @returns {Promise<{ status: string, missingPartNumbers: number[][] }>} One list for each file.
  */
 export async function startUpload(context, caller, input) {
+  if (!isPostIdOf(caller.id, input.postId)) throw createPostNotFoundRefusal(input.postId);
   const storedPost = await getAttemptPost(context, input);
-  const post = needsNewAttempt(storedPost, caller, input)
+  const post = needsNewAttempt(storedPost, input)
     ? await createAttempt(context, caller, input)
     : storedPost;
   return {
@@ -28,9 +30,9 @@ export async function startUpload(context, caller, input) {
   };
 }
 
-function needsNewAttempt(post, caller, { attemptId }) {
+function needsNewAttempt(post, { attemptId }) {
   if (!post) return true;
-  if (post.authorId !== caller.id) throw createPostNotFoundRefusal(post.id);
+
   return post.attemptId !== attemptId && REPLACEABLE_STATUSES.includes(post.status);
 }
 
@@ -62,7 +64,7 @@ async function createAttempt(context, caller, input) {
   const postRef = db.doc(`posts/${input.postId}`);
   const replacedPost = await db.runTransaction(async (transaction) => {
     const post = toRecord(await transaction.get(postRef));
-    if (!needsNewAttempt(post, caller, input)) return null;
+    if (!needsNewAttempt(post, input)) return null;
     transaction.set(postRef, newPost);
     return post;
   });

@@ -29,14 +29,10 @@ export function updateAttempt({ db }, attempt, status, update) {
   });
 }
 
-export function createFailureFields(failureReason) {
-  return { status: 'failed', failureReason, upload: null, stallsAt: null };
-}
-
 /** Ends an attempt that is in `status` as `failed`, and removes its files. */
 export async function failAttempt(context, attempt, { status, failureReason }) {
   await updateAttempt(context, attempt, status, (transaction, postRef) => {
-    transaction.update(postRef, createFailureFields(failureReason));
+    transaction.update(postRef, { status: 'failed', failureReason, upload: null, stallsAt: null });
   });
   await deleteMediaIfAbandoned(context, attempt);
 }

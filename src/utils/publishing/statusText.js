@@ -15,7 +15,10 @@ const TEXT_BY_STATE = {
     fraction > 0 ? `Processing · ${formatPercent(fraction)}` : 'Processing…',
   failed: ({ failureReason, draft }) =>
     getErrorMessage({ reason: failureReason, details: draft?.upload.failureDetails }),
-  scheduled: ({ details }) => `Posts ${formatDateTime(details.scheduledAt)}`,
+  scheduled: ({ details }) =>
+    details.scheduledAt
+      ? `Posts ${formatDateTime(details.scheduledAt)}`
+      : 'On hold. Open it to publish it.',
 };
 
 export function getStatusText(pendingPost) {

@@ -41,7 +41,7 @@ test('photos are published in order, with their crop, alt text and hashtags', as
 
   const post = await uploadAndProcess(
     author,
-    createUploadRequest('image', files, { caption: 'Walls #Café' }),
+    createUploadRequest(author, 'image', files, { caption: 'Walls #Café' }),
   );
 
   expect(post).toMatchObject({
@@ -56,14 +56,14 @@ test('photos are published in order, with their crop, alt text and hashtags', as
 test('only the served files remain after publication', async () => {
   const post = await uploadAndProcess(
     author,
-    createUploadRequest('short_video', [await generateVideo()]),
+    createUploadRequest(author, 'short_video', [await generateVideo()]),
   );
 
   expect((await fixtures.listMediaKeys(post.id)).sort()).toEqual([...post.mediaKeys].sort());
 });
 
 test('a viewer can renew the link of every served file', async () => {
-  const post = await uploadAndProcess(author, await createPhotoRequest());
+  const post = await uploadAndProcess(author, await createPhotoRequest(author));
 
   const { links } = await callAs(await fixtures.createUser(), 'signMediaKeys', {
     keys: post.mediaKeys,
@@ -77,7 +77,7 @@ test('a viewer can renew the link of every served file', async () => {
 });
 
 test('the 24 hours of a story start at publication', async () => {
-  const request = createUploadRequest('story', [await generateVideo()]);
+  const request = createUploadRequest(author, 'story', [await generateVideo()]);
   await createMediaStoreFor(author).upload(request);
   clock.advance(HOUR_MS);
 
@@ -89,7 +89,7 @@ test('the 24 hours of a story start at publication', async () => {
 test('an audio post uses the uploaded cover', async () => {
   const files = [await generateAudio(), { path: await generatePhoto(), mediaType: 'image' }];
 
-  const post = await uploadAndProcess(author, createUploadRequest('audio', files));
+  const post = await uploadAndProcess(author, createUploadRequest(author, 'audio', files));
 
   expect(post).toMatchObject({
     durationSec: 4,
@@ -100,7 +100,7 @@ test('an audio post uses the uploaded cover', async () => {
 test('a long video that qualifies is remuxed whole', async () => {
   const path = await generateVideo({ durationSec: 200, frameRate: 1 });
 
-  const post = await uploadAndProcess(author, createUploadRequest('long_video', [path]));
+  const post = await uploadAndProcess(author, createUploadRequest(author, 'long_video', [path]));
 
   expect((await probeFile(await signServedFile(post))).video).toMatchObject({
     profile: 'Constrained Baseline',
@@ -112,7 +112,10 @@ test('a long transcode is split into tasks and joined without losing a frame', a
   const path = await generateVideo({ durationSec: 800, frameRate: 1, turnsBlueAtSec: 400 });
   const trim = { startSec: 10, endSec: 790 };
 
-  const post = await uploadAndProcess(author, createUploadRequest('long_video', [{ path, trim }]));
+  const post = await uploadAndProcess(
+    author,
+    createUploadRequest(author, 'long_video', [{ path, trim }]),
+  );
 
   const url = await signServedFile(post);
   expect(await listFrameColors(url)).toEqual([
@@ -128,7 +131,7 @@ test.each([
 ])(
   '%s named clip.mp4 fails with its reason and leaves no file',
   async (_name, content, failureReason) => {
-    const request = createUploadRequest('short_video', [
+    const request = createUploadRequest(author, 'short_video', [
       await writeTemporaryFile('clip.mp4', content),
     ]);
 
@@ -141,7 +144,7 @@ test.each([
 );
 
 test('a 61 s story fails untrimmed, and a retry with a trim publishes the same post', async () => {
-  const request = createUploadRequest('story', [
+  const request = createUploadRequest(author, 'story', [
     await generateVideo({ durationSec: 61, frameRate: 1 }),
   ]);
   expect((await uploadAndProcess(author, request)).failureReason).toBe('too-long');
@@ -155,7 +158,7 @@ test('a 61 s story fails untrimmed, and a retry with a trim publishes the same p
 });
 
 test('a fault of the server is retried, and fails the post on the last try', async () => {
-  const request = createUploadRequest('story', [await generateVideo()]);
+  const request = createUploadRequest(author, 'story', [await generateVideo()]);
   await createMediaStoreFor(author).upload(request);
   const ffprobePath = await writeTemporaryFile('not-executable', '');
 
@@ -169,7 +172,7 @@ test('a fault of the server is retried, and fails the post on the last try', asy
 });
 
 test('a job that never finishes fails after two hours', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   await createMediaStoreFor(author).upload(request);
 
   clock.advance(2 * HOUR_MS);
@@ -182,7 +185,7 @@ test('a job that never finishes fails after two hours', async () => {
 });
 
 test('a task that is delivered again keeps the published post and its files', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   const post = await uploadAndProcess(author, request);
   clock.advance(HOUR_MS);
 
@@ -193,7 +196,7 @@ test('a task that is delivered again keeps the published post and its files', as
 });
 
 test('a post that is cancelled during processing leaves no file', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   await createMediaStoreFor(author).upload(request);
   const { objectStorage } = backend.context;
   async function readThenCancel(key) {

@@ -40,7 +40,7 @@ async function uploadFirstPartOnly(request) {
 }
 
 test('an upload killed at 40% resumes from the stored parts as one post', async () => {
-  const request = createUploadRequest('short_video', [largeVideoPath]);
+  const request = createUploadRequest(author, 'short_video', [largeVideoPath]);
   await uploadFirstPartOnly(request);
   const sendPart = jest.fn(sendPartFromDisk);
   const onProgress = jest.fn();
@@ -54,7 +54,7 @@ test('an upload killed at 40% resumes from the stored parts as one post', async 
 });
 
 test('a part whose connection drops is sent again on resume', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   await fixtures.dropNextUploadPart();
   await expect(createMediaStoreFor(author).upload(request)).rejects.toThrow('fetch failed');
 
@@ -62,14 +62,14 @@ test('a part whose connection drops is sent again on resume', async () => {
 });
 
 test('repeating a finished upload changes nothing', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   const post = await uploadAndProcess(author, request);
 
   expect(await uploadAndProcess(author, { ...request, attemptId: randomUUID() })).toEqual(post);
 });
 
 test('an upload cannot be completed while a part is missing', async () => {
-  const request = createUploadRequest('short_video', [largeVideoPath]);
+  const request = createUploadRequest(author, 'short_video', [largeVideoPath]);
   await uploadFirstPartOnly(request);
 
   expect(await getRefusalReason(callAs(author, 'completeUpload', toAttempt(request)))).toBe(
@@ -78,7 +78,7 @@ test('an upload cannot be completed while a part is missing', async () => {
 });
 
 test('no URL is signed for a part beyond the declared size', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   await startWithoutParts(author, request);
 
   const input = { ...toAttempt(request), fileIndex: 0, partNumbers: [2] };
@@ -87,7 +87,7 @@ test('no URL is signed for a part beyond the declared size', async () => {
 });
 
 test('another user cannot resume, sign, complete or cancel an upload', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   await startWithoutParts(author, request);
   const otherUser = await fixtures.createUser();
 
@@ -107,8 +107,18 @@ test('another user cannot resume, sign, complete or cancel an upload', async () 
   expect(reasons).toEqual(Array(4).fill('post-not-found'));
 });
 
+test('another user cannot take over the id of a deleted post', async () => {
+  const request = await createPhotoRequest(author);
+  await startWithoutParts(author, request);
+  await fixtures.call(author, 'cancelPost', { postId: request.postId });
+
+  const takeover = startWithoutParts(await fixtures.createUser(), request);
+
+  expect(await getRefusalReason(takeover)).toBe('post-not-found');
+});
+
 test('cancelling removes the post and its parts', async () => {
-  const request = createUploadRequest('short_video', [largeVideoPath]);
+  const request = createUploadRequest(author, 'short_video', [largeVideoPath]);
   await uploadFirstPartOnly(request);
 
   await fixtures.call(author, 'cancelPost', { postId: request.postId });
@@ -118,7 +128,7 @@ test('cancelling removes the post and its parts', async () => {
 });
 
 test('a published post cannot be cancelled', async () => {
-  const { id: postId } = await uploadAndProcess(author, await createPhotoRequest());
+  const { id: postId } = await uploadAndProcess(author, await createPhotoRequest(author));
 
   expect(await getRefusalReason(callAs(author, 'cancelPost', { postId }))).toBe(
     'post-already-published',
@@ -126,7 +136,9 @@ test('a published post cannot be cancelled', async () => {
 });
 
 test('a stalled upload fails, keeps its caption and loses its parts', async () => {
-  const request = createUploadRequest('short_video', [largeVideoPath], { caption: 'Sunrise' });
+  const request = createUploadRequest(author, 'short_video', [largeVideoPath], {
+    caption: 'Sunrise',
+  });
   await uploadFirstPartOnly(request);
 
   clock.advance(3 * DAY_MS);
@@ -141,7 +153,7 @@ test('a stalled upload fails, keeps its caption and loses its parts', async () =
 });
 
 test('an upload that keeps making progress does not stall', async () => {
-  const request = createUploadRequest('short_video', [largeVideoPath]);
+  const request = createUploadRequest(author, 'short_video', [largeVideoPath]);
   await startWithoutParts(author, request);
   clock.advance(2 * DAY_MS);
   await uploadFirstPartOnly(request);
@@ -153,7 +165,7 @@ test('an upload that keeps making progress does not stall', async () => {
 });
 
 test('deleting the account removes unpublished posts and their parts', async () => {
-  const request = await createPhotoRequest();
+  const request = await createPhotoRequest(author);
   await startWithoutParts(author, request);
 
   await fixtures.publishEvent('accountDeleted', { userId: author.id });
@@ -171,19 +183,19 @@ test.each([
   ['invalid-input', { caption: 'a'.repeat(2201) }],
   ['schedule-too-far', { scheduledAt: Date.now() + 76 * DAY_MS }],
 ])('details are refused with %s', async (expectedReason, details) => {
-  const request = await createPhotoRequest(details);
+  const request = await createPhotoRequest(author, details);
 
   expect(await getRefusalReason(startWithoutParts(author, request))).toBe(expectedReason);
 });
 
 test('an image post of 11 photos is refused', async () => {
-  const request = createUploadRequest('image', Array(11).fill(await generatePhoto()));
+  const request = createUploadRequest(author, 'image', Array(11).fill(await generatePhoto()));
 
   expect(await getRefusalReason(startWithoutParts(author, request))).toBe('invalid-input');
 });
 
 test('a photo is refused as a short video', async () => {
-  const request = createUploadRequest('short_video', [
+  const request = createUploadRequest(author, 'short_video', [
     { path: await generatePhoto(), mediaType: 'image' },
   ]);
 
@@ -191,7 +203,7 @@ test('a photo is refused as a short video', async () => {
 });
 
 test('a file above the size limit is refused before any part is sent', async () => {
-  const request = createUploadRequest('image', [
+  const request = createUploadRequest(author, 'image', [
     { path: await generatePhoto(), sizeBytes: 101 * 2 ** 20 },
   ]);
 

@@ -9,8 +9,8 @@ export function createMediaStoreFor(author, sendPart = sendPartFromDisk) {
   return createMediaStore({ callFunction: (name, data) => callAs(author, name, data), sendPart });
 }
 
-export async function createPhotoRequest(details) {
-  return createUploadRequest('image', [await generatePhoto()], details);
+export async function createPhotoRequest(author, details) {
+  return createUploadRequest(author, 'image', [await generatePhoto()], details);
 }
 
 export function getPost({ postId }) {

@@ -34,9 +34,10 @@ export function Timeline({ durationSec, range, positionSec, frames, handles }) {
         <View style={[styles.overlay, styles.selection, { left, right }]} />
         <View style={[styles.overlay, styles.playhead, { left: toPercent(positionSec) }]} />
       </View>
-      {handles.map((handle) => (
-        <TimelineHandle key={handle.label} pixelsPerSec={trackWidth / durationSec} {...handle} />
-      ))}
+      {trackWidth > 0 &&
+        handles.map((handle) => (
+          <TimelineHandle key={handle.label} pixelsPerSec={trackWidth / durationSec} {...handle} />
+        ))}
     </View>
   );
 }

@@ -1,10 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useAddMedia } from '../../hooks/publishing/useAddMedia';
-import { gradients, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { DraftThumbnail } from './DraftThumbnail';
 
 const COVER_SIZE = 148;
@@ -15,7 +14,7 @@ export function AudioCoverPicker({ editor }) {
   const [, cover] = draft.files;
 
   return (
-    <LinearGradient colors={gradients.accentCard} style={[StyleSheet.absoluteFill, styles.picker]}>
+    <View style={[StyleSheet.absoluteFill, styles.picker]}>
       <DraftThumbnail draft={draft} size={COVER_SIZE} />
       <Button
         icon={cover ? X : ImagePlus}
@@ -25,10 +24,15 @@ export function AudioCoverPicker({ editor }) {
         isLoading={addMedia.isPending}
         onPress={() => (cover ? editor.removeFile(cover.id) : addMedia.mutate('cover'))}
       />
-    </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  picker: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    backgroundColor: colors.surface,
+  },
 });

@@ -63,7 +63,12 @@ export function ClipEditor({ editor, uri }) {
 
 const styles = StyleSheet.create({
   editor: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.black, borderRadius: radii.media },
+  stage: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderRadius: radii.media,
+  },
   video: { position: 'absolute', width: '100%', height: '100%' },
   play: { position: 'absolute', left: spacing.md, bottom: spacing.md },
 });

@@ -79,7 +79,7 @@ export function TrimControls({ kind, file, positionSec, onEdit }) {
           <Stepper
             key={label}
             label={label}
-            value={formatDuration(timeSec)}
+            value={formatDuration(Math.round(timeSec))}
             onStep={(step) => onChange(timeSec + step, true)}
           />
         ))}

@@ -16,4 +16,6 @@ export function UploadStatusList() {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.sm, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -16,6 +16,7 @@ export function Timeline({ durationSec, range, positionSec, frames, handles }) {
   return (
     <View style={styles.timeline}>
       <View
+        testID="timeline-track"
         style={styles.track}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
       >

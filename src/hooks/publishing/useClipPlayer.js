@@ -1,6 +1,7 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { pauseAudio } from '../../stores/audioPlayerStore';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 
@@ -40,6 +41,7 @@ export function useClipPlayer(uri, { range, onDurationKnown }) {
     const isInRange =
       currentTime >= range.startSec && currentTime < range.endSec - TIME_UPDATE_INTERVAL_SEC;
     if (!isInRange) seekTo(range.startSec);
+    pauseAudio();
     return player.play();
   }
 

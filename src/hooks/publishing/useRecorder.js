@@ -10,6 +10,7 @@ import { POST_KINDS } from '../../../functions/common/postKinds';
 import { SECOND_MS } from '../../../functions/common/time';
 import { reportError } from '../../adapters/crashReporting';
 import { assertMicrophoneGranted } from '../../services/captureService';
+import { pauseAudio } from '../../stores/audioPlayerStore';
 import { addAssets } from '../../stores/draftFiles';
 import { clamp } from '../../utils/publishing/clamp';
 
@@ -30,6 +31,7 @@ export function useRecorder(draftId) {
   const startMutation = useMutation({
     async mutationFn() {
       await assertMicrophoneGranted();
+      pauseAudio();
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       await recorder.prepareToRecordAsync();
       recorder.record();

@@ -1,0 +1,126 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { readFileSync } from 'node:fs';
+import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
+import { localFiles } from '../../../adapters/localFiles';
+import { createDraft, updateDraft } from '../../../stores/draftStore';
+
+const adapters = { localFiles: { ...localFiles, getFrames: async () => [] } };
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function createPhotoAsset() {
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.write(readFileSync('dev/seed/photos/cat.jpg'));
+  return { uri: file.uri, type: 'image', width: 400, height: 300 };
+}
+
+async function openComposer(tileName) {
+  const user = await fixtures.createUser();
+  await renderApp({ user, route: 'Create', adapters });
+  await pressButton(new RegExp(`^${tileName},`));
+  return user;
+}
+
+async function openCropStep() {
+  await openComposer('Image');
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [createPhotoAsset()] });
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'Next' });
+}
+
+test('going live is disabled offline, and posting is not', async () => {
+  await renderApp({ user: await fixtures.createUser(), route: 'Create' });
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: /^Go Live/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Image/ })).toBeEnabled();
+});
+
+test('a denied camera is explained with a Settings link, and the library stays usable', async () => {
+  await openComposer('Image');
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose from library' })).toBeEnabled();
+});
+
+test('a denied microphone is explained with a Settings link', async () => {
+  await openComposer('Audio');
+  requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await pressButton('Record audio');
+
+  await pressButton('Start recording');
+
+  expect(await screen.findByText('Microphone access is off')).toBeOnTheScreen();
+});
+
+test('the Exclusive switch is disabled until a price is set', async () => {
+  await openCropStep();
+
+  await pressButton('Next');
+
+  expect(screen.getByLabelText('Exclusive')).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Set your price' })).toBeOnTheScreen();
+});
+
+test('discarding a draft deletes its staged file', async () => {
+  await openCropStep();
+  await pressButton('Back');
+
+  fireEvent.press(await screen.findByText('Discard'));
+
+  await waitFor(async () => expect(await localFiles.listIds()).toEqual([]));
+});
+
+test('a photo is uploaded by the phone’s file adapter, scheduled and opened for editing', async () => {
+  await openCropStep();
+  await pressButton('Next');
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'Soon');
+  fireEvent(screen.getByLabelText('Post later'), 'valueChange', true);
+
+  await pressButton('Schedule');
+  await pressButton(/^Soon/);
+
+  expect(await screen.findByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
+});
+
+test('a screen reader can move a trim handle', async () => {
+  const { navigate } = await renderApp({ user: await fixtures.createUser(), adapters });
+  const draftId = await act(async () => createDraft('story'));
+  await act(async () =>
+    updateDraft(draftId, { files: [{ id: 'clip.mp4', mediaType: 'video', durationSec: 8 }] }),
+  );
+  await navigate('Compose', { draftId });
+  fireEvent(await screen.findByTestId('timeline-track'), 'layout', {
+    nativeEvent: { layout: { width: 300 } },
+  });
+
+  fireEvent(screen.getByLabelText('Start'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(screen.getByText(/0:07 selected/)).toBeOnTheScreen();
+});
+
+test('a photo taken while Android ended the app is added to the open draft', async () => {
+  const user = await openComposer('Image');
+  screen.unmount();
+  getPendingResultAsync.mockResolvedValueOnce({ assets: [createPhotoAsset()] });
+
+  await renderApp({ user, route: 'Drafts' });
+
+  expect(await screen.findByRole('button', { name: /^Image/ })).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INTERESTS } from '../../../functions/common/interests';
 import { ChipRow } from '../../components/ChipRow';
+import { ExpandableList } from '../../components/explore/ExpandableList';
 import { RecentSearches } from '../../components/explore/RecentSearches';
 import { TrendingTopics } from '../../components/explore/TrendingTopics';
 import { Section } from '../../components/Section';
@@ -41,7 +42,13 @@ export function ExploreOverview({ onSearch }) {
           topics={trendingTopics}
           onOpenTopic={(tag) => navigation.push('Hashtag', { tag })}
         />
-        <LiveSessionList sessions={liveSessions} />
+        {liveSessions.length > 0 && (
+          <Section title="Live and upcoming">
+            <ExpandableList items={liveSessions} itemsName="rooms">
+              {(sessions) => <LiveSessionList sessions={sessions} />}
+            </ExpandableList>
+          </Section>
+        )}
         {postsQuery.data?.length > 0 && <Section title="Popular now" />}
       </View>
     </View>
@@ -63,6 +70,6 @@ export function ExploreOverview({ onSearch }) {
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: spacing.md, paddingBottom: spacing.sm },
-  sections: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  overview: { paddingBottom: spacing.sm },
+  sections: { gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '../../components/EmptyView';
+import { ExpandableList } from '../../components/explore/ExpandableList';
 import { TopicRow } from '../../components/explore/TopicRow';
 import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { Section } from '../../components/Section';
@@ -24,9 +25,13 @@ export function SearchResults({ text, onOpenResult }) {
     <View style={styles.matches}>
       {creators.length > 0 && (
         <Section title="Creators">
-          {creators.map((creator) => (
-            <FollowableUserRow key={creator.id} user={creator} onOpen={onOpenResult} />
-          ))}
+          <ExpandableList items={creators} itemsName="creators" collapsedCount={5}>
+            {(shownCreators) =>
+              shownCreators.map((creator) => (
+                <FollowableUserRow key={creator.id} user={creator} onOpen={onOpenResult} />
+              ))
+            }
+          </ExpandableList>
         </Section>
       )}
       {topics.length > 0 && (
@@ -64,6 +69,6 @@ export function SearchResults({ text, onOpenResult }) {
 }
 
 const styles = StyleSheet.create({
-  matches: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  matches: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   skeleton: { paddingHorizontal: spacing.gutter },
 });

@@ -1,9 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { useIsFollowing, useSetFollowing } from '../../hooks/discovery/useFollow';
 import { useUserId } from '../../hooks/useAccount';
 
 /** @param {boolean} [props.isInitiallyFollowing] The state that came with the list or profile. */
-export function FollowButton({ userId, isInitiallyFollowing, ...buttonProps }) {
+export function FollowButton({ userId, isInitiallyFollowing, style }) {
   const ownId = useUserId();
   const isFollowing = useIsFollowing(userId, isInitiallyFollowing);
   const followChange = useSetFollowing();
@@ -15,7 +16,10 @@ export function FollowButton({ userId, isInitiallyFollowing, ...buttonProps }) {
       variant={isFollowing ? 'secondary' : 'primary'}
       isCompact
       onPress={() => followChange.mutate({ userId, isFollowing: !isFollowing })}
-      {...buttonProps}
+      style={[styles.button, style]}
     />
   );
 }
+
+// Fits both labels, so that a row does not shift on a tap.
+const styles = StyleSheet.create({ button: { minWidth: 100 } });

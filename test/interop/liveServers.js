@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LOOPBACK, portOffset, runtimeDirectory } from '../../dev/stack/machine.js';
+import { fixtures, test } from '../../e2e/support/app.js';
 
 const WHIP_PORT = 9430 + portOffset;
 const RELAY_MEDIA_PORT = 9431 + portOffset;
@@ -15,7 +16,10 @@ export const TURN_ADDRESS = '127.0.0.2';
 
 const MEDIAMTX_CONFIG = {
   ...Object.fromEntries(
-    ['api', 'metrics', 'pprof', 'playback', 'rtsp', 'rtmp', 'hls', 'srt'].map((key) => [key, false]),
+    ['api', 'metrics', 'pprof', 'playback', 'rtsp', 'rtmp', 'hls', 'srt'].map((key) => [
+      key,
+      false,
+    ]),
   ),
   webrtcAddress: `${LOOPBACK}:${WHIP_PORT}`,
   webrtcLocalUDPAddress: `${LOOPBACK}:${RELAY_MEDIA_PORT}`,
@@ -26,6 +30,19 @@ const MEDIAMTX_CONFIG = {
   authInternalUsers: [{ ...RELAY_USER, permissions: [{ action: 'publish' }, { action: 'read' }] }],
   paths: { all_others: {} },
 };
+
+/** Runs a server for the enclosing tests, with the functions configured to use it. */
+export function configureLiveServer(startServer) {
+  let server;
+  test.beforeAll(async () => {
+    server = await startServer();
+    await fixtures.setLiveEnvironment(server.environment);
+  });
+  test.afterAll(async () => {
+    await fixtures.setLiveEnvironment({});
+    await server?.stop();
+  });
+}
 
 /** Starts MediaMTX on loopback. `environment` holds the variables that point the functions at it. */
 export async function startMediaMtx() {
@@ -85,7 +102,10 @@ function startProgram(command, args, readyMessage) {
   }
 
   return new Promise((resolve, reject) => {
-    exited.then(() => reject(new Error(`${command} exited before it was ready:\n${output}`)), reject);
+    exited.then(
+      () => reject(new Error(`${command} exited before it was ready:\n${output}`)),
+      reject,
+    );
     child.stdout.on('data', (chunk) => {
       output += chunk;
       if (output.includes(readyMessage)) resolve(stop);

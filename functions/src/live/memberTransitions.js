@@ -1,7 +1,12 @@
 import { isPresent } from '../../common/liveSessions.js';
 
+/** `isListener` repeats `role` as a sort key, so that one bounded query lists speakers first. */
+export function getRoleFields(role) {
+  return { role, isListener: role === 'listener' };
+}
+
 const LISTENER_FIELDS = {
-  role: 'listener',
+  ...getRoleFields('listener'),
   handRaised: false,
   isInvited: false,
   isMuted: false,
@@ -25,9 +30,9 @@ export function createJoinedMember({ previousMember, user, isHost, joinId, joine
   const isReconnectingSpeaker = isPresent(previousMember) && previousMember.role === 'speaker';
   return {
     ...LISTENER_FIELDS,
-    ...(isHost && { role: 'host' }),
+    ...(isHost && getRoleFields('host')),
     ...(isReconnectingSpeaker && {
-      role: 'speaker',
+      ...getRoleFields('speaker'),
       isMuted: true,
       isMutedByHost: previousMember.isMutedByHost,
     }),
@@ -44,5 +49,5 @@ export function createJoinedMember({ previousMember, user, isHost, joinId, joine
 
 /** @param {'left' | 'removed' | 'blocked' | 'locked' | 'unavailable'} status */
 export function getDepartureFields(member, status) {
-  return { ...LISTENER_FIELDS, role: member.role === 'host' ? 'host' : 'listener', status };
+  return { ...LISTENER_FIELDS, ...(member.role === 'host' && getRoleFields('host')), status };
 }

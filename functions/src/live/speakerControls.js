@@ -1,7 +1,7 @@
 import { canPublish, MAX_SPEAKER_COUNT } from '../../common/liveSessions.js';
 import { toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
-import { ROLE_ACTIONS } from './memberTransitions.js';
+import { getRoleFields, ROLE_ACTIONS } from './memberTransitions.js';
 import { pruneRelayResources } from './relayResources.js';
 import { assertPresent, getMembership } from './sessionAccess.js';
 import { getSessionRefs } from './sessionRefs.js';
@@ -18,7 +18,7 @@ export function acceptInvitation(context, caller, { sessionId }) {
       const message = `session ${sessionId} already has ${MAX_SPEAKER_COUNT} speakers`;
       throw createRefusal('resource-exhausted', 'speakers-full', message);
     }
-    return { role: 'speaker', isInvited: false, handRaised: false };
+    return { ...getRoleFields('speaker'), isInvited: false, handRaised: false };
   });
 }
 

@@ -1,1 +1,14 @@
-export const liveRoutes = [];
+import { GoLiveScreen } from './GoLiveScreen';
+import { SessionScreen } from './SessionScreen';
+import { SessionViewersSheet } from './SessionViewersSheet';
+
+export const liveRoutes = [
+  { name: 'GoLive', component: GoLiveScreen, presentation: 'fullScreen' },
+  {
+    name: 'Session',
+    component: SessionScreen,
+    presentation: 'fullScreen',
+    path: 'live/:sessionId',
+  },
+  { name: 'SessionViewers', component: SessionViewersSheet, presentation: 'sheet' },
+];

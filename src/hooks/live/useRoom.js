@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { listenToMembers, listenToSession, MEMBER_WINDOW_SIZE } from '../../services/roomService';
+import { useAccount, useUserId } from '../useAccount';
+import { useLiveQuery } from '../useLiveQuery';
+
+/** Listens to one part of a session. `joinId` in the key keeps an earlier visit's data out. */
+export function useRoomQuery({ sessionId, joinId }, name, listenToPart, isEnabled = true) {
+  return useLiveQuery({
+    queryKey: ['room', joinId, name],
+    subscribe: (observer) => listenToPart(sessionId, observer),
+    isEnabled,
+  });
+}
+
+/** Returns a query for the session and its present members, without users hidden by a block. */
+export function useRoom({ sessionId, joinId }) {
+  const userId = useUserId();
+  const { hiddenUserIds } = useAccount();
+  const sessionQuery = useRoomQuery({ sessionId, joinId }, 'session', listenToSession);
+  const membersQuery = useRoomQuery({ sessionId, joinId }, 'members', listenToMembers);
+  const members = useMemo(
+    () => membersQuery.data?.filter(({ id }) => !hiddenUserIds.includes(id)),
+    [membersQuery.data, hiddenUserIds],
+  );
+  const session = sessionQuery.data;
+  if (!session) return sessionQuery;
+  if (!members) return { ...membersQuery, data: undefined };
+
+  const filterByRole = (role) => members.filter((member) => member.role === role);
+  const viewers = [...filterByRole('speaker'), ...filterByRole('listener')];
+  const isListComplete = membersQuery.data.length < MEMBER_WINDOW_SIZE;
+  const room = {
+    sessionId,
+    joinId,
+    session,
+    members,
+    viewers,
+    speakers: [...filterByRole('host'), ...filterByRole('speaker')],
+    listeners: filterByRole('listener'),
+    viewerCount: isListComplete ? viewers.length : session.viewerCount,
+    isHost: session.hostId === userId,
+  };
+  return { ...membersQuery, data: room };
+}

@@ -1,0 +1,21 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { useRoom } from '../../hooks/live/useRoom';
+import { updateCachedSession } from '../../hooks/live/useSession';
+import { AudioRoom } from './AudioRoom';
+import { LiveRoom } from './LiveRoom';
+import { SessionPlaceholder } from './SessionPlaceholder';
+
+export function SessionRoom({ card, joinId, ...roomProps }) {
+  const roomQuery = useRoom({ sessionId: card.id, joinId });
+  const room = roomQuery.data;
+  const hasEnded = room?.session.state === 'ended';
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    if (hasEnded) updateCachedSession(card.id, { state: 'ended' });
+  }, [card.id, hasEnded]);
+
+  if (!room) return <SessionPlaceholder query={roomQuery} />;
+  const Room = card.type === 'video' ? LiveRoom : AudioRoom;
+  return <Room card={card} room={room} {...roomProps} />;
+}

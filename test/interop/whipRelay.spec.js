@@ -1,0 +1,46 @@
+import {
+  chooseMemberAction,
+  expectMedia,
+  getButton,
+  getMediaStats,
+  ignoreServerControls,
+  pollMediaStat,
+  promoteListener,
+  startRoom,
+} from '../../e2e/live/rooms.js';
+import { expect, fixtures, test } from '../../e2e/support/app.js';
+import { startMediaMtx, configureLiveServer } from './liveServers.js';
+
+configureLiveServer(startMediaMtx);
+
+test('the host sends one stream for two viewers, and a block cuts one of them', async ({
+  openApp,
+}) => {
+  const room = await startRoom(openApp, [{ displayName: 'Troll' }, {}]);
+  const [blockedPage, otherPage] = room.viewerPages;
+  expect((await getMediaStats(room.hostPage)).outboundCount).toBe(1);
+  await ignoreServerControls(blockedPage);
+  await getButton(room.hostPage, '2 viewers').click();
+  await chooseMemberAction(room.hostPage, 'Options for Troll', 'Block from room');
+
+  await getButton(room.hostPage, 'Block').click();
+
+  await pollMediaStat(blockedPage, 'inboundCount').toBe(0);
+  await expectMedia(otherPage);
+  expect(await fixtures.listDocuments(`sessions/${room.sessionId}/signals`)).toEqual([]);
+});
+
+test("the relay drops a muted speaker's stream, even if their app ignores it", async ({
+  openApp,
+}) => {
+  const room = await startRoom(openApp, [{ displayName: 'Kofi' }], { type: 'audio' });
+  const [speakerPage] = room.viewerPages;
+  await promoteListener(room.hostPage, speakerPage, 'Kofi');
+  await expectMedia(room.hostPage, 'audio');
+  await ignoreServerControls(speakerPage);
+
+  await chooseMemberAction(room.hostPage, 'Kofi, Speaker', 'Mute microphone');
+
+  await pollMediaStat(speakerPage, 'outboundCount').toBe(0);
+  await pollMediaStat(room.hostPage, 'inboundCount').toBe(0);
+});

@@ -7,8 +7,12 @@ export const getButton = (page, name) => page.getByRole('button', { name, exact:
 /** Opens the app as `user`, with a fake camera and microphone and with its WebRTC objects recorded. */
 export async function openDevice(openApp, user, options) {
   const page = await openApp(user, { permissions: ['camera', 'microphone'], ...options });
-  await page.evaluate(recordMediaObjects);
+  await recordMedia(page);
   return page;
+}
+
+export function recordMedia(page) {
+  return page.evaluate(recordMediaObjects);
 }
 
 /** Starts a session through the Go Live screen, and returns its id. */

@@ -1,0 +1,155 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { mediaDevices, permissions } from 'react-native-webrtc';
+import { DAY_MS } from '../../../../functions/common/time';
+import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+const getCapturedStream = () => mediaDevices.getUserMedia.mock.results.at(-1).value;
+
+async function renderGoLive() {
+  const user = await fixtures.createUser();
+  await renderApp({ user, route: 'GoLive', params: { type: 'video' } });
+}
+
+async function renderSession(session, user) {
+  const viewer = user ?? (await fixtures.createUser());
+  await renderApp({ user: viewer, route: 'Session', params: { sessionId: session.id } });
+  return viewer;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('Go Live', () => {
+  test('a denied camera links to Settings', async () => {
+    permissions.request.mockResolvedValueOnce(false);
+    permissions.query.mockResolvedValueOnce('denied');
+    await renderGoLive();
+
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('is disabled offline', async () => {
+    await renderGoLive();
+    await findButton('Flip camera');
+
+    await setOnline(false);
+
+    expect(await findButton('Go live')).toBeDisabled();
+  });
+
+  test('flipping asks for the rear camera', async () => {
+    await renderGoLive();
+
+    await pressButton('Flip camera');
+
+    const [track] = (await getCapturedStream()).getVideoTracks();
+    expect(track.applyConstraints.mock.calls).toMatchObject([[{ facingMode: 'environment' }]]);
+  });
+
+  test('a scheduled room is created for later', async () => {
+    await renderGoLive();
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Studio tour');
+    await pressButton('Later');
+
+    await pressButton('Schedule');
+
+    expect(await findButton('Cancel room')).toBeOnTheScreen();
+  });
+});
+
+test('a viewer sets a reminder for a scheduled room', async () => {
+  await renderSession(await fixtures.scheduleSession({ scheduledAt: Date.now() + DAY_MS }));
+
+  await pressButton('Remind me');
+
+  expect(await findButton('Reminder set')).toBeOnTheScreen();
+});
+
+test('a room plays on the loudspeaker, under a foreground service on Android', async () => {
+  await renderSession(await fixtures.startSession({ type: 'audio', title: 'Jam' }));
+
+  await waitFor(() => expect(InCallManager.start).toHaveBeenCalledWith({ media: 'video' }));
+
+  const expectedCalls = Platform.OS === 'android' ? [['Jam', false]] : [];
+  expect(globalThis.expo.modules.LiveRoomService.start.mock.calls).toEqual(expectedCalls);
+});
+
+test('ending a stream releases the camera and shows the summary', async () => {
+  const session = await fixtures.startSession();
+  await renderSession(session, { id: session.hostId });
+  await findButton('Flip camera');
+
+  await pressButton('End');
+  await pressButton('End now');
+
+  expect(await screen.findByLabelText('Earned: $0.00')).toBeOnTheScreen();
+  expect((await getCapturedStream()).release).toHaveBeenCalledTimes(1);
+  expect(InCallManager.stop).toHaveBeenCalled();
+});
+
+test('the chat field and Send are inside the view that avoids the keyboard', async () => {
+  await renderSession(await fixtures.startSession());
+  await findButton('Send');
+
+  const avoidingView = screen
+    .UNSAFE_getAllByType(KeyboardAvoidingView)
+    .findLast(({ props }) => props.behavior === 'padding');
+
+  expect(within(avoidingView).getByLabelText('Chat message')).toBeOnTheScreen();
+  expect(within(avoidingView).getByLabelText('Send')).toBeOnTheScreen();
+});
+
+test("chat hides blocked users and the host's hidden words", async () => {
+  const [host, viewer, blocked, other] = await Promise.all(
+    Array.from({ length: 4 }, () => fixtures.createUser()),
+  );
+  await fixtures.updateDocument(`users/${host.id}/preferences/safety`, { hiddenWords: 'spoiler' });
+  await fixtures.blockUser(viewer, blocked.id);
+  const session = await fixtures.startSession({ host });
+  await fixtures.sendChatMessage(blocked, session.id, 'from a blocked user');
+  await fixtures.sendChatMessage(other, session.id, 'big SPOILER');
+  await fixtures.sendChatMessage(other, session.id, 'hello');
+
+  await renderSession(session, viewer);
+
+  expect(await screen.findByText('hello')).toBeOnTheScreen();
+  expect(screen.queryByText('from a blocked user')).toBeNull();
+  expect(screen.queryByText('big SPOILER')).toBeNull();
+});
+
+test('a removed viewer can join again', async () => {
+  const session = await fixtures.startSession();
+  const viewer = await renderSession(session);
+  await findButton('Send a love');
+  const removal = { sessionId: session.id, userId: viewer.id, action: 'remove' };
+  await fixtures.call({ id: session.hostId }, 'moderateMember', removal);
+
+  await pressButton('Join again');
+
+  expect(await findButton('Send a love')).toBeOnTheScreen();
+});
+
+test('the viewer list names those present', async () => {
+  const session = await fixtures.startSession();
+  await fixtures.joinSession(await fixtures.createUser({ displayName: 'Priya' }), session.id);
+  await renderSession(session);
+
+  await pressButton('2 viewers');
+
+  expect(await findButton('Options for Priya')).toBeOnTheScreen();
+});
+
+test('a full room says so', async () => {
+  const session = await fixtures.startSession();
+  await fixtures.updateDocument(`sessions/${session.id}`, { capacity: 0 });
+
+  await renderSession(session);
+
+  expect(await screen.findByText('This room is full')).toBeOnTheScreen();
+});

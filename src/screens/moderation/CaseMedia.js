@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { MediaImage } from '../../components/MediaImage';
 import { Notice } from '../../components/Notice';
+import { useCaptureBlock } from '../../hooks/playback/useCaptureBlock';
 import { colors, radii } from '../../theme';
 import { CasePlayer } from './CasePlayer';
 
 /** Reported media can be exclusive or harmful, so it is neither cached on disk nor capturable. */
 export function CaseMedia({ items }) {
+  useCaptureBlock();
   if (items.length === 0) return <Notice message="The media is no longer stored." />;
 
   return items.map(({ type, link, altText }) =>
@@ -14,7 +16,8 @@ export function CaseMedia({ items }) {
         key={link.key}
         link={link}
         isExclusive
-        alt={altText || 'Reported image'}
+        accessible
+        accessibilityLabel={altText || 'Reported image'}
         contentFit="contain"
         style={styles.frame}
       />

@@ -1,7 +1,7 @@
 import { expect, fixtures, navigate, signInAs, test } from '../support/app.js';
 import { getSubscribeButton } from './purchaseActions.js';
 
-const getPhoto = (page, post) => page.locator(`img[src*="${post.media[0].fullKey}"]`).first();
+const getPhoto = (page, post) => page.locator(`img[src*="${post.media[0].fullKey}"]`).last();
 
 async function createViewerAndExclusivePost() {
   const viewer = await fixtures.createUser();
@@ -9,11 +9,9 @@ async function createViewerAndExclusivePost() {
   return { viewer, post };
 }
 
-async function openSubscribeSheet(openApp, viewer, post) {
-  const page = await openApp(viewer, { route: 'PostDetail', params: { postId: post.id } });
-  await navigate(page, 'Subscribe', { creatorId: post.authorId, postId: post.id });
-  return page;
-}
+/** A locked post opens the Subscribe Sheet by itself. */
+const openPost = (openApp, viewer, post) =>
+  openApp(viewer, { route: 'PostDetail', params: { postId: post.id } });
 
 test(
   'a failed renewal moves the subscription to grace and its content stays unlocked',
@@ -36,7 +34,7 @@ test(
 
 test('a declined purchase, then a valid one, unlocks the post', async ({ openApp }) => {
   const { viewer, post } = await createViewerAndExclusivePost();
-  const page = await openSubscribeSheet(openApp, viewer, post);
+  const page = await openPost(openApp, viewer, post);
   await fixtures.setNextPurchaseOutcome(viewer.id, 'refusal');
   await getSubscribeButton(page).click();
   await expect(page.getByText('The store declined the payment')).toBeVisible();
@@ -54,11 +52,12 @@ test('a declined purchase, then a valid one, unlocks the post', async ({ openApp
 test('a refund locks the open post again', async ({ openApp }) => {
   const { viewer, post } = await createViewerAndExclusivePost();
   const transaction = await fixtures.subscribe(viewer, post.authorId);
-  const page = await openApp(viewer, { route: 'PostDetail', params: { postId: post.id } });
+  const page = await openPost(openApp, viewer, post);
   await expect(getPhoto(page, post)).toBeVisible();
 
   await fixtures.applyStoreAction(transaction, 'refund');
 
+  await expect(page.getByLabel(/^Locked post by/).last()).toBeAttached();
   await expect(getPhoto(page, post)).toBeHidden();
 });
 
@@ -66,12 +65,12 @@ test('a restore by another account on the same phone says whose the subscription
   openApp,
 }) => {
   const { viewer, post } = await createViewerAndExclusivePost();
-  const page = await openSubscribeSheet(openApp, viewer, post);
+  const page = await openPost(openApp, viewer, post);
   await getSubscribeButton(page).click();
   await expect(page.getByText('You’re subscribed to')).toBeVisible();
   await signInAs(page, await fixtures.createUser());
-  await page.reload();
-  await page.getByRole('tab', { name: 'Home' }).waitFor({ state: 'attached' });
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
   await navigate(page, 'Subscriptions');
 
   await page.getByRole('button', { name: 'Restore purchases' }).click();

@@ -69,7 +69,7 @@ test('alt text and the comments switch are published with the post', async ({ op
   await clickButton(page, 'Publish');
 
   expect((await waitForOnlyPost(author)).areCommentsEnabled).toBe(false);
-  await expect(page.getByRole('img', { name: 'A red wall beside a blue wall' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^A red wall beside a blue wall/ })).toBeVisible();
 });
 
 test('with Wi-Fi only on, an upload waits on mobile data and starts on Wi-Fi', async ({

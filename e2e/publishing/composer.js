@@ -1,6 +1,6 @@
 import { expect, fixtures } from '../support/app.js';
 
-export const PART_URL_PATTERN = /\/original-\d+\?/;
+const PART_URL_PATTERN = /\/original-\d+\?/;
 
 export function clickButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' }).click();

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii } from '../../theme';
-import { getCropAspect, moveCrop, zoomCrop } from '../../utils/publishing/crop';
+import { createCenteredCrop, getCropAspect, moveCrop, zoomCrop } from '../../utils/publishing/crop';
 
 const ACCESSIBILITY_MOVES = {
   'Move left': [-0.1, 0],
@@ -19,8 +19,10 @@ export function CropFrame({ uri, size, crop, bounds, onChange }) {
   const aspect = getCropAspect(size, crop);
   const frameWidth = Math.min(bounds.width, bounds.height * aspect);
   const frameHeight = frameWidth / aspect;
-  const imageWidth = frameWidth / crop.width;
-  const imageHeight = frameHeight / crop.height;
+  // The image is laid out at its unzoomed size, so that only the transform changes with the crop.
+  const unzoomedCrop = createCenteredCrop(size, aspect);
+  const imageWidth = frameWidth / unzoomedCrop.width;
+  const imageHeight = frameHeight / unzoomedCrop.height;
 
   const liveCrop = useSharedValue(crop);
   useEffect(() => liveCrop.set(crop), [liveCrop, crop]);

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+
 import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { TimelineHandle } from './TimelineHandle';
 
@@ -9,17 +10,13 @@ const MAJOR_TICK_INTERVAL = 5;
 
 /** A filmstrip, or a ruler without `frames`, with `range` highlighted. `handles` are TimelineHandle props. */
 export function Timeline({ durationSec, range, positionSec, frames, handles }) {
-  const [trackWidth, setTrackWidth] = useState(0);
+  const [trackSize, handleLayout] = useLayoutSize();
   const toPercent = (timeSec) => `${(100 * timeSec) / durationSec}%`;
   const [left, right] = [toPercent(range.startSec), toPercent(durationSec - range.endSec)];
 
   return (
     <View style={styles.timeline}>
-      <View
-        testID="timeline-track"
-        style={styles.track}
-        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-      >
+      <View testID="timeline-track" style={styles.track} onLayout={handleLayout}>
         {frames.map((frame, index) => (
           <Image key={index} source={frame} style={styles.frame} />
         ))}
@@ -35,9 +32,13 @@ export function Timeline({ durationSec, range, positionSec, frames, handles }) {
         <View style={[styles.overlay, styles.selection, { left, right }]} />
         <View style={[styles.overlay, styles.playhead, { left: toPercent(positionSec) }]} />
       </View>
-      {trackWidth > 0 &&
+      {trackSize &&
         handles.map((handle) => (
-          <TimelineHandle key={handle.label} pixelsPerSec={trackWidth / durationSec} {...handle} />
+          <TimelineHandle
+            key={handle.label}
+            pixelsPerSec={trackSize.width / durationSec}
+            {...handle}
+          />
         ))}
     </View>
   );

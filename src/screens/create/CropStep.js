@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { CropFrame } from '../../components/publishing/CropFrame';
 import { NoPreviewView } from '../../components/publishing/NoPreviewView';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
 import { useStagedFileUri } from '../../hooks/publishing/useStagedFile';
 import { spacing } from '../../theme';
 import { FULL_CROP, zoomCrop } from '../../utils/publishing/crop';
@@ -30,7 +31,7 @@ const ASPECT_OPTIONS = {
 export function CropStep({ editor, onNext }) {
   const { draft } = editor;
   const [selectedId, setSelectedId] = useState(null);
-  const [bounds, setBounds] = useState(null);
+  const [bounds, handleLayout] = useLayoutSize();
   const index = Math.max(
     0,
     draft.files.findIndex(({ id }) => id === selectedId),
@@ -56,7 +57,7 @@ export function CropStep({ editor, onNext }) {
       footer={<Button label="Next" onPress={onNext} />}
     >
       <View style={styles.content}>
-        <View style={styles.stage} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
+        <View style={styles.stage} onLayout={handleLayout}>
           {!canCrop && <NoPreviewView />}
           {canCrop && bounds && (
             <CropFrame

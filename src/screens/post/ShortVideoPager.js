@@ -33,7 +33,7 @@ export function ShortVideoPager({ firstPost, source = 'other' }) {
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.pager}>
+    <View testID="short-video-pager" onLayout={handleLayout} style={styles.pager}>
       {size && (
         <FlashList
           data={posts}

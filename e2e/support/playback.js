@@ -1,0 +1,53 @@
+import { expect, fixtures } from './app.js';
+
+/** Returns the state of every video element on the page. */
+export function listVideos(page) {
+  return page.locator('video').evaluateAll((videos) =>
+    videos.map((video) => ({
+      url: video.currentSrc,
+      isPaused: video.paused,
+      isMuted: video.muted,
+      positionSec: video.currentTime,
+      rate: video.playbackRate,
+      frameCount: video.getVideoPlaybackQuality().totalVideoFrames,
+    })),
+  );
+}
+
+export async function listPlayingVideos(page) {
+  return (await listVideos(page)).filter(({ isPaused }) => !isPaused);
+}
+
+/** Waits until the post's video is the only one playing and has decoded frames, and returns it. */
+export async function waitUntilPlaying(page, post) {
+  const isPostPlaying = ({ url, positionSec, frameCount }) =>
+    url.includes(post.id) && positionSec > 0 && frameCount > 1;
+  await expect.poll(async () => (await listPlayingVideos(page)).map(isPostPlaying)).toEqual([true]);
+  return (await listPlayingVideos(page))[0];
+}
+
+/** Creates a post, and opens its Post Detail as a new viewer, who subscribes if `isSubscriber`. */
+export async function openNewPost(openApp, { isSubscriber, ...postOptions }) {
+  const post = await fixtures.createPublishedPost(postOptions);
+  const viewer = await fixtures.createUser({ credits: 5 });
+  if (isSubscriber) await fixtures.subscribe(viewer, post.authorId);
+  const page = await openApp(viewer, { route: 'PostDetail', params: { postId: post.id } });
+  return { page, post, viewer };
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getPostImage(page, post) {
+  return page.locator(`img[src*="posts/${post.id}/"]`).filter({ visible: true }).last();
+}
+
+export async function chooseMenuItem(page, name) {
+  await getButton(page, 'Post options').last().click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+export function isCaptureBlocked(page) {
+  return page.evaluate(() => globalThis.fondlyDev.adapters.screenCapture.isBlocked);
+}

@@ -1,4 +1,4 @@
-import { expect, fixtures, test } from '../support/app.js';
+import { expect, fixtures, getCallableUrl, test } from '../support/app.js';
 import { waitUntilStored } from '../support/discovery.js';
 import { createUniqueHandle } from '../support/signUp.js';
 
@@ -36,7 +36,7 @@ test('after an offline restart Explore shows its last results', async ({ openApp
   await fixtures.createPublishedPost({ caption: '#offline' });
   const page = await openExplore(openApp);
   await waitUntilStored(page, 'trendingTopics');
-  await page.route('**/fondly-api/*', (request) => request.abort());
+  await page.route(getCallableUrl('*'), (request) => request.abort());
   await page.reload();
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   await page.context().setOffline(true);

@@ -126,5 +126,13 @@ test('session states', async ({ openApp }) => {
   await takeScreenshots(page, 'live/host-away');
 
   await navigate(page, 'Profile', { userId: host.id });
+  await page.getByText('Livestream', { exact: true }).last().waitFor();
   await takeScreenshots(page, 'live/profile-rows');
+  await navigate(page, 'Tabs', { screen: 'Explore' });
+  await page.getByText('Ask me anything').last().waitFor();
+  await takeScreenshots(page, 'live/explore-rows');
+
+  const homePage = await openApp({ id: 'sam' });
+  await homePage.getByLabel('Noor Haddad is live').waitFor();
+  await takeScreenshots(homePage, 'live/story-bar');
 });

@@ -1,5 +1,6 @@
 import { AggregateField } from 'firebase-admin/firestore';
 import { SECOND_MS } from '../../common/time.js';
+import { countRecords } from '../core/countRecords.js';
 import { getRecord } from '../core/records.js';
 import { getSessionRefs } from './sessionRefs.js';
 
@@ -42,8 +43,8 @@ export function getViewersQuery(membersQuery) {
   return membersQuery.where('role', 'in', ['speaker', 'listener']);
 }
 
-async function countViewers(membersQuery) {
-  return (await getViewersQuery(membersQuery).count().get()).data().count;
+function countViewers(membersQuery) {
+  return countRecords(getViewersQuery(membersQuery));
 }
 
 async function sumField(query, field) {

@@ -2,7 +2,7 @@ import { queryRecords, queryRecordsIn } from '../core/records.js';
 import { getUserSummaries } from '../profiles/userSummary.js';
 import { getHostedSessionsQuery } from './sessionRefs.js';
 
-const MAX_LIVE_CANDIDATE_COUNT = 90;
+const MAX_LIVE_CANDIDATE_COUNT = 30;
 const MAX_LISTED_COUNT = 20;
 
 /**

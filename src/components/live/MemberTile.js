@@ -48,7 +48,7 @@ export function MemberTile({ member, isSpeaking = false, onPress }) {
 
 const styles = StyleSheet.create({
   tile: { width: '33.33%', alignItems: 'center', paddingHorizontal: spacing.xs },
-  listenerTile: { width: '20%' },
+  listenerTile: { width: '25%' },
   ring: {
     marginBottom: 2,
     padding: 3,

@@ -4,6 +4,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients } from '../../theme';
 
+const TINT_COLORS = [colors.accentSurface, colors.background];
+
 /** A full-bleed frame. `video` stays in place under scrims while the children rise with the keyboard. */
 export function RoomLayout({ video, children }) {
   const insets = useSafeAreaInsets();
@@ -23,12 +25,10 @@ export function RoomLayout({ video, children }) {
   );
 }
 
-const TINT_COLORS = [colors.accentSurface, colors.background];
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
-  tint: { height: '55%' },
+  tint: { height: '55%', opacity: 0.55 },
   topScrim: { position: 'absolute', top: 0, right: 0, left: 0, height: '28%' },
   bottomScrim: { position: 'absolute', right: 0, bottom: 0, left: 0, height: '60%' },
   content: { flex: 1 },

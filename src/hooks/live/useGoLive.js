@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { createSession, getLiveCapabilities, startSession } from '../../services/sessionService';
+import { invalidateSessionLists } from '../../stores/sessionCache';
 
 export function useLiveCapabilities() {
   return useQuery({ queryKey: ['liveCapabilities'], queryFn: getLiveCapabilities });
@@ -16,6 +17,7 @@ export function useGoLive(scheduledSessionId) {
       await startSession({ sessionId: scheduledSessionId });
       return scheduledSessionId;
     },
+    onSuccess: invalidateSessionLists,
     meta: { showsErrorInline: true },
   });
 }

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { SECOND_MS } from '../../../functions/common/time';
 import { endSession, getSession, setSessionReminder } from '../../services/sessionService';
 import { queryClient } from '../../stores/queryClient';
+import { removeListedSession } from '../../stores/sessionCache';
 
 const SCHEDULED_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -23,6 +24,10 @@ export function useSession(sessionId) {
       refetch({ cancelRefetch: false });
     }, [refetch]),
   );
+  const hasEnded = query.data?.state === 'ended';
+  useEffect(() => {
+    if (hasEnded) removeListedSession(sessionId);
+  }, [hasEnded, sessionId]);
   return query;
 }
 

@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { HEARTBEAT_INTERVAL_MS, isPresent } from '../../../functions/common/liveSessions';
 import { HOUR_MS } from '../../../functions/common/time';
 import { reportError } from '../../adapters/crashReporting';
 import { listenToMember, listenToSessionBlock, sendHeartbeat } from '../../services/roomService';
 import { joinSession, leaveSession } from '../../services/sessionService';
 import { useActiveVisitStore } from '../../stores/activeVisitStore';
+import { pauseAudio } from '../../stores/audioPlayerStore';
 import { getExitReason } from '../../utils/sessionStatus';
 import { useUserId } from '../useAccount';
-import { useIsOnline } from '../useConnection';
+import { useConnection, useIsOnline } from '../useConnection';
 import { useLiveQuery } from '../useLiveQuery';
 
 // Joining again renews the TURN credentials, which last six hours.
@@ -31,40 +32,56 @@ export function useSessionVisit(sessionId) {
     gcTime: 0,
   });
   const isAdmitted = admissionQuery.data !== undefined;
-  const { data: member } = useLiveQuery({
-    queryKey: ['sessionMember', joinId],
-    subscribe: (observer) => listenToMember(sessionId, userId, observer),
-    isEnabled: isAdmitted,
-  });
-  const { data: block } = useLiveQuery({
-    queryKey: ['sessionBlock', joinId],
-    subscribe: (observer) => listenToSessionBlock(sessionId, userId, observer),
-    isEnabled: isAdmitted,
-  });
+  const { member, block } = useOwnMembership({ sessionId, userId, joinId }, isAdmitted);
 
-  const { error: joinError, refetch: joinAgain } = admissionQuery;
+  const { error: joinError, refetch } = admissionQuery;
   const exitReason = getExitReason({ joinId, joinError, member, block, isSuperseded });
   const isVisiting = isAdmitted && !exitReason;
   const hasTimedOut = isVisiting && member?.status === 'left';
 
   useEffect(() => {
     if (!isVisiting) return undefined;
+    const joinAgain = () => refetch({ cancelRefetch: false });
     if (hasTimedOut) joinAgain();
     const timer = setInterval(
       joinAgain,
       hasTimedOut ? HEARTBEAT_INTERVAL_MS : ADMISSION_RENEWAL_MS,
     );
     return () => clearInterval(timer);
-  }, [isVisiting, hasTimedOut, joinAgain]);
+  }, [isVisiting, hasTimedOut, refetch]);
 
   useEffect(
     () => (isVisiting ? () => announceDeparture({ sessionId, joinId }) : undefined),
     [isVisiting, sessionId, joinId],
   );
 
+  useEffect(() => pauseAudio(), []);
   useHeartbeat(sessionId, userId, isVisiting && isPresent(member));
 
   return { joinId, admissionQuery, member, exitReason };
+}
+
+/** Listens to the user's member and block documents, which stay readable after an ejection. */
+function useOwnMembership({ sessionId, userId, joinId }, isEnabled) {
+  const { failedListenerCount } = useConnection();
+  const memberQuery = useLiveQuery({
+    queryKey: ['sessionMember', joinId],
+    subscribe: (observer) => listenToMember(sessionId, userId, observer),
+    isEnabled,
+  });
+  const blockQuery = useLiveQuery({
+    queryKey: ['sessionBlock', joinId],
+    subscribe: (observer) => listenToSessionBlock(sessionId, userId, observer),
+    isEnabled,
+  });
+
+  // The commit that denies the room's listeners can leave this one without a snapshot, so it restarts.
+  const restartListener = useEffectEvent(() => memberQuery.isError || memberQuery.refetch());
+  useEffect(() => {
+    if (failedListenerCount > 0) restartListener();
+  }, [failedListenerCount]);
+
+  return { member: memberQuery.data, block: blockQuery.data };
 }
 
 function useIsSuperseded(joinId) {

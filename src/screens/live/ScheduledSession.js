@@ -53,7 +53,7 @@ export function ScheduledSession({ card }) {
       <Button
         label={hasReminder ? 'Reminder set' : 'Remind me'}
         icon={hasReminder ? BellRing : Bell}
-        variant={hasReminder ? 'secondary' : 'primary'}
+        variant={hasReminder || card.isLocked ? 'secondary' : 'primary'}
         isLoading={reminder.isPending}
         onPress={() => reminder.mutate(!hasReminder)}
       />

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { useRoom } from '../../hooks/live/useRoom';
 import { updateCachedSession } from '../../hooks/live/useSession';
+import { CaptureBlock } from '../post/CaptureBlock';
 import { AudioRoom } from './AudioRoom';
 import { LiveRoom } from './LiveRoom';
 import { SessionPlaceholder } from './SessionPlaceholder';
@@ -17,5 +18,10 @@ export function SessionRoom({ card, joinId, ...roomProps }) {
 
   if (!room) return <SessionPlaceholder query={roomQuery} />;
   const Room = card.type === 'video' ? LiveRoom : AudioRoom;
-  return <Room card={card} room={room} {...roomProps} />;
+  return (
+    <>
+      {card.access === 'exclusive' && !room.isHost && <CaptureBlock />}
+      <Room card={card} room={room} {...roomProps} />
+    </>
+  );
 }

@@ -1,9 +1,9 @@
 import { reportError } from '../../adapters/crashReporting';
+import { getRetryDelayMs } from '../../utils/backoff';
 import { applyLocalDescription, createPeerConnection, getAudioLevel } from './peerConnection';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const DISCONNECTED_TIMEOUT_MS = 3000;
-const FIRST_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 8000;
 
 /**
@@ -27,7 +27,7 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
   }
 
   function handleFailure() {
-    restartAfter(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+    restartAfter(Math.min(getRetryDelayMs(failureCount), MAX_RETRY_DELAY_MS));
     failureCount += 1;
   }
 

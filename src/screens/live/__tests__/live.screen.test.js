@@ -63,6 +63,17 @@ describe('Go Live', () => {
   });
 });
 
+test('a host starts a scheduled room from its preview', async () => {
+  const session = await fixtures.scheduleSession({ scheduledAt: Date.now() + DAY_MS });
+  await renderSession(session, { id: session.hostId });
+  await pressButton('Start now');
+  await findButton('Flip camera');
+
+  await pressButton('Go live');
+
+  expect(await findButton('End')).toBeOnTheScreen();
+});
+
 test('a viewer sets a reminder for a scheduled room', async () => {
   await renderSession(await fixtures.scheduleSession({ scheduledAt: Date.now() + DAY_MS }));
 
@@ -121,6 +132,40 @@ test("chat hides blocked users and the host's hidden words", async () => {
   expect(await screen.findByText('hello')).toBeOnTheScreen();
   expect(screen.queryByText('from a blocked user')).toBeNull();
   expect(screen.queryByText('big SPOILER')).toBeNull();
+});
+
+test('a muted chat disables the field', async () => {
+  const session = await fixtures.startSession();
+  const mute = { sessionId: session.id, isChatMuted: true };
+  await fixtures.call({ id: session.hostId }, 'setSessionChatMuted', mute);
+
+  await renderSession(session);
+
+  expect(await screen.findByPlaceholderText('Chat is muted')).toBeDisabled();
+});
+
+test('a chat message can be reported', async () => {
+  const session = await fixtures.startSession();
+  await fixtures.sendChatMessage(
+    await fixtures.createUser({ displayName: 'Al' }),
+    session.id,
+    'spam',
+  );
+  await renderSession(session);
+  await pressButton('Al: spam');
+
+  fireEvent.press(screen.getByRole('menuitem', { name: 'Report message' }));
+
+  expect(await screen.findByRole('heading', { name: /Report/ })).toBeOnTheScreen();
+});
+
+test('a love without credits opens the Love Store', async () => {
+  await renderSession(await fixtures.startSession());
+  await findButton('0 loves left. Get more');
+
+  await pressButton('Send a love');
+
+  expect(await screen.findByRole('heading', { name: 'Love Store' })).toBeOnTheScreen();
 });
 
 test('a removed viewer can join again', async () => {

@@ -40,6 +40,7 @@ test('home and explore', async ({ openApp }) => {
 test('profiles and reach', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' });
   await pressTab(page, 'Profile');
+  await page.getByLabel('Loading').waitFor({ state: 'detached' });
   await captureText(page, 'Edit profile', 'own-profile');
   await pressButton(page, 'Followers');
   await captureText(page, '@priya', 'followers');

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { gradients, radii } from '../../theme';
+import { colors, gradients, radii } from '../../theme';
 import { Avatar } from '../Avatar';
 import { MediaImage } from '../MediaImage';
 
@@ -14,7 +14,7 @@ export function ProfileHero({ profile }) {
       <MediaImage
         link={profile.avatar}
         alt={`Photo of ${profile.displayName}`}
-        style={{ height: height * PHOTO_HEIGHT_RATIO }}
+        style={[styles.photo, { height: height * PHOTO_HEIGHT_RATIO }]}
       />
     );
   }
@@ -28,6 +28,7 @@ export function ProfileHero({ profile }) {
 }
 
 const styles = StyleSheet.create({
+  photo: { backgroundColor: colors.surfaceRaised },
   initials: {
     height: INITIALS_HERO_HEIGHT,
     alignItems: 'center',

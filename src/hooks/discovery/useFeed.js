@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { getFeed } from '../../services/feedService';
 import { POSTS_QUERY_KEY } from '../../stores/postCache';
 import { queryClient } from '../../stores/queryClient';
+import { useOwnProfile } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
 
 const getFeedKey = (feed) => [POSTS_QUERY_KEY, 'feed', feed];
@@ -28,4 +29,14 @@ export function useFeed(feed) {
 /** Reloads a feed when it is next focused, so that it does not change under the user's finger. */
 export function markFeedStale(feed) {
   queryClient.invalidateQueries({ queryKey: getFeedKey(feed), refetchType: 'none' });
+}
+
+/** Notices follows that no button made: a subscription's, or one from another device. */
+export function useFollowingFeedInvalidation() {
+  const { followingCount } = useOwnProfile();
+  const previousCountRef = useRef(followingCount);
+  useEffect(() => {
+    if (previousCountRef.current !== followingCount) markFeedStale('following');
+    previousCountRef.current = followingCount;
+  }, [followingCount]);
 }

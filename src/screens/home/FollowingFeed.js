@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyView } from '../../components/EmptyView';
-import { useFeed } from '../../hooks/discovery/useFeed';
+import { useFeed, useFollowingFeedInvalidation } from '../../hooks/discovery/useFeed';
 import { spacing } from '../../theme';
 import { PostFeed } from '../post/PostFeed';
 import { FeedHeader } from './FeedHeader';
@@ -22,6 +22,7 @@ export function FollowingFeed({ navigation }) {
   const unfilteredPage = useFeed('following').firstPage;
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  useFollowingFeedInvalidation();
 
   const emptyViews = {
     following: <SuggestedCreators feedQuery={feedQuery} />,

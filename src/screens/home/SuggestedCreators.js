@@ -60,7 +60,7 @@ export function SuggestedCreators({ feedQuery }) {
         <Card key={creator.id} style={styles.card}>
           <FollowableUserRow
             user={creator}
-            subtitle={`@${creator.handle} · ${formatQuantity(creator.followerCount, 'follower')}`}
+            subtitle={formatQuantity(creator.followerCount, 'follower')}
           />
           {Boolean(creator.bio) && (
             <AppText variant="caption" color="textMuted" numberOfLines={2}>

@@ -10,6 +10,7 @@ import { seedMediaPosts } from './mediaPosts.js';
 import { seedPayouts } from './payouts.js';
 import { seedPurchases } from './purchases.js';
 import { seedReports } from './reports.js';
+import { seedViews } from './views.js';
 
 const ACCOUNT_AGE_HOURS = 45 * 24;
 
@@ -30,6 +31,7 @@ export async function seedAll(backend) {
   await seedPurchases(seed);
   await seedLoves(seed);
   await seedComments(seed);
+  await seedViews(seed);
   await seedSessions(seed);
   await seedReports(seed);
 

@@ -11,8 +11,7 @@ export function purgeHiddenUsers(userIds) {
   removeCachedPosts((post) => userIds.includes(post.author.id));
   queryClient.resetQueries({
     predicate(query) {
-      // A mounted query that never fetches is fed by a listener, which would not send its data again.
-      if (query.getObserversCount() > 0 && !query.isActive()) return false;
+      if (isListenerFed(query)) return false;
       const json = JSON.stringify(query.state.data ?? null);
       return userIds.some((userId) => json.includes(`"${userId}"`));
     },
@@ -24,4 +23,9 @@ export function invalidateFilteredQueries() {
   queryClient.invalidateQueries({
     predicate: ({ queryKey }) => FILTERED_QUERY_KEYS.includes(queryKey[0]),
   });
+}
+
+/** A listener would not send its data again. Its query is mounted and disabled, and is never paged. */
+function isListenerFed(query) {
+  return query.getObserversCount() > 0 && !query.isActive() && !query.state.data?.pages;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createPostId } from '../../functions/common/postId.js';
 import { DAY_MS } from '../../functions/common/time.js';
 import { callAs, clock, fixtures } from '../support/backend.js';
 
@@ -32,7 +33,7 @@ async function createContent(owner, peer) {
   await fixtures.createPublishedPost({ author: owner, kind: 'story', caption });
   const comment = await fixtures.createComment(owner, post.id, `${OWNER_MARKER} comment`);
 
-  const upload = { postId: randomUUID(), attemptId: randomUUID() };
+  const upload = { postId: createPostId(owner.id, randomUUID()), attemptId: randomUUID() };
   const files = [{ mediaType: 'image', sizeBytes: 1000 }];
   await callAs(owner, 'startUpload', { ...upload, kind: 'image', details: POST_DETAILS, files });
 

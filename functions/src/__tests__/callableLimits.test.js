@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { registry } from '../../functions/src/registry.js';
+import { registry } from '../registry.js';
 
 // Longer than the largest legitimate string, a Base64 avatar.
 const OVERSIZED_TEXT = 'a'.repeat(21 * 1024 * 1024);

@@ -60,7 +60,6 @@ export function createCallableTable(scenario) {
     searchContent: createRow({ text: owner.handle.slice(0, 4) }),
     listHashtagPosts: createRow({ tag: 'travel' }),
     recordViews: createRow({ views: [{ postId, source: 'forYou' }] }),
-    getRankingReasons: createRow({ postId }, ALLOWED, POST_HIDDEN),
     getReachReport: createRow({ postId }, 'not-author', POST_HIDDEN),
     getContactDiscovery: createRow(),
     setContactDiscovery: createRow({ isEnabled: true }),

@@ -27,7 +27,9 @@ test('cards', async ({ openApp }) => {
   await fixtures.followUser(viewer, author.id);
   const page = await openApp(viewer);
   for (const [name, { caption }] of Object.entries(cards).reverse()) {
-    await page.getByText(caption).evaluate((element) => element.scrollIntoView(false));
+    await page.setViewportSize({ width: 360, height: 640 });
+    const card = page.getByRole('article').filter({ hasText: caption });
+    await card.evaluate((element) => element.scrollIntoView());
     await takeScreenshots(page, `playback/card-${name}`);
   }
   await navigate(page, 'SavedPosts');

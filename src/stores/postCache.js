@@ -30,7 +30,13 @@ export function findCachedPost(postId) {
 }
 
 export function invalidatePosts() {
-  return queryClient.invalidateQueries({ queryKey: [POSTS_QUERY_KEY] });
+  return reloadQueries([POSTS_QUERY_KEY]);
+}
+
+/** Invalidation alone would let a first load that began before the change finish with old data. */
+export async function reloadQueries(queryKey) {
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** A local edit keeps each query's age and staleness, so that it does not postpone a refetch. */

@@ -1,8 +1,7 @@
-import { extractHashtags } from '../../common/hashtags.js';
-import { MAX_HASHTAG_COUNT } from '../../common/limits.js';
 import { toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { assertOwnPost } from './postAccessService.js';
+import { assertAccessAllowed, parseCaptionHashtags } from './postRules.js';
 
 /** Changes the given fields of the caller's post, and returns the stored values of those fields. */
 export function updatePost({ db, events }, caller, { postId, ...input }) {
@@ -12,10 +11,7 @@ export function updatePost({ db, events }, caller, { postId, ...input }) {
     const authorRef = db.doc(`users/${caller.id}`);
     const [post, author] = (await transaction.getAll(postRef, authorRef)).map(toRecord);
     assertOwnPost(caller, postId, post);
-    if (changes.access === 'exclusive' && !author.subPriceCents) {
-      const message = `access exclusive requires subPriceCents on user ${caller.id}`;
-      throw createRefusal('failed-precondition', 'price-required', message);
-    }
+    assertAccessAllowed(changes.access, author);
 
     transaction.update(postRef, changes);
     if (post.status === 'published') {
@@ -35,11 +31,5 @@ function createChanges(input) {
     throw createRefusal('invalid-argument', 'invalid-input', message);
   }
   if (changes.caption === undefined) return changes;
-
-  const hashtags = extractHashtags(changes.caption);
-  if (hashtags.length > MAX_HASHTAG_COUNT) {
-    const message = `caption may hold ${MAX_HASHTAG_COUNT} hashtags, received ${hashtags.length}`;
-    throw createRefusal('invalid-argument', 'too-many-hashtags', message);
-  }
-  return { ...changes, hashtags };
+  return { ...changes, hashtags: parseCaptionHashtags(changes.caption) };
 }

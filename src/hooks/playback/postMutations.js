@@ -2,16 +2,24 @@ import { useMutation } from '@tanstack/react-query';
 import { deletePost, setPostSaved, updatePost } from '../../services/postService';
 import { sharePostFile, sharePostLink } from '../../services/shareService';
 import { stopAudio, useAudioPlayerStore } from '../../stores/audioPlayerStore';
-import { showToast } from '../../stores/overlayStore';
-import { invalidatePosts, removeCachedPosts, updateCachedPost } from '../../stores/postCache';
-import { queryClient } from '../../stores/queryClient';
+import { showErrorToast, showToast } from '../../stores/overlayStore';
+import {
+  invalidatePosts,
+  reloadQueries,
+  removeCachedPosts,
+  updateCachedPost,
+} from '../../stores/postCache';
 import { useUserId } from '../useAccount';
 import { SAVED_POSTS_QUERY_KEY } from './postQueries';
 
-/** Variables are `{ postId, caption?, access?, areCommentsEnabled? }`. */
+/** Variables are `{ postId, caption?, access?, areCommentsEnabled? }`. The caller shows `price-required`. */
 export function useUpdatePost() {
   return useMutation({
     mutationFn: ({ postId, ...changes }) => updatePost(postId, changes),
+    meta: { showsErrorInline: true },
+    onError(error) {
+      if (error.reason !== 'price-required') showErrorToast(error);
+    },
     onSuccess(changes, { postId }) {
       updateCachedPost(postId, (post) => ({ ...post, ...changes }));
       // The profile's Free and Exclusive tabs, and hashtag pages, list posts by these fields.
@@ -41,7 +49,7 @@ export function useSavePost() {
     mutationFn: ({ postId, isSaved }) => setPostSaved(userId, postId, isSaved),
     onMutate: ({ postId, isSaved }) => setCardSaved(postId, isSaved),
     onError: (_error, { postId, isSaved }) => setCardSaved(postId, !isSaved),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SAVED_POSTS_QUERY_KEY }),
+    onSuccess: () => reloadQueries(SAVED_POSTS_QUERY_KEY),
   });
 }
 

@@ -17,7 +17,13 @@ export function useAuthorActions(post, onDeleted) {
   const { id: postId, areCommentsEnabled } = post;
 
   function updatePost(changes, successMessage) {
-    updateMutation.mutate({ postId, ...changes }, { onSuccess: () => showToast(successMessage) });
+    updateMutation.mutate(
+      { postId, ...changes },
+      {
+        onSuccess: () => showToast(successMessage),
+        onError: ({ reason }) => reason === 'price-required' && offerPriceEditor(),
+      },
+    );
   }
 
   async function makeFree() {
@@ -29,11 +35,11 @@ export function useAuthorActions(post, onDeleted) {
     if (isConfirmed) updatePost({ access: 'free' }, 'This post is now free.');
   }
 
-  async function makeExclusive() {
-    if (post.author.subPriceCents) {
-      updatePost({ access: 'exclusive' }, 'Only subscribers can see this post now.');
-      return;
-    }
+  function makeExclusive() {
+    updatePost({ access: 'exclusive' }, 'Only subscribers can see this post now.');
+  }
+
+  async function offerPriceEditor() {
     const isConfirmed = await confirmAction({
       title: 'Set a price first',
       message: 'Exclusive posts are for subscribers, so you need a monthly price.',

@@ -84,6 +84,17 @@ test('a caption with 31 hashtags cannot be saved', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('making a post exclusive without a price offers the price editor', async () => {
+  const author = await fixtures.createUser();
+  const post = await fixtures.createPublishedPost({ author });
+  await renderApp({ user: author, route: 'PostDetail', params: { postId: post.id } });
+
+  fireEvent.press(await findButton('Post options'));
+  fireEvent.press(screen.getByText('Make exclusive'));
+
+  expect(await findButton('Set a price')).toBeOnTheScreen();
+});
+
 test('saving a post offline is explained and undone', async () => {
   await renderPost('PostDetail');
   const saveButton = await findButton('Save post');

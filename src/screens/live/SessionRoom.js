@@ -20,7 +20,7 @@ export function SessionRoom({ card, joinId, ...roomProps }) {
   const Room = card.type === 'video' ? LiveRoom : AudioRoom;
   return (
     <>
-      {card.access === 'exclusive' && !room.isHost && <CaptureBlock />}
+      <CaptureBlock post={card} />
       <Room card={card} room={room} {...roomProps} />
     </>
   );

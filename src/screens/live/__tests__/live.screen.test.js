@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { mediaDevices, permissions } from 'react-native-webrtc';
@@ -7,8 +7,11 @@ import { DAY_MS } from '../../../../functions/common/time';
 import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const getCapturedStream = () => mediaDevices.getUserMedia.mock.results.at(-1).value;
+
+async function pressButton(name) {
+  fireEvent.press(await findButton(name));
+}
 
 async function renderGoLive() {
   const user = await fixtures.createUser();
@@ -20,6 +23,8 @@ async function renderSession(session, user) {
   await renderApp({ user: viewer, route: 'Session', params: { sessionId: session.id } });
   return viewer;
 }
+
+jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -99,7 +99,7 @@ test('the next account on a device inherits no cache, search or queue', async ({
   const nextUser = await fixtures.createUser({ credits: 9 });
   await page.getByRole('tab', { name: 'Explore' }).click();
   await page.getByLabel('Search', { exact: true }).fill(creator.handle);
-  await page.getByText(`@${creator.handle}`).last().click();
+  await page.getByText(`@${creator.handle}`, { exact: true }).click();
   await navigate(page, 'Tabs', { screen: 'Home' });
   await page.context().setOffline(true);
   await getButton(page, 'Love, 0 loves').last().click();

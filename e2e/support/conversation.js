@@ -38,6 +38,8 @@ export function readStorage(page) {
 
 /** Restarts the app without a network. Its own files still load, as an installed app's do. */
 export async function restartOffline(page) {
+  // Chromium does not count a document that the test served as local, so it needs this to reach the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );

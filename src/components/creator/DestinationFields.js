@@ -37,12 +37,19 @@ const FIELDS_BY_METHOD = {
 
 /** @param {object} props.reasons The refusal reason of each invalid field. */
 export function DestinationFields({ destination, reasons, onChange }) {
+  /** Each method keeps its own account text, so switching back restores it. */
+  function changeMethod(method) {
+    if (method === destination.method) return;
+    const { account, otherMethodAccount = '' } = destination;
+    onChange({ method, account: otherMethodAccount, otherMethodAccount: account });
+  }
+
   return (
     <>
       <ChipRow
         options={METHOD_OPTIONS}
         value={destination.method}
-        onChange={(method) => onChange({ method })}
+        onChange={changeMethod}
         style={styles.methods}
       />
       {Object.entries(FIELDS_BY_METHOD[destination.method]).map(([field, fieldProps]) => (

@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { splitSubscriptionPrice } from '../../../functions/common/revenueShare';
 import { colors, radii, spacing } from '../../theme';
 import { formatCents } from '../../utils/format';
 import { AppText } from '../AppText';
 import { PressableScale } from '../PressableScale';
 
+const MIN_TIER_WIDTH = 96;
+
 /** Offers each of `tiersCents` with what the creator nets from it at `rates`. */
 export function PriceTierGrid({ tiersCents, selectedCents, rates, onSelect }) {
+  const flexBasis = MIN_TIER_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" style={styles.grid}>
       {tiersCents.map((priceCents) => {
@@ -18,7 +21,7 @@ export function PriceTierGrid({ tiersCents, selectedCents, rates, onSelect }) {
             aria-label={`${formatCents(priceCents)}, you get ${netText}`}
             aria-checked={priceCents === selectedCents}
             onPress={() => onSelect(priceCents)}
-            style={[styles.tier, priceCents === selectedCents && styles.selected]}
+            style={[styles.tier, { flexBasis }, priceCents === selectedCents && styles.selected]}
           >
             <AppText variant="heading">{formatCents(priceCents)}</AppText>
             <AppText variant="caption" color="earnings" align="center">
@@ -34,7 +37,6 @@ export function PriceTierGrid({ tiersCents, selectedCents, rates, onSelect }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tier: {
-    minWidth: '30%',
     flexGrow: 1,
     alignItems: 'center',
     paddingVertical: spacing.md,

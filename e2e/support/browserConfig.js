@@ -26,6 +26,8 @@ export const browserConfig = {
       executablePath,
       args: [
         '--disable-background-networking',
+        // The Firestore SDK probes a Google host when its channel fails; tests may reach only loopback.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--disable-gpu',
         '--allow-loopback-in-peer-connection',
         '--disable-features=WebRtcHideLocalIpsWithMdns',

@@ -27,6 +27,7 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/test/config/screenEnvironment.cjs',
     resolver: '<rootDir>/test/config/screenResolver.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/config/screenSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/indexes/appQueryGuard.js'],
     transform: { [SCRIPT_PATTERN]: transform, '\\.mjs$': transform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };

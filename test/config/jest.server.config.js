@@ -4,6 +4,6 @@ export default {
   ...nodeProject,
   testMatch: ['<rootDir>/{functions,dev,test}/**/*.server.test.js'],
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: '75%',
   workerIdleMemoryLimit: '1GB',
 };

@@ -1,5 +1,5 @@
 // Fails a server test that runs a query without an index in firestore.indexes.json.
-import { AggregateQuery, Query } from 'firebase-admin/firestore';
+import { Firestore, Query } from 'firebase-admin/firestore';
 import { checkQuery } from './indexGuard.js';
 
 function flattenFilters(filter) {
@@ -28,6 +28,9 @@ function checkRequest({ structuredQuery, structuredAggregationQuery }) {
     ),
   });
 }
+
+// firebase-admin does not export this class.
+const AggregateQuery = new Firestore().collection('any').count().constructor;
 
 // Every way of running a query, in a transaction or not, serializes it with `toProto`.
 for (const { prototype } of [Query, AggregateQuery]) {

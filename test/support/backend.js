@@ -4,6 +4,7 @@ import { bindFixtures } from '../../dev/fixtures/bindFixtures.js';
 import { createManualClock } from '../../dev/stack/clocks.js';
 import { startDevServices } from '../../dev/stack/devServices.js';
 import { LOOPBACK } from '../../dev/stack/machine.js';
+import '../indexes/serverQueryGuard.js';
 
 const projectId = `demo-${randomUUID().slice(0, 8)}`;
 let services;

@@ -48,6 +48,11 @@ export function setOnline(isOnline) {
   return act(async () => reportNetworkState({ isOnline, isWifi: isOnline }));
 }
 
+// Listeners and responses arrive from the emulators at any time, so updates cannot be wrapped in `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   cleanup();
   await signOut(devAdapters.firebase.auth);

@@ -7,8 +7,7 @@ import { usePagedQuery } from '../usePagedQuery';
 
 export const SAVED_POSTS_QUERY_KEY = [POSTS_QUERY_KEY, 'saved'];
 
-const PENDING_STATUSES = ['uploading', 'processing'];
-const PENDING_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
+const UNPUBLISHED_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Shows a card from any cached list at once, and loads it again. `isGone` reports a refusal. */
 export function usePost(postId) {
@@ -18,7 +17,7 @@ export function usePost(postId) {
     initialData: () => findCachedPost(postId),
     staleTime: 0,
     refetchInterval: ({ state }) =>
-      PENDING_STATUSES.includes(state.data?.status) && PENDING_REFETCH_INTERVAL_MS,
+      Boolean(state.data) && state.data.status !== 'published' && UNPUBLISHED_REFETCH_INTERVAL_MS,
   });
 
   // A mistyped link holds an id that the server refuses as invalid.

@@ -74,6 +74,21 @@ test('a screen reader can move the position of a video', async () => {
   expect(screen.getByText('0:10 / 0:45')).toBeOnTheScreen();
 });
 
+test('the author of a failed post is offered Retry', async () => {
+  const author = await fixtures.createUser();
+  const post = await fixtures.createPublishedPost({ author });
+  await fixtures.updateDocument(`posts/${post.id}`, {
+    status: 'failed',
+    media: [],
+    publishedAt: null,
+  });
+
+  await renderApp({ user: author, route: 'PostDetail', params: { postId: post.id } });
+
+  await screen.findByText(/^Not published/);
+  expect(await findButton('Retry')).toBeOnTheScreen();
+});
+
 test('a caption with 31 hashtags cannot be saved', async () => {
   await renderPost('EditCaption');
   const caption = Array.from({ length: 31 }, (_, index) => `#tag${index}`).join(' ');

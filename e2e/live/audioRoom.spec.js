@@ -44,3 +44,13 @@ test('a demoted speaker is no longer heard, and their microphone is released', a
   await expect.poll(() => countLiveCaptureTracks(speakerPage)).toBe(0);
   await expectMedia(speakerPage, 'audio');
 });
+
+test('listeners silence a host who is shown as muted but keeps sending', async ({ openApp }) => {
+  const { hostPage, viewerPages } = await startRoom(openApp, [{}], { type: 'audio' });
+  await ignoreServerControls(hostPage);
+
+  await getButton(hostPage, 'Mute microphone').click();
+
+  const isAudioEnabled = () => globalThis.recordedPeers.at(-1).getReceivers()[0].track.enabled;
+  await expect.poll(() => viewerPages[0].evaluate(isAudioEnabled)).toBe(false);
+});

@@ -25,7 +25,7 @@ export function LiveSessionBubble({ session: { id, host, title, type } }) {
         />
       </View>
       <AppText variant="caption" numberOfLines={1}>
-        {host.displayName}
+        {host.displayName.split(' ')[0]}
       </AppText>
     </PressableScale>
   );

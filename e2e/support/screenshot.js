@@ -51,9 +51,12 @@ function waitUntilSettled(page) {
   return page.evaluate(async () => {
     const deadline = Date.now() + 3000;
     let previousHtml;
+    // A lazy image loads only once it is in view.
+    const isInViewport = (image) =>
+      image.checkVisibility() && image.getBoundingClientRect().top < window.innerHeight;
     const isSettled = () =>
       previousHtml === document.body.innerHTML &&
-      [...document.images].every((image) => image.complete);
+      [...document.images].filter(isInViewport).every((image) => image.complete);
     while (!isSettled() && Date.now() < deadline) {
       previousHtml = document.body.innerHTML;
       await new Promise((resolve) => setTimeout(resolve, 250));

@@ -27,8 +27,18 @@ export function createLocalBackend({ projectId, environment, clock }) {
     return JSON.parse(JSON.stringify(await runCallable(context, registry.callables, request)));
   }
 
-  /** Runs pending events and due tasks, and those that they add, until none is left. */
-  async function runBackgroundWork() {
+  let lastRun = Promise.resolve();
+
+  /**
+   * Runs pending events and due tasks, and those that they add, until none is left. Concurrent calls
+   * are serialized: they would dispatch the same event, and its handlers would wait on each other's locks.
+   */
+  function runBackgroundWork() {
+    lastRun = lastRun.then(drainBackgroundWork, drainBackgroundWork);
+    return lastRun;
+  }
+
+  async function drainBackgroundWork() {
     for (;;) {
       const { docs } = await context.events.collection
         .orderBy('createdAt')

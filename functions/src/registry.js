@@ -3,6 +3,7 @@ import * as auth from './auth/index.js';
 import * as billing from './billing/index.js';
 import * as blocks from './blocks/index.js';
 import * as comments from './comments/index.js';
+import * as counts from './counts/index.js';
 import * as earnings from './earnings/index.js';
 import { createEventSweepSchedule } from './events/dispatchEvent.js';
 import * as explore from './explore/index.js';
@@ -25,6 +26,7 @@ const areas = [
   billing,
   blocks,
   comments,
+  counts,
   earnings,
   explore,
   feeds,

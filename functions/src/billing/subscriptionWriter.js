@@ -1,5 +1,5 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { getEntitlementEnd } from '../../common/entitlement.js';
+import { incrementFoldedCount } from '../counts/foldedCounts.js';
 import { addBillingNotice, describeFailedRenewal } from './billingNotices.js';
 import { createStoreKey } from './storeKey.js';
 
@@ -32,11 +32,14 @@ export function writeSubscription(context, transaction, sale, { purchase, previo
   return isCounted(next);
 }
 
-export function writeSubscriberCount({ db }, transaction, previous, next) {
-  const change = Number(isCounted(next)) - Number(isCounted(previous));
-  if (change === 0) return;
-  transaction.update(db.doc(`users/${next.creatorId}`), {
-    subscriberCount: FieldValue.increment(change),
+export function writeSubscriberCount(context, transaction, previous, next) {
+  const delta = Number(isCounted(next)) - Number(isCounted(previous));
+  if (delta === 0) return;
+  incrementFoldedCount(context, transaction, {
+    path: `users/${next.creatorId}`,
+    field: 'subscriberCount',
+    delta,
+    shardKey: next.subscriberId,
   });
 }
 

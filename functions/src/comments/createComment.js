@@ -1,8 +1,10 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../common/time.js';
 import { getRecordsById } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
+import { getRecordWithExactCounts } from '../counts/foldedCounts.js';
 import { getUnlockedPost } from './commentAccess.js';
+import { incrementCommentCount } from './commentCount.js';
 import { assembleCommentItems } from './commentItems.js';
 
 const REQUEST_RECORD_TTL_MS = 30 * DAY_MS;
@@ -26,10 +28,13 @@ export async function createComment(context, caller, { postId, requestId, text }
     await commitComment(context, { post, authorId: caller.id, text, requestRef, commentRef });
   }
 
-  const comments = await getRecordsById(commentsRef, [requestId]);
+  const [comments, countedPost] = await Promise.all([
+    getRecordsById(commentsRef, [requestId]),
+    getRecordWithExactCounts(context, `posts/${postId}`),
+  ]);
   const ownComments = comments.filter(({ authorId }) => authorId === caller.id);
   const [comment = null] = await assembleCommentItems(context, caller, post, ownComments);
-  return { comment, commentCount: post.commentCount + (isRepeat ? 0 : 1) };
+  return { comment, commentCount: countedPost?.commentCount ?? 0 };
 }
 
 async function commitComment(context, { post, authorId, text, requestRef, commentRef }) {
@@ -39,7 +44,7 @@ async function commitComment(context, { post, authorId, text, requestRef, commen
   // The request record outlives the comment, so a late retry cannot restore a deleted one.
   batch.create(requestRef, { expiresAt: new Date(now + REQUEST_RECORD_TTL_MS) });
   batch.create(commentRef, { postId: post.id, authorId, text, createdAt: new Date(now) });
-  batch.update(db.doc(`posts/${post.id}`), { commentCount: FieldValue.increment(1) });
+  incrementCommentCount(context, batch, { postId: post.id, commentId: commentRef.id }, 1);
   events.add(batch, 'commentCreated', {
     postId: post.id,
     commentId: commentRef.id,

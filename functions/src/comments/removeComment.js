@@ -1,6 +1,6 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { getRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
+import { incrementCommentCount } from './commentCount.js';
 
 /** Removes a comment for its author or for the post's author. */
 export async function deleteComment(context, caller, { postId, commentId }) {
@@ -17,7 +17,8 @@ export async function deleteComment(context, caller, { postId, commentId }) {
 }
 
 /** Deletes a comment and lowers its post's `commentCount`. A missing comment changes nothing. */
-export function removeComment({ db, events }, { postId, commentId }) {
+export function removeComment(context, { postId, commentId }) {
+  const { db, events } = context;
   const postRef = db.doc(`posts/${postId}`);
   const commentRef = postRef.collection('comments').doc(commentId);
 
@@ -25,10 +26,10 @@ export function removeComment({ db, events }, { postId, commentId }) {
     if (!(await transaction.get(commentRef)).exists) return;
     transaction.delete(commentRef);
 
-    // Read outside the transaction, because a lock on the post would stall its loves and comments.
+    // Read outside the transaction, because a lock on the post would stall the folds of its counts.
     const post = await postRef.get();
     if (!post.exists) return;
-    transaction.update(postRef, { commentCount: FieldValue.increment(-1) });
+    incrementCommentCount(context, transaction, { postId, commentId }, -1);
     events.add(transaction, 'commentDeleted', { commentId, postAuthorId: post.get('authorId') });
   });
 }

@@ -1,7 +1,7 @@
 import { VIEW_SOURCES } from '../../common/discovery.js';
 import { countRecords } from '../core/countRecords.js';
-import { getRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
+import { getRecordWithExactCounts } from '../counts/foldedCounts.js';
 import { getPostEarnings } from '../earnings/postEarnings.js';
 import { createPostNotFoundRefusal, getVisiblePost } from '../posts/postAccessService.js';
 import { assemblePostCards } from '../posts/postCards.js';
@@ -23,7 +23,7 @@ export async function getReachReport(context, caller, { postId }) {
   const [[card], author, deliveredCount, viewCounts, earnings, subscriptionCount, ranking] =
     await Promise.all([
       assemblePostCards(context, caller, [post]),
-      getRecord(db.doc(`users/${caller.id}`)),
+      getRecordWithExactCounts(context, `users/${caller.id}`),
       countRecords(selectDeliveries(db, postId)),
       countViewsBySource(db, postId),
       getPostEarnings(context, post),

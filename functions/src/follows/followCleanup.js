@@ -16,7 +16,7 @@ export async function removeUserFollows(context, { userId }) {
     );
   const follows = [...(await queryFollows('followerId')), ...(await queryFollows('followeeId'))];
 
-  // Sequential, because every removal writes the counters of the same user document.
+  // Sequential, because the removals write the same `followingCount` and shards.
   for (const follow of follows) await removeFollow(context, follow);
   if (follows.length >= CLEANUP_PAGE_SIZE) {
     await context.tasks.enqueue('removeUserFollows', { userId });

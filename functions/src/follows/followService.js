@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { PAGE_SIZE } from '../../common/limits.js';
 import { createRefusal } from '../core/refusal.js';
+import { incrementFoldedCount } from '../counts/foldedCounts.js';
 import { syncTimelinePage } from '../feeds/timelineSync.js';
 import { createUserNotFoundRefusal } from '../profiles/userNotFound.js';
 import { getFollowRef } from './followQueries.js';
@@ -47,26 +48,33 @@ export function addFollow(context, { followerId, followeeId }) {
     if (follow.exists) return true;
 
     transaction.create(followRef, { ...pair, createdAt: new Date(clock.now()) });
-    incrementFollowCounts(db, transaction, pair, 1);
+    incrementFollowCounts(context, transaction, pair, 1);
     events.add(transaction, 'userFollowed', pair);
     return true;
   });
 }
 
-export async function removeFollow({ db, events }, { followerId, followeeId }) {
+export async function removeFollow(context, { followerId, followeeId }) {
+  const { db, events } = context;
   const pair = { followerId, followeeId };
   const followRef = getFollowRef(db, pair);
 
   await db.runTransaction(async (transaction) => {
     if (!(await transaction.get(followRef)).exists) return;
     transaction.delete(followRef);
-    incrementFollowCounts(db, transaction, pair, -1);
+    incrementFollowCounts(context, transaction, pair, -1);
     events.add(transaction, 'userUnfollowed', pair);
   });
 }
 
-function incrementFollowCounts(db, transaction, { followerId, followeeId }, delta) {
-  const increment = FieldValue.increment(delta);
-  transaction.update(db.doc(`users/${followerId}`), { followingCount: increment });
-  transaction.update(db.doc(`users/${followeeId}`), { followerCount: increment });
+function incrementFollowCounts(context, transaction, { followerId, followeeId }, delta) {
+  transaction.update(context.db.doc(`users/${followerId}`), {
+    followingCount: FieldValue.increment(delta),
+  });
+  incrementFoldedCount(context, transaction, {
+    path: `users/${followeeId}`,
+    field: 'followerCount',
+    delta,
+    shardKey: followerId,
+  });
 }

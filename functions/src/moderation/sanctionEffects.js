@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { incrementCommentCount } from '../comments/commentCount.js';
 import { removeComment } from '../comments/removeComment.js';
 import { createRefusal } from '../core/refusal.js';
 import { endSession } from '../live/endSession.js';
@@ -52,8 +52,9 @@ const commentRemoval = {
     return removeComment(context, { postId: parentId, commentId: targetId });
   },
   async reverse(context, transaction, moderationCase, previousData) {
-    const postRef = await recreateDocument(context, transaction, moderationCase, previousData);
-    if (postRef) transaction.update(postRef, { commentCount: FieldValue.increment(1) });
+    const { parentId: postId, targetId: commentId } = moderationCase;
+    const isRecreated = await recreateDocument(context, transaction, moderationCase, previousData);
+    if (isRecreated) incrementCommentCount(context, transaction, { postId, commentId }, 1);
   },
 };
 
@@ -120,11 +121,11 @@ const sessionEnd = {
   },
 };
 
-/** Returns the reference of the document's post or session, or null when nothing was written. */
+/** Returns false when the document exists, or its post or session does not. */
 async function recreateDocument({ db }, transaction, { targetPath }, data) {
   const reference = db.doc(targetPath);
   const [document, parent] = await transaction.getAll(reference, reference.parent.parent);
-  if (document.exists || !parent.exists) return null;
+  if (document.exists || !parent.exists) return false;
   transaction.create(reference, data);
-  return parent.ref;
+  return true;
 }

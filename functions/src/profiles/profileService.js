@@ -1,5 +1,5 @@
 import { normalizeHandle, validateHandle } from '../../common/handle.js';
-import { getRecord } from '../core/records.js';
+import { getRecordWithExactCounts } from '../counts/foldedCounts.js';
 import { loadNewestCardPage, selectListedPosts } from '../feeds/listedPosts.js';
 import { getFollowRef } from '../follows/followQueries.js';
 import { listLiveSessions } from '../live/sessionListing.js';
@@ -18,7 +18,7 @@ const TAB_FILTERS = {
 export async function getProfile(context, caller, { userId, handle }) {
   const { db } = context;
   const id = userId ?? (await findHandleOwnerId(db, handle));
-  const user = id && (await getRecord(db.doc(`users/${id}`)));
+  const user = id && (await getRecordWithExactCounts(context, `users/${id}`));
   if (!isVisibleUser(caller, user)) throw createUserNotFoundRefusal(userId ?? handle);
 
   const [summary, follow, liveSessions] = await Promise.all([

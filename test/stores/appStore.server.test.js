@@ -50,6 +50,12 @@ async function notify(transaction, token) {
   return postNotification('appStoreNotifications', { signedPayload }, token);
 }
 
+function notifyOfRefund(transaction, isRefunded) {
+  clock.advance(MINUTE_MS);
+  transaction.revocationDate = isRefunded ? clock.now() : undefined;
+  return notify(transaction);
+}
+
 describe('a pack', () => {
   const buyPack = async (fields) => addTransaction(await createPackIntent(viewer), fields);
 
@@ -91,6 +97,16 @@ describe('a pack', () => {
     await verify(transaction);
 
     await notify({ ...transaction, revocationDate: clock.now() });
+
+    expect(await fixtures.getCredits(viewer.id)).toBe(100);
+  });
+
+  test('regains its credits once when its refund is reversed', async () => {
+    const transaction = await buyPack();
+    await notifyOfRefund(transaction, true);
+
+    await notifyOfRefund(transaction, false);
+    await notifyOfRefund(transaction, false);
 
     expect(await fixtures.getCredits(viewer.id)).toBe(100);
   });
@@ -152,6 +168,14 @@ describe('a subscription', () => {
 
     expect(await getSubscription(creator)).toMatchObject({ state: 'active' });
     expect(await fixtures.listDocuments('earnings')).toHaveLength(3);
+  });
+
+  test('books each refund and each reversal of one period', async () => {
+    for (const isRefunded of [true, false, true, false])
+      await notifyOfRefund(firstPeriod, isRefunded);
+
+    expect(await fixtures.getBalance(creator.id)).toBe(296);
+    expect(await fixtures.listDocuments('earnings')).toHaveLength(5);
   });
 
   test('whose slot and originalTransactionId are reused pays each creator once', async () => {

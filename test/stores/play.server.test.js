@@ -197,6 +197,17 @@ describe('a subscription', () => {
     expect(await getEarnedCents()).toBe(296);
   });
 
+  test('loses the earning of an earlier order whose refund was never notified', async () => {
+    resource.lineItems[0].latestSuccessfulOrderId = `${ORDER_ID}..0`;
+    await notifyOfChange();
+    markRefunded(ORDER_ID);
+    clock.advance(2 * DAY_MS);
+
+    await fixtures.runSchedule('reconcileRefunds');
+
+    expect(await getEarnedCents()).toBe(296);
+  });
+
   test('ignores a voided order of another purchase', async () => {
     markRefunded('GPA.0000', 'another-token');
 

@@ -3,6 +3,7 @@ import { parseProductId } from '../../common/storeProducts.js';
 import { getPublicConfig } from '../core/publicConfig.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { writePackCharge, writeSubscriptionCharge } from './chargeWriter.js';
+import { resolveIsRefunded } from './refundState.js';
 import { createStoreKey } from './storeKey.js';
 import { getSubscriptionRef, writeSubscription } from './subscriptionWriter.js';
 
@@ -58,13 +59,13 @@ async function applyIntentCharges(context, intentId, purchase) {
 }
 
 /** Adds to each charge its `purchases` document: `ref`, and `record` when it is already stored. */
-async function readCharges(db, transaction, { store, charges }) {
+async function readCharges(db, transaction, { store, storeTxnId, observedAt, charges }) {
   const refs = charges.map(({ id }) => db.doc(`purchases/${createStoreKey(store, id)}`));
   const snapshots = await transaction.getAll(...refs);
   return charges.map((charge, index) => {
     const record = toRecord(snapshots[index]);
-    const isRefunded = charge.isRefunded || Boolean(record?.refundedAt);
-    return { ...charge, store, ref: refs[index], record, isRefunded };
+    const storeCharge = { ...charge, store, storeTxnId, observedAt, ref: refs[index], record };
+    return { ...storeCharge, isRefunded: resolveIsRefunded(storeCharge) };
   });
 }
 

@@ -14,6 +14,14 @@ export function describePackRefund(credits) {
   };
 }
 
+export function describePackRefundReversal(credits) {
+  return {
+    title: 'The store cancelled your refund',
+    body: `${credits.toLocaleString('en-US')} loves are back in your wallet.`,
+    target: { route: 'Wallet', params: {} },
+  };
+}
+
 export function describeFailedRenewal({ state }) {
   const consequence = state === 'grace' ? 'keep your access' : 'get your access back';
   return {

@@ -1,9 +1,15 @@
-// Each function records a charge at most once and reverses it at most once. A charge that is first
-// seen after its refund gets both, so the books do not depend on the order of notifications.
+// Each function records a charge once, and each refund or reversal of a refund once. A charge that is
+// first seen after its refund gets both entries, so the order of notifications is irrelevant.
 import { FieldValue } from 'firebase-admin/firestore';
 import { splitSubscriptionPrice } from '../../common/revenueShare.js';
 import { addEarning } from '../earnings/ledger.js';
-import { addBillingNotice, describePackRefund, describeRevokedRenewal } from './billingNotices.js';
+import {
+  addBillingNotice,
+  describePackRefund,
+  describePackRefundReversal,
+  describeRevokedRenewal,
+} from './billingNotices.js';
+import { getNextRefundCheckTime } from './storeCheckTiming.js';
 
 const EARNING_AMOUNT_FIELDS = ['grossCents', 'storeFeeCents', 'platformFeeCents', 'amountCents'];
 
@@ -25,6 +31,12 @@ export function writePackCharge(context, transaction, sale, charge) {
     if (!hasWallet) return;
     addCredits(-credits);
     addBillingNotice(context, transaction, intent.userId, describePackRefund(credits));
+  }
+  if (isRefundReversal(charge)) {
+    markRefundReversed(transaction, charge);
+    if (!hasWallet) return;
+    addCredits(credits);
+    addBillingNotice(context, transaction, intent.userId, describePackRefundReversal(credits));
   }
 }
 
@@ -50,9 +62,14 @@ export function writeSubscriptionCharge(context, transaction, sale, charge) {
       addBillingNotice(context, transaction, intent.userId, describeRevokedRenewal(product));
     }
   }
+  const reversalCount = charge.record?.reversalCount ?? 0;
   if (isNewRefund(charge)) {
     markRefunded(context, transaction, charge);
-    if (earning) addChargeEarning('refund', negateAmounts(earning));
+    if (earning) addChargeEarning(`refund${reversalCount}`, negateAmounts(earning));
+  }
+  if (isRefundReversal(charge)) {
+    markRefundReversed(transaction, charge);
+    if (earning) addChargeEarning(`reversal${reversalCount}`, earning);
   }
 }
 
@@ -68,6 +85,7 @@ function negateAmounts(earning) {
 }
 
 function createPurchase({ clock }, transaction, { intent, product, isSandbox }, charge, fields) {
+  const now = clock.now();
   transaction.create(charge.ref, {
     userId: intent.userId,
     kind: product.kind,
@@ -80,8 +98,15 @@ function createPurchase({ clock }, transaction, { intent, product, isSandbox }, 
     earning: null,
     ...fields,
     isSandbox,
+    reference: {
+      store: charge.store,
+      kind: product.kind,
+      storeTxnId: charge.storeTxnId,
+      orderId: charge.id,
+    },
+    refundCheckAt: new Date(getNextRefundCheckTime(now, now)),
     refundedAt: null,
-    createdAt: new Date(clock.now()),
+    createdAt: new Date(now),
   });
 }
 
@@ -89,6 +114,21 @@ function isNewRefund({ isRefunded, record }) {
   return isRefunded && !record?.refundedAt;
 }
 
-function markRefunded({ clock }, transaction, charge) {
-  transaction.update(charge.ref, { refundedAt: new Date(clock.now()) });
+function isRefundReversal({ isRefunded, record }) {
+  return !isRefunded && Boolean(record?.refundedAt);
+}
+
+function markRefunded({ clock }, transaction, { ref, observedAt }) {
+  transaction.update(ref, {
+    refundedAt: new Date(clock.now()),
+    refundObservedAt: new Date(observedAt),
+  });
+}
+
+function markRefundReversed(transaction, { ref, observedAt }) {
+  transaction.update(ref, {
+    refundedAt: null,
+    refundObservedAt: new Date(observedAt),
+    reversalCount: FieldValue.increment(1),
+  });
 }

@@ -5,7 +5,7 @@ import { idSchema } from '../core/schemas.js';
 import { createPurchaseIntent } from './purchaseIntentService.js';
 import { revokeSubscriptionsBetween, revokeSubscriptionsOfUser } from './revocationService.js';
 import { getSpending } from './spendingService.js';
-import { runDueStoreChecks } from './storeCheckService.js';
+import { runDueRefundChecks, runDueStoreChecks } from './storeCheckService.js';
 import { createNotificationWebhook } from './storeNotificationWebhook.js';
 import { getSubscriptionOffer, listSubscriptions } from './subscriptionListingService.js';
 import { verifyPurchase } from './verifyPurchaseService.js';
@@ -66,6 +66,7 @@ export const eventHandlers = {
 
 export const schedules = {
   reconcilePurchases: { schedule: 'every 5 minutes', handler: runDueStoreChecks },
+  reconcileRefunds: { schedule: 'every 5 minutes', handler: runDueRefundChecks },
 };
 
 export const webhooks = {

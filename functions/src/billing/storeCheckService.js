@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions/v2';
 import { queryRecords, splitIntoChunks } from '../core/records.js';
 import { applyStorePurchase } from './applyStorePurchase.js';
-import { getNextCheckTime, getRetryTime } from './storeCheckTiming.js';
+import { getNextCheckTime, getNextRefundCheckTime, getRetryTime } from './storeCheckTiming.js';
 import { createStoreKey } from './storeKey.js';
 
 const MAX_CHECK_COUNT_PER_RUN = 2000;
@@ -35,17 +35,37 @@ export async function checkWithStore(context, reference, attemptCount = 0) {
 }
 
 /** Retries unverified purchases, and reconciles subscriptions whose notification may be missing. */
-export async function runDueStoreChecks(context) {
-  const dueChecks = await queryRecords(
-    context.db
-      .collection('storeChecks')
-      .where('dueAt', '<=', new Date(context.clock.now()))
+export function runDueStoreChecks(context) {
+  return runDueChecks(context, 'storeChecks', 'dueAt', ({ reference, attemptCount }) =>
+    checkWithStore(context, reference, attemptCount),
+  );
+}
+
+/** Finds refunds, and reversals of refunds, whose notification is missing. */
+export function runDueRefundChecks(context) {
+  return runDueChecks(
+    context,
+    'purchases',
+    'refundCheckAt',
+    async ({ id, reference, createdAt }) => {
+      await checkWithStore(context, reference);
+      const dueTime = getNextRefundCheckTime(createdAt, context.clock.now());
+      await context.db
+        .doc(`purchases/${id}`)
+        .update({ refundCheckAt: dueTime && new Date(dueTime) });
+    },
+  );
+}
+
+async function runDueChecks({ db, clock }, collectionId, dueField, runCheck) {
+  const dueRecords = await queryRecords(
+    db
+      .collection(collectionId)
+      .where(dueField, '<=', new Date(clock.now()))
       .limit(MAX_CHECK_COUNT_PER_RUN),
   );
-  for (const checks of splitIntoChunks(dueChecks, CONCURRENT_CHECK_COUNT)) {
-    await Promise.all(
-      checks.map(({ reference, attemptCount }) => checkWithStore(context, reference, attemptCount)),
-    );
+  for (const records of splitIntoChunks(dueRecords, CONCURRENT_CHECK_COUNT)) {
+    await Promise.all(records.map(runCheck));
   }
 }
 

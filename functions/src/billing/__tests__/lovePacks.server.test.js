@@ -64,6 +64,16 @@ test('a refunded pack whose credits were spent leaves a negative balance', async
   expect(await fixtures.listDocuments('earnings')).toMatchObject([{ amountCents: 1 }]);
 });
 
+test('the scheduled job finds a refund whose notification never came', async () => {
+  const transaction = await fixtures.buyLovePack(viewer, 100);
+  await fixtures.applyStoreAction(transaction, 'refund', { isNotified: false });
+  clock.advance(2 * DAY_MS);
+
+  await fixtures.runSchedule('reconcileRefunds');
+
+  expect(await fixtures.getCredits(viewer.id)).toBe(0);
+});
+
 test('a pack refunded before its report adds no credits', async () => {
   const transaction = await fixtures.payForLovePack(viewer, 100);
   await fixtures.applyStoreAction(transaction, 'refund');

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/time.js';
-import { getNextCheckTime, getRetryTime } from '../storeCheckTiming.js';
+import { getNextCheckTime, getNextRefundCheckTime, getRetryTime } from '../storeCheckTiming.js';
 
 test('retries back off from a minute and never wait longer than an hour', () => {
   const delays = [0, 1, 2, 5000].map((attemptCount) => getRetryTime(attemptCount, 0));
@@ -16,4 +16,13 @@ test.each([
   ['never after it ends', { state: 'expired', isRecoverable: false }, null],
 ])('a subscription is checked %s', (_description, subscription, expectedTime) => {
   expect(getNextCheckTime(subscription, 0)).toBe(expectedTime);
+});
+
+test('a charge is checked for a refund at doubling ages until it is past 120 days', () => {
+  const checkDays = [];
+  for (let time = getNextRefundCheckTime(0, 0); time; time = getNextRefundCheckTime(0, time)) {
+    checkDays.push(time / DAY_MS);
+  }
+
+  expect(checkDays).toEqual([2, 4, 8, 16, 32, 64, 128]);
 });

@@ -5,7 +5,12 @@ import { createTextSchema } from '../core/schemas.js';
 import { rankedCursorSchema } from '../feeds/rankedPosts.js';
 import { indexCreator } from './creatorSearch.js';
 import { getExplore, listHashtagPosts, searchContent } from './exploreService.js';
-import { recordHashtagEdit, recordPostActivity, recordPostRemoval } from './topicActivity.js';
+import {
+  recordHashtagEdit,
+  recordPostRemoval,
+  recordPublication,
+  recordReaction,
+} from './topicActivity.js';
 import { decayTopics, foldTopicActivity } from './topicFolding.js';
 
 const searchTextSchema = createTextSchema(MAX_SEARCH_TEXT_LENGTH);
@@ -26,9 +31,9 @@ export const callables = {
 export const eventHandlers = {
   profileCreated: indexCreator,
   accountDeleted: indexCreator,
-  postPublished: recordPostActivity,
-  postLoved: recordPostActivity,
-  commentCreated: recordPostActivity,
+  postPublished: recordPublication,
+  postLoved: recordReaction,
+  commentCreated: recordReaction,
   postUpdated: recordHashtagEdit,
   postUnpublished: recordPostRemoval,
 };

@@ -7,11 +7,13 @@ import { isListedPost } from '../feeds/listedPosts.js';
 // A folded activity outlives the retries of its event, so a redelivery is not counted again.
 const ACTIVITY_TTL_MS = 7 * DAY_MS;
 
-/** Records a publication, love or comment for each hashtag of the post. */
-export async function recordPostActivity(context, { postId, isRestored }, event) {
-  const post = await getRecord(context.db.doc(`posts/${postId}`));
-  if (!isListedPost(post)) return;
-  await appendActivity(context, event, { tags: post.hashtags, isScored: !isRestored });
+export function recordPublication(context, { postId, isRestored }, event) {
+  return appendPostActivity(context, event, postId, { isScored: !isRestored });
+}
+
+/** Records a love or a comment. Neither changes a post count, so the fold skips that query. */
+export function recordReaction(context, { postId }, event) {
+  return appendPostActivity(context, event, postId, { isScored: true, changesPostCount: false });
 }
 
 /** Has the post counts of the previous and the current hashtags updated, without adding to a score. */
@@ -25,13 +27,21 @@ export function recordPostRemoval(context, { hashtags }, event) {
   return appendActivity(context, event, { tags: hashtags, isScored: false });
 }
 
+async function appendPostActivity(context, event, postId, activity) {
+  const post = await getRecord(context.db.doc(`posts/${postId}`));
+  if (!isListedPost(post)) return;
+  await appendActivity(context, event, { ...activity, tags: post.hashtags });
+}
+
 /** Each event gets its own document, so a burst of loves never contends on a topic. */
-async function appendActivity(context, { eventId, createdAt }, { tags, isScored }) {
+async function appendActivity(context, { eventId, createdAt }, activity) {
+  const { tags, isScored, changesPostCount = true } = activity;
   if (tags.length === 0) return;
   try {
     await context.db.doc(`topicActivity/${eventId}`).create({
       tags,
       isScored,
+      changesPostCount,
       isFolded: false,
       createdAt: new Date(createdAt),
       expiresAt: new Date(createdAt + ACTIVITY_TTL_MS),

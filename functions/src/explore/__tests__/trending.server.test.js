@@ -1,7 +1,8 @@
 import { backend, callAs, clock, fixtures } from '../../../../test/support/backend.js';
 import { countReads } from '../../../../test/support/feeds.js';
 import { DAY_MS, HOUR_MS } from '../../../common/time.js';
-import { recordPostActivity } from '../topicActivity.js';
+import { recordReaction } from '../topicActivity.js';
+import { FOLD_PAGE_SIZE } from '../topicFolding.js';
 
 let author;
 let post;
@@ -15,7 +16,7 @@ const listTrending = async () => (await callAs(author, 'getExplore')).trendingTo
 
 async function recordLove(eventId) {
   const event = { eventId, createdAt: clock.now() };
-  await recordPostActivity(backend.context, { postId: post.id }, event);
+  await recordReaction(backend.context, { postId: post.id }, event);
 }
 
 test('the score is the sum of posts, loves and comments', async () => {
@@ -62,12 +63,13 @@ test('a redelivered event counts once', async () => {
   expect(await listTrending()).toMatchObject([{ score: 2 }]);
 });
 
-test('a burst of 250 loves is counted in full', async () => {
-  await Promise.all(Array.from({ length: 250 }, (_, index) => recordLove(`love${index}`)));
+test('a burst of more than one page of loves is counted in full', async () => {
+  const loveCount = FOLD_PAGE_SIZE + 1;
+  await Promise.all(Array.from({ length: loveCount }, (_, index) => recordLove(`love${index}`)));
 
   await backend.runBackgroundWork();
 
-  expect(await listTrending()).toMatchObject([{ score: 251 }]);
+  expect(await listTrending()).toMatchObject([{ score: 1 + loveCount }]);
 });
 
 test("folding new activity does not reread the day's activity", async () => {

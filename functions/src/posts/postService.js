@@ -1,10 +1,10 @@
-import { getRecordsById } from '../core/records.js';
+import { getRecordWithExactCounts } from '../counts/foldedCounts.js';
 import { createPostNotFoundRefusal } from './postAccessService.js';
 import { assemblePostCards } from './postCards.js';
 
 export async function getPost(context, caller, { postId }) {
-  const posts = await getRecordsById(context.db.collection('posts'), [postId]);
-  const [card] = await assemblePostCards(context, caller, posts);
+  const post = await getRecordWithExactCounts(context, `posts/${postId}`);
+  const [card] = post ? await assemblePostCards(context, caller, [post]) : [];
   if (!card) throw createPostNotFoundRefusal(postId);
   return card;
 }

@@ -172,6 +172,12 @@ describe('a suspension', () => {
     expect(await getRefusalReason(getPost(author))).toBe('account-suspended');
   });
 
+  test("leaves the author's posts visible, because only a removal hides content", async () => {
+    await sanctionTarget('suspension');
+
+    expect(await getPost(reporter)).toMatchObject({ id: post.id });
+  });
+
   test('ends when it is reversed', async () => {
     await reverseSanction(await sanctionTarget('suspension'));
 

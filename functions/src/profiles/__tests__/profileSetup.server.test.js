@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { backend, callAs, fixtures, getRefusalReason } from '../../../../test/support/backend.js';
+import { createSplitImage, getColorAt } from '../../../../test/support/mediaFiles.js';
 
 const PROFILE = { displayName: 'Maya', interests: [], isAdult: true, hasAcceptedTerms: true };
 
@@ -40,17 +41,29 @@ test('a profile needs the age declaration', async () => {
   expect(await getRefusalReason(request)).toBe('invalid-input');
 });
 
-test('an avatar is served without its location', async () => {
-  const photo = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'red' } })
-    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
-    .jpeg()
-    .toBuffer();
-  await createProfile('first', { handle: 'maya', avatarBase64: photo.toString('base64') });
+describe('a 4032x3024 avatar with EXIF orientation 6 and GPS tags', () => {
+  let servedAvatar;
 
-  const { avatarKey } = await fixtures.getDocument('users/first');
-  const response = await fetch(await backend.context.objectStorage.signUrl(avatarKey));
+  beforeEach(async () => {
+    const photo = await createSplitImage(4032, 3024)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+    await createProfile('first', { handle: 'maya', avatarBase64: photo.toString('base64') });
+    const { avatarKey } = await fixtures.getDocument('users/first');
+    const response = await fetch(await backend.context.objectStorage.signUrl(avatarKey));
+    servedAvatar = Buffer.from(await response.arrayBuffer());
+  });
 
-  expect((await sharp(await response.arrayBuffer()).metadata()).exif).toBeUndefined();
+  test('is served upright', async () => {
+    expect(await getColorAt(servedAvatar, 0.9, 0.1)).toBe('red');
+    expect(await getColorAt(servedAvatar, 0.1, 0.9)).toBe('blue');
+  });
+
+  test('is served without its location', async () => {
+    expect((await sharp(servedAvatar).metadata()).exif).toBeUndefined();
+  });
 });
 
 test('an avatar that is not an image is refused', async () => {

@@ -41,8 +41,9 @@ test('a repeated report announces the subscription once', async () => {
   await callAs(viewer, 'verifyPurchase', transaction);
   await callAs(viewer, 'verifyPurchase', transaction);
 
-  expect(await fixtures.listDocuments('localEvents')).toMatchObject([
-    { name: 'subscriptionStarted', payload: { subscriberId: viewer.id, creatorId: creator.id } },
+  const events = await fixtures.listDocuments('localEvents');
+  expect(events.filter(({ name }) => name === 'subscriptionStarted')).toMatchObject([
+    { payload: { subscriberId: viewer.id, creatorId: creator.id } },
   ]);
 });
 

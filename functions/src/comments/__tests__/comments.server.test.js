@@ -12,7 +12,8 @@ const listComments = (user, cursor) => callAs(user, 'listComments', { postId: po
 const listTexts = async (user) => (await listComments(user)).items.map(({ text }) => text);
 const deleteComment = (user, commentId) =>
   callAs(user, 'deleteComment', { postId: post.id, commentId });
-const getCommentCount = async () => (await fixtures.getDocument(`posts/${post.id}`)).commentCount;
+const getCommentCount = async () =>
+  (await callAs(creator, 'getPost', { postId: post.id })).commentCount;
 
 beforeEach(async () => {
   creator = await fixtures.createUser({ subPriceCents: 499 });

@@ -18,10 +18,10 @@ export async function propagateProfileChange(context, { before, after }) {
  * Rewrites `author` on one page of a user's posts, then enqueues itself for the next page.
  * The user is read in the transaction, so the refresh of an earlier edit cannot win.
  */
-export async function refreshAuthorSummaries({ db, tasks }, { userId, cursor }) {
+export async function refreshAuthorSummaries({ db, events, tasks }, { userId, cursor }) {
   const posts = db.collection('posts');
   const { records, nextCursor } = await queryPage(
-    posts.where('authorId', '==', userId).select('createdAt'),
+    posts.where('authorId', '==', userId).select('createdAt', 'kind'),
     { cursor, pageSize: REFRESH_PAGE_SIZE },
   );
   if (records.length === 0) return;
@@ -31,6 +31,9 @@ export async function refreshAuthorSummaries({ db, tasks }, { userId, cursor }) 
     if (user.deletedAt) return;
     for (const { id } of records)
       transaction.update(posts.doc(id), { author: toStoredSummary(user) });
+    if (records.some(({ kind }) => kind === 'story')) {
+      events.add(transaction, 'storyAuthorUpdated', { authorId: userId });
+    }
   });
   if (nextCursor) await tasks.enqueue('refreshAuthorSummaries', { userId, cursor: nextCursor });
 }

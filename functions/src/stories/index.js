@@ -19,6 +19,7 @@ export const callables = {
 export const eventHandlers = {
   postPublished: handleStoryPublished,
   postUnpublished: handleStoryUnpublished,
+  storyAuthorUpdated: fanOutLatestStory,
   userFollowed: syncStoryBarEntry,
   userUnfollowed: syncStoryBarEntry,
   accountDeleted: deleteUserStoryBarEntries,

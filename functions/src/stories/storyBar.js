@@ -1,5 +1,4 @@
-import { getRecordsById, queryRecords } from '../core/records.js';
-import { canAccessPost } from '../posts/canAccessPost.js';
+import { queryRecords } from '../core/records.js';
 import { createUserSummary } from '../profiles/userSummary.js';
 import { getLatestStory } from './storyQueries.js';
 
@@ -7,19 +6,18 @@ export const MAX_STORY_BAR_ENTRY_COUNT = 50;
 
 /**
  * Returns one item per author with an unexpired story: the caller, then followed creators, newest
- * first. It costs two reads per item, however many creators the caller follows.
+ * first. It costs one read per item, however many creators the caller follows.
  * @returns {Promise<{ author: object, isOwn: boolean, publishedAt: number, expiresAt: number }[]>}
  *   The timestamps are those of the author's newest story.
  */
 export async function getStoryBar(context, caller) {
-  const [ownStory, followedStories] = await Promise.all([
+  const [ownStory, entries] = await Promise.all([
     getLatestStory(context, caller.id),
-    getFollowedStories(context, caller.id),
+    listEntries(context, caller.id),
   ]);
-  const now = context.clock.now();
   // A locked story has a ring too, so the subscription is not read.
-  const visibleStories = [ownStory, ...followedStories].filter(
-    (post) => post && canAccessPost({ post, caller, now }) !== 'none',
+  const visibleStories = [ownStory, ...entries].filter(
+    (story) => story && !caller.hiddenUserIds.includes(story.authorId),
   );
   return Promise.all(
     visibleStories.map(async ({ author, publishedAt, expiresAt }) => ({
@@ -31,8 +29,8 @@ export async function getStoryBar(context, caller) {
   );
 }
 
-async function getFollowedStories({ db, clock }, viewerId) {
-  const entries = await queryRecords(
+function listEntries({ db, clock }, viewerId) {
+  return queryRecords(
     db
       .collection('storyBarEntries')
       .where('viewerId', '==', viewerId)
@@ -40,6 +38,4 @@ async function getFollowedStories({ db, clock }, viewerId) {
       .orderBy('expiresAt', 'desc')
       .limit(MAX_STORY_BAR_ENTRY_COUNT),
   );
-  const postIds = entries.map(({ postId }) => postId);
-  return getRecordsById(db.collection('posts'), postIds);
 }

@@ -1,4 +1,6 @@
-// `storyBarEntries/{viewerId}_{authorId}` points a follower at the author's newest story.
+// `storyBarEntries/{viewerId}_{authorId}` holds what a follower's story bar shows of the author's
+// newest story, so that the bar reads no post.
+import { isDeepStrictEqual } from 'node:util';
 import { FieldPath } from 'firebase-admin/firestore';
 import { deleteMatches } from '../core/drainQuery.js';
 import { getRecord, queryRecords } from '../core/records.js';
@@ -10,9 +12,15 @@ function getEntryRef(db, viewerId, authorId) {
   return db.doc(`storyBarEntries/${viewerId}_${authorId}`);
 }
 
-function createEntry(viewerId, story) {
-  const expiresAt = new Date(story.expiresAt);
-  return { viewerId, authorId: story.authorId, postId: story.id, expiresAt };
+function createEntry(viewerId, { id, authorId, author, publishedAt, expiresAt }) {
+  return {
+    viewerId,
+    authorId,
+    author,
+    postId: id,
+    publishedAt: new Date(publishedAt),
+    expiresAt: new Date(expiresAt),
+  };
 }
 
 export async function handleStoryPublished(context, { postId, authorId }) {
@@ -47,8 +55,9 @@ export async function fanOutLatestStory(context, { authorId, afterFollowId }) {
   }
   await batch.commit();
 
-  // A concurrent run for a newer story may have committed first, and this page overwrote it.
-  if ((await getLatestStory(context, authorId))?.id !== story.id) {
+  // A concurrent run for a newer story or profile may have committed first, and this page overwrote it.
+  const latestStory = await getLatestStory(context, authorId);
+  if (latestStory?.id !== story.id || !isDeepStrictEqual(latestStory.author, story.author)) {
     await tasks.enqueue('fanOutLatestStory', { authorId, afterFollowId });
   } else if (follows.length === FAN_OUT_PAGE_SIZE) {
     await tasks.enqueue('fanOutLatestStory', { authorId, afterFollowId: follows.at(-1).id });

@@ -1,4 +1,5 @@
 import { backend, callAs, clock, fixtures } from '../../../../test/support/backend.js';
+import { countReads } from '../../../../test/support/feeds.js';
 import { DAY_MS, HOUR_MS } from '../../../common/time.js';
 import { FAN_OUT_PAGE_SIZE } from '../storyBarEntries.js';
 
@@ -72,6 +73,29 @@ describe('story bar', () => {
     expect(await callAs(viewer, 'getStoryBar')).toMatchObject([
       { publishedAt: olderStory.publishedAt },
     ]);
+  });
+
+  test("shows an author's changed name", async () => {
+    await followAuthor();
+    await publishStory();
+
+    await fixtures.editProfile(author, { displayName: 'Maya Lin' });
+
+    expect(await callAs(viewer, 'getStoryBar')).toMatchObject([
+      { author: { displayName: 'Maya Lin' } },
+    ]);
+  });
+
+  test('costs one read for each further creator', async () => {
+    const countBarReads = () => countReads(() => callAs(viewer, 'getStoryBar'));
+    await followAuthor();
+    await publishStory();
+    const previousReadCount = await countBarReads();
+
+    const { authorId } = await fixtures.createPublishedPost({ kind: 'story' });
+    await fixtures.followUser(viewer, authorId);
+
+    expect(await countBarReads()).toBe(previousReadCount + 1);
   });
 
   test('reaches more than one page of followers', async () => {

@@ -1,4 +1,5 @@
-import { queryRecords, queryRecordsIn, splitIntoChunks } from '../core/records.js';
+import { queryRecords, splitIntoChunks } from '../core/records.js';
+import { addFollowState } from '../follows/followQueries.js';
 import { getUserSummaries } from '../profiles/userSummary.js';
 import { toStoredHash } from './contactDiscovery.js';
 
@@ -22,14 +23,6 @@ export async function matchContacts(context, caller, { hashes }) {
     .filter((id) => id !== caller.id)
     .sort();
 
-  const [users, follows] = await Promise.all([
-    getUserSummaries(context, caller, userIds),
-    queryRecordsIn(
-      db.collection('follows').where('followerId', '==', caller.id),
-      'followeeId',
-      userIds,
-    ),
-  ]);
-  const followedIds = new Set(follows.map(({ followeeId }) => followeeId));
-  return { users: users.map((user) => ({ ...user, isFollowing: followedIds.has(user.id) })) };
+  const users = await getUserSummaries(context, caller, userIds);
+  return { users: await addFollowState(context, caller, users) };
 }

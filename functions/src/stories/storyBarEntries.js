@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldPath } from 'firebase-admin/firestore';
 import { deleteMatches } from '../core/drainQuery.js';
 import { getRecord, queryRecords } from '../core/records.js';
+import { getFollowRef } from '../follows/followQueries.js';
 import { getLatestStory } from './storyQueries.js';
 
 export const FAN_OUT_PAGE_SIZE = 400;
@@ -70,7 +71,7 @@ export async function syncStoryBarEntry(context, { followerId, followeeId }) {
   const story = await getLatestStory(context, followeeId);
   if (!story) return;
   await db.runTransaction(async (transaction) => {
-    const follow = await transaction.get(db.doc(`follows/${followerId}_${followeeId}`));
+    const follow = await transaction.get(getFollowRef(db, { followerId, followeeId }));
     const entryRef = getEntryRef(db, followerId, followeeId);
     if (follow.exists) transaction.set(entryRef, createEntry(followerId, story));
     else transaction.delete(entryRef);

@@ -1,9 +1,9 @@
 // A folded count is a field that many users change at once, such as `followerCount`. A change goes
 // to a shard in `{document}/pendingCounts`, and one task per time window moves the shards to the field.
 import { FieldValue } from 'firebase-admin/firestore';
-import { incrementCounter } from '../earnings/counters.js';
 import { enqueueBatchedTask } from '../core/batchedTask.js';
 import { toRecord } from '../core/records.js';
+import { incrementCounter, sumShards } from './counters.js';
 
 const FOLD_WINDOW_SECONDS = 2;
 
@@ -58,12 +58,4 @@ export async function foldCounts({ db }, { path }) {
     ]);
     transaction.update(target.ref, Object.fromEntries(increments));
   });
-}
-
-function sumShards(shards) {
-  const totals = {};
-  for (const [field, delta] of shards.flatMap((shard) => Object.entries(shard.data()))) {
-    totals[field] = (totals[field] ?? 0) + delta;
-  }
-  return totals;
 }

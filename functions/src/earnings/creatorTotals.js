@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../common/time.js';
-import { incrementCounter, readCounter } from './counters.js';
+import { incrementCounter, readCounter } from '../counts/counters.js';
 
 const NO_EARNINGS = { loveCents: 0, subscriptionCents: 0 };
 

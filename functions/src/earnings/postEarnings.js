@@ -1,5 +1,5 @@
 import { enqueueBatchedTask } from '../core/batchedTask.js';
-import { incrementCounter, readCounter } from './counters.js';
+import { incrementCounter, readCounter } from '../counts/counters.js';
 
 const FOLD_WINDOW_SECONDS = 2;
 

@@ -19,10 +19,13 @@ export function incrementCounter(writer, shards, { amounts, shardKey, partition 
   writer.set(shardRef, toIncrements(amounts), { merge: true });
 }
 
-/** Returns the sum of all shards in the shape that was incremented, or `{}` for an unused counter. */
 export async function readCounter(shards) {
-  const snapshot = await shards.get();
-  return snapshot.docs.reduce((totals, shard) => addAmounts(totals, shard.data()), {});
+  return sumShards((await shards.get()).docs);
+}
+
+/** Returns the sum of `snapshots` in the shape that was incremented, or `{}` when there is none. */
+export function sumShards(snapshots) {
+  return snapshots.reduce((totals, shard) => addAmounts(totals, shard.data()), {});
 }
 
 function toIncrements(amounts) {

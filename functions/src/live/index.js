@@ -4,6 +4,7 @@ import { createTextSchema, emptyInputSchema, idSchema, requestIdSchema } from '.
 import { endOwnSession } from './endSession.js';
 import { eraseSessionData } from './eraseSessionData.js';
 import { HOST_ACTIONS, moderateMember, setSessionChatMuted } from './hostControls.js';
+import { syncLiveFollows, syncNewFollow } from './liveFollows.js';
 import { sendLiveLoves } from './liveLoves.js';
 import { joinSession, leaveSession } from './membership.js';
 import { checkPresence, schedulePresenceChecks } from './presence.js';
@@ -93,6 +94,7 @@ export const callables = {
 export const eventHandlers = {
   sessionStarted: handleSessionStarted,
   sessionEnded: handleSessionEnded,
+  userFollowed: syncNewFollow,
   userBlocked: handleUserBlocked,
   userSuspended: handleUserSuspended,
   accountDeleted: handleAccountDeleted,
@@ -102,6 +104,7 @@ export const tasks = {
   recountSession: { handler: recountSession },
   checkPresence: { handler: checkPresence },
   sendSessionReminders: { handler: sendReminders },
+  syncLiveFollows: { handler: syncLiveFollows },
   eraseSessionData: { handler: eraseSessionData },
 };
 

@@ -1,17 +1,20 @@
 import { getRecord, queryRecords } from '../core/records.js';
 import { cleanUpSession, endSession } from './endSession.js';
+import { syncLiveFollows } from './liveFollows.js';
 import { ejectMember } from './membership.js';
 import { sendReminders } from './reminders.js';
 import { getHostedSessionsQuery, getSessionRefs } from './sessionRefs.js';
 
-export function handleSessionStarted(context, { sessionId }) {
-  return sendReminders(context, { sessionId, occasion: 'started' });
+export async function handleSessionStarted(context, { sessionId, hostId }) {
+  await syncLiveFollows(context, { hostId });
+  await sendReminders(context, { sessionId, occasion: 'started' });
 }
 
 export async function handleSessionEnded(context, { sessionId }) {
   await cleanUpSession(context, sessionId);
   const session = await getRecord(getSessionRefs(context.db, sessionId).session);
-  if (!session?.startedAt) await sendReminders(context, { sessionId, occasion: 'cancelled' });
+  if (session?.startedAt) await syncLiveFollows(context, { hostId: session.hostId });
+  else await sendReminders(context, { sessionId, occasion: 'cancelled' });
 }
 
 /** Ejects each of the two users from the session that the other hosts. */

@@ -1,9 +1,9 @@
-import { queryRecords, queryRecordsIn } from '../core/records.js';
+import { getRecordsById, queryRecords } from '../core/records.js';
 import { getUserSummaries } from '../profiles/userSummary.js';
+import { listFollowedSessionIds } from './liveFollows.js';
 import { getHostedSessionsQuery } from './sessionRefs.js';
 
-const MAX_LIVE_CANDIDATE_COUNT = 30;
-const MAX_LISTED_COUNT = 20;
+export const MAX_LISTED_COUNT = 20;
 
 /**
  * Returns session cards: live ones first (followed hosts, then by viewer count), then scheduled ones
@@ -41,23 +41,33 @@ async function listHostedSessions({ db }, hostId) {
   return sessions.sort((first, second) => getSortTime(first) - getSortTime(second));
 }
 
-async function listAllSessions({ db }, caller, includesScheduled) {
-  const filterByState = (state) => db.collection('sessions').where('state', '==', state);
-  const [liveSessions, scheduledSessions] = await Promise.all([
-    queryRecords(
-      filterByState('live').orderBy('viewerCount', 'desc').limit(MAX_LIVE_CANDIDATE_COUNT),
-    ),
+const selectByState = (db, state) =>
+  db.collection('sessions').where('state', '==', state).limit(MAX_LISTED_COUNT);
+
+async function listAllSessions(context, caller, includesScheduled) {
+  const sessions = await Promise.all([
+    listOngoingSessions(context, caller),
     includesScheduled
-      ? queryRecords(filterByState('scheduled').orderBy('scheduledAt').limit(MAX_LISTED_COUNT))
+      ? queryRecords(selectByState(context.db, 'scheduled').orderBy('scheduledAt'))
       : [],
   ]);
-  const follows = await queryRecordsIn(
-    db.collection('follows').where('followerId', '==', caller.id),
-    'followeeId',
-    liveSessions.map((session) => session.hostId),
+  return sessions.flat();
+}
+
+async function listOngoingSessions(context, caller) {
+  const { db } = context;
+  const largestSessions = await queryRecords(
+    selectByState(db, 'live').orderBy('viewerCount', 'desc'),
   );
-  const preferredHostIds = new Set([caller.id, ...follows.map((follow) => follow.followeeId)]);
-  const getRank = (session) => (preferredHostIds.has(session.hostId) ? 0 : 1);
-  liveSessions.sort((first, second) => getRank(first) - getRank(second));
-  return [...liveSessions.slice(0, MAX_LISTED_COUNT), ...scheduledSessions];
+  if (largestSessions.length === 0) return [];
+
+  const followedIds = await listFollowedSessionIds(context, caller.id, MAX_LISTED_COUNT);
+  const smallerSessions = await getRecordsById(
+    db.collection('sessions'),
+    followedIds.filter((id) => !largestSessions.some((session) => session.id === id)),
+  );
+  const getRank = ({ id, hostId }) => (hostId === caller.id || followedIds.includes(id) ? 0 : 1);
+  return [...largestSessions, ...smallerSessions.filter(({ state }) => state === 'live')]
+    .sort((first, second) => getRank(first) - getRank(second))
+    .slice(0, MAX_LISTED_COUNT);
 }

@@ -2,7 +2,7 @@
 // the sessions of followed hosts with one query, however small they are.
 import { FieldPath } from 'firebase-admin/firestore';
 import { queryRecords } from '../core/records.js';
-import { getHostedSessionsQuery } from './sessionRefs.js';
+import { findLiveSession } from './sessionRefs.js';
 
 export const SYNC_PAGE_SIZE = 400;
 
@@ -33,7 +33,7 @@ export async function syncLiveFollows({ db, tasks }, { hostId, lastFollowId }) {
 }
 
 export async function syncNewFollow({ db }, { followerId, followeeId }) {
-  if (!(await getLiveSessionId(db, followeeId))) return;
+  if (!(await findLiveSession(db, followeeId))) return;
   await syncFollows(
     db,
     followeeId,
@@ -48,13 +48,8 @@ export async function syncNewFollow({ db }, { followerId, followeeId }) {
 function syncFollows(db, hostId, query) {
   return db.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(query);
-    const liveSessionId = await getLiveSessionId(db, hostId);
+    const liveSessionId = (await findLiveSession(db, hostId))?.id ?? null;
     for (const { ref } of docs) transaction.update(ref, { liveSessionId });
     return docs;
   });
-}
-
-async function getLiveSessionId(db, hostId) {
-  const [session] = await queryRecords(getHostedSessionsQuery(db, hostId, ['live']));
-  return session?.id ?? null;
 }

@@ -3,7 +3,7 @@ import { cleanUpSession, endSession } from './endSession.js';
 import { syncLiveFollows } from './liveFollows.js';
 import { ejectMember } from './membership.js';
 import { sendReminders } from './reminders.js';
-import { getHostedSessionsQuery, getSessionRefs } from './sessionRefs.js';
+import { findLiveSession, getHostedSessionsQuery, getSessionRefs } from './sessionRefs.js';
 
 export async function handleSessionStarted(context, { sessionId, hostId }) {
   await syncLiveFollows(context, { hostId });
@@ -36,7 +36,7 @@ export async function handleAccountDeleted(context, { userId }) {
 }
 
 async function ejectFromHostedSession(context, { hostId, userId }) {
-  const [session] = await queryRecords(getHostedSessionsQuery(context.db, hostId, ['live']));
+  const session = await findLiveSession(context.db, hostId);
   if (session) await ejectMember(context, { sessionId: session.id, userId, status: 'unavailable' });
 }
 

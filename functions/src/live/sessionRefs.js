@@ -1,3 +1,5 @@
+import { queryRecords } from '../core/records.js';
+
 /** Returns the document and the subcollections of a session. */
 export function getSessionRefs(db, sessionId) {
   const session = db.doc(`sessions/${sessionId}`);
@@ -19,4 +21,10 @@ export function getSessionRefs(db, sessionId) {
 /** @param {('scheduled' | 'live' | 'ended')[]} states */
 export function getHostedSessionsQuery(db, hostId, states) {
   return db.collection('sessions').where('hostId', '==', hostId).where('state', 'in', states);
+}
+
+/** Returns the record of the session that `hostId` is broadcasting, or null. */
+export async function findLiveSession(db, hostId) {
+  const [session = null] = await queryRecords(getHostedSessionsQuery(db, hostId, ['live']));
+  return session;
 }

@@ -41,12 +41,3 @@ export function getQueueFields({ clock }, queue) {
 export function createCaseClosedRefusal({ id, state }) {
   return createRefusal('failed-precondition', 'case-closed', `case ${id} is already ${state}`);
 }
-
-/** Returns the query for the session that `hostId` is broadcasting, if any. */
-export function getLiveSessionQuery(db, hostId) {
-  return db
-    .collection('sessions')
-    .where('hostId', '==', hostId)
-    .where('state', '==', 'live')
-    .limit(1);
-}

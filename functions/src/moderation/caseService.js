@@ -1,15 +1,10 @@
 import { countRecords } from '../core/countRecords.js';
 import { queryPage } from '../core/pagination.js';
 import { getRecord, queryRecords } from '../core/records.js';
+import { findLiveSession } from '../live/sessionRefs.js';
 import { getAccountSummaries } from './accountSummaries.js';
 import { addAuditEntry } from './auditLog.js';
-import {
-  closeCase,
-  createCaseClosedRefusal,
-  getCaseRef,
-  getLiveSessionQuery,
-  toReviewableCase,
-} from './caseRecords.js';
+import { closeCase, createCaseClosedRefusal, getCaseRef, toReviewableCase } from './caseRecords.js';
 import { toSanctionView } from './sanctionRecords.js';
 
 export async function listCases(context, caller, { queue, cursor }) {
@@ -26,14 +21,14 @@ export async function getCase(context, caller, { caseId }) {
   const { authorId } = moderationCase;
   const authorSanctions = db.collection('sanctions').where('userId', '==', authorId);
 
-  const [[summary], reports, sanctions, authorSanctionCount, account, [liveSession]] =
+  const [[summary], reports, sanctions, authorSanctionCount, account, liveSession] =
     await Promise.all([
       createCaseSummaries(context, [moderationCase]),
       queryPage(db.collection('reports').where('caseId', '==', caseId), {}),
       queryRecords(db.collection('sanctions').where('caseId', '==', caseId)),
       countRecords(authorSanctions.where('state', '==', 'active')),
       authorId && getRecord(db.doc(`privateUserData/${authorId}`)),
-      authorId ? queryRecords(getLiveSessionQuery(db, authorId)) : [],
+      authorId && findLiveSession(db, authorId),
     ]);
   return {
     ...summary,

@@ -2,7 +2,7 @@ import { incrementCommentCount } from '../comments/commentCount.js';
 import { removeComment } from '../comments/removeComment.js';
 import { createRefusal } from '../core/refusal.js';
 import { endSession } from '../live/endSession.js';
-import { getLiveSessionQuery } from './caseRecords.js';
+import { findLiveSession } from '../live/sessionRefs.js';
 import { addSuspension } from './suspension.js';
 
 /**
@@ -110,11 +110,11 @@ const suspension = {
 const sessionEnd = {
   // Read outside the transaction, because a lock on the session would stall its viewers.
   async apply({ db }, _transaction, { authorId }) {
-    const [session] = (await getLiveSessionQuery(db, authorId).get()).docs;
+    const session = await findLiveSession(db, authorId);
     if (!session) {
       throw createRefusal('failed-precondition', 'host-not-live', `user ${authorId} is not live`);
     }
-    return { excerpt: session.get('title'), previousData: { sessionId: session.id } };
+    return { excerpt: session.title, previousData: { sessionId: session.id } };
   },
   enforce(context, _moderationCase, { sessionId }) {
     return endSession(context, sessionId, 'removed');

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, fixtures, navigate, test } from '../support/app.js';
+import { isCaptureBlocked, waitUntilPlaying } from '../support/playback.js';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 
-async function createReportedPost() {
+async function createReportedPost(postOptions) {
   const author = await fixtures.createUser();
-  const post = await fixtures.createPublishedPost({ author, caption: `Spam ${randomUUID()}` });
+  const post = await fixtures.createPublishedPost({
+    author,
+    caption: `Spam ${randomUUID()}`,
+    ...postOptions,
+  });
   const target = { targetType: 'post', targetId: post.id };
   const { id: caseId } = await fixtures.createReport(await fixtures.createUser(), target);
   return { author, post, caseId };
@@ -46,6 +51,18 @@ test('a moderator removes a reported post, and its author reads why', async ({ o
   const authorPage = await openApp(author, { route: 'AccountStatus' });
   await expect(authorPage.getByText('Your post was removed')).toBeVisible();
   await expect(authorPage.getByText('Selling followers is a scam')).toBeVisible();
+});
+
+test('a moderator plays a reported exclusive video', async ({ openApp }) => {
+  const { post, caseId } = await createReportedPost({ kind: 'long_video', access: 'exclusive' });
+  const moderator = await fixtures.createUser({ role: 'moderator' });
+  const page = await openApp(moderator, { route: 'ModerationCase', params: { caseId } });
+  await getButton(page, 'Show media').click();
+
+  await page.locator(`video[src*="${post.id}"]`).press('Space');
+
+  await waitUntilPlaying(page, post);
+  expect(await isCaptureBlocked(page)).toBe(true);
 });
 
 test('a suspended user appeals, and returns when a moderator agrees', async ({ openApp }) => {

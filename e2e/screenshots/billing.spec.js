@@ -16,7 +16,7 @@ async function captureAfterText(page, text, name) {
 const closeSheet = (page) => page.getByRole('button', { name: 'Close', exact: true }).click();
 
 test('subscribe sheet', async ({ openApp }) => {
-  const viewer = await fixtures.createUser();
+  const viewer = await fixtures.createUser({ displayName: 'Nadia Petrova' });
   const page = await openApp(viewer);
   const sheet = { route: 'Subscribe', params: { creatorId: 'maya' } };
   await takeStateScreenshots(page, 'billing/subscribe', {
@@ -63,8 +63,23 @@ test('love store and wallet', async ({ openApp }) => {
   await captureAfterText(page, 'would go over it', 'love-store-limit');
 });
 
+test('a new account’s wallet', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await takeStateScreenshots(page, 'billing/spending-limit', {
+    route: 'SpendingLimit',
+    callable: 'getSpending',
+  });
+  await navigate(page, 'Wallet');
+  await captureAfterText(page, 'No purchases yet', 'wallet-empty');
+
+  await page.getByRole('button', { name: 'Get loves' }).click();
+  await page.getByText('never expires').waitFor();
+  await page.context().setOffline(true);
+  await captureAfterText(page, 'Reconnect to buy', 'love-store-offline');
+});
+
 test('subscriptions', async ({ openApp }) => {
-  const viewer = await fixtures.createUser();
+  const viewer = await fixtures.createUser({ displayName: 'Tomás Ferreira' });
   const page = await openApp(viewer);
   await takeStateScreenshots(page, 'billing/subscriptions', {
     route: 'Subscriptions',

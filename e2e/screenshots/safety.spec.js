@@ -74,8 +74,37 @@ test('moderation', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Appeals' }).last().click();
   await page.getByText('Nobody asked').last().click();
   await captureWhenShown(page, 'Decline appeal', 'case-appeal');
-  await navigate(page, 'AuditLog');
+  await takeStateScreenshots(page, 'safety/audit-log', {
+    route: 'AuditLog',
+    callable: 'listAuditLog',
+  });
   await captureWhenShown(page, 'Viewed media', 'audit-log');
+});
+
+test('reported video and audio', async ({ openApp }) => {
+  const page = await openApp({ id: 'robin' });
+  for (const kind of ['long_video', 'audio']) {
+    const post = await fixtures.createPublishedPost({ kind, caption: 'Not my recording' });
+    const report = { targetType: 'post', targetId: post.id };
+    const { id: caseId } = await fixtures.createReport({ id: 'sam' }, report);
+    const target = { route: 'ModerationCase', params: { caseId } };
+    if (kind === 'audio') await navigate(page, target.route, target.params);
+    else await takeStateScreenshots(page, 'safety/case', { ...target, callable: 'getCase' });
+    await getButton(page, 'Show media').click();
+    await captureWhenShown(page, 'Reload media', `case-${kind}`);
+  }
+});
+
+test('states of the account screens', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  for (const [name, route, callable] of [
+    ['status', 'AccountStatus', 'listOwnSanctions'],
+    ['delete', 'DeleteAccount', 'getDeletionSummary'],
+  ]) {
+    await takeStateScreenshots(page, `safety/${name}`, { route, callable });
+  }
+  await navigate(page, 'BlockedUsers');
+  await captureWhenShown(page, 'You haven’t blocked anyone', 'blocked-empty');
 });
 
 test('suspension', async ({ openApp }) => {
@@ -91,4 +120,8 @@ test('suspension', async ({ openApp }) => {
 
   await getButton(page, 'Appeal').click();
   await captureWhenShown(page, 'Why was this a mistake?', 'appeal');
+
+  await getButton(page, 'Back').click();
+  await fixtures.deleteAccount(user);
+  await captureWhenShown(page, 'This account has been deleted', 'deleted');
 });

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { getAdapters } from '../adapters/registry';
+import { isTransientError } from '../utils/isTransientError';
 import { callFunction } from './callFunction';
 
 const STATUSES_BY_REASON = { 'purchase-cancelled': 'cancelled', 'purchase-pending': 'pending' };
@@ -39,14 +40,10 @@ export async function restorePurchases() {
 
 /** @returns {Promise<'granted' | 'ended' | 'cancelled' | 'pending' | 'unverified'>} */
 async function runPurchase(intentInput) {
-  let transaction;
   try {
     const { intentId, productId } = await callFunction('createPurchaseIntent', intentInput);
-    transaction = await getAdapters().billing.purchase(productId, { intentId });
-    return await verifyTransaction(transaction);
+    return await verifyTransaction(await getAdapters().billing.purchase(productId, { intentId }));
   } catch (error) {
-    // After the payment, a lost connection is a delay: the transaction stays unfinished until verified.
-    if (transaction && error.reason === 'unreachable') return 'unverified';
     if (STATUSES_BY_REASON[error.reason]) return STATUSES_BY_REASON[error.reason];
     throw error;
   }
@@ -61,8 +58,14 @@ async function verifyTransactions(transactions) {
 /** The store redelivers a transaction until it is finished, so it is finished only once recorded. */
 async function verifyTransaction(transaction) {
   const { store, productId, storeTxnId, isFinished } = transaction;
-  const { status } = await callFunction('verifyPurchase', { store, productId, storeTxnId });
-  const isRecorded = status === 'granted' || status === 'ended';
-  if (isRecorded && !isFinished) await getAdapters().billing.finishTransaction(transaction);
-  return status;
+  try {
+    const { status } = await callFunction('verifyPurchase', { store, productId, storeTxnId });
+    const isRecorded = status === 'granted' || status === 'ended';
+    if (isRecorded && !isFinished) await getAdapters().billing.finishTransaction(transaction);
+    return status;
+  } catch (error) {
+    // The payment has been taken, and an error would invite a second one.
+    if (!isFinished && isTransientError(error)) return 'unverified';
+    throw error;
+  }
 }

@@ -1,12 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getEntitlementEnd } from '../../../functions/common/entitlement';
 import { MINUTE_MS } from '../../../functions/common/time';
-import { reportError } from '../../adapters/crashReporting';
 import { getAdapters } from '../../adapters/registry';
-import { completeUnfinishedPurchases } from '../../services/purchaseService';
 import { POSTS_QUERY_KEY } from '../../stores/postCache';
+import { cancelPurchaseRecovery, recoverPurchases } from '../../stores/purchaseRecovery';
 import { queryClient } from '../../stores/queryClient';
-import { showToast } from '../overlays';
 import { useCurrentTime } from '../time';
 import { useIsOnline } from '../useConnection';
 import { useWallet } from '../useWallet';
@@ -32,7 +30,11 @@ export function useBillingEffects() {
   useEffect(() => {
     if (!isOnline) return undefined;
     recoverPurchases();
-    return getAdapters().billing.onRenewalEvent(recoverPurchases);
+    const unsubscribe = getAdapters().billing.onRenewalEvent(recoverPurchases);
+    return () => {
+      unsubscribe();
+      cancelPurchaseRecovery();
+    };
   }, [isOnline]);
 }
 
@@ -46,14 +48,4 @@ function useInvalidateOnChange(value, rootKeys) {
     if (previousValue.current !== undefined && previousValue.current !== value) invalidateQueries();
     previousValue.current = value;
   }, [value]);
-}
-
-/** A transaction that cannot be verified now stays unfinished, and the next start tries it again. */
-async function recoverPurchases() {
-  try {
-    const results = await completeUnfinishedPurchases();
-    if (results.some(({ status }) => status === 'granted')) showToast('Your purchase is complete');
-  } catch (error) {
-    if (!error.reason) reportError(error);
-  }
 }

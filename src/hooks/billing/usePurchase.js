@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { parseProductId } from '../../../functions/common/storeProducts';
 import { buyLovePack, buySubscription } from '../../services/purchaseService';
+import { schedulePurchaseRecovery } from '../../stores/purchaseRecovery';
 import { queryClient } from '../../stores/queryClient';
 import { formatInteger } from '../../utils/format';
 import { showErrorToast, showToast } from '../overlays';
@@ -45,6 +46,7 @@ function usePurchase({ buy, describeSuccess }) {
     mutationFn: buy,
     meta: { showsErrorInline: true },
     onSuccess(status, variables) {
+      if (status === 'unverified') schedulePurchaseRecovery();
       if (status !== 'granted') return;
       showToast(describeSuccess(variables));
       if (navigation.isFocused()) navigation.goBack();

@@ -22,7 +22,12 @@ export function CaseMedia({ items }) {
         style={styles.frame}
       />
     ) : (
-      <CasePlayer key={link.key} url={link.url} style={styles.frame} />
+      <CasePlayer
+        key={link.url}
+        url={link.url}
+        label={`Reported ${type}`}
+        style={[styles.frame, type === 'audio' && styles.audioFrame]}
+      />
     ),
   );
 }
@@ -35,4 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.media,
     overflow: 'hidden',
   },
+  audioFrame: { aspectRatio: 2 },
 });

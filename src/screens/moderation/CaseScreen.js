@@ -17,7 +17,7 @@ export function CaseScreen({ route }) {
       <QueryView query={caseQuery} skeleton={<CardsSkeleton />}>
         {(moderationCase) => (
           <>
-            <CaseTarget moderationCase={moderationCase} />
+            <CaseTarget key={moderationCase.id} moderationCase={moderationCase} />
             {moderationCase.sanctions.length > 0 && (
               <Section title="Decisions">
                 {moderationCase.sanctions.map((sanction) => (

@@ -43,7 +43,7 @@ export const MONEY_ROWS = [
   {
     icon: ChartColumn,
     tone: 'earnings',
-    title: 'Creator dashboard',
+    title: 'Creator Dashboard',
     subtitle: 'Your price, earnings and payouts',
     route: 'Dashboard',
   },

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { fixtures, renderApp } from '../../../../test/support/renderApp';
 
-async function createReportedPost() {
+async function createReportedPost(kind) {
   const author = await fixtures.createUser();
-  const post = await fixtures.createPublishedPost({ author, caption: 'Buy followers' });
+  const post = await fixtures.createPublishedPost({ author, kind, caption: 'Buy followers' });
   const target = { targetType: 'post', targetId: post.id };
   const { id: caseId } = await fixtures.createReport(await fixtures.createUser(), target);
   return { author, caseId, moderator: await fixtures.createUser({ role: 'moderator' }) };
@@ -27,6 +28,51 @@ test('each safety row of Settings opens its screen', async () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   }
+});
+
+test('each row of Settings that leads to another area opens its screen', async () => {
+  await renderApp({ user: await fixtures.createUser({ role: 'moderator' }), route: 'Settings' });
+  const expectedHeadingByRow = {
+    'Edit profile': 'Edit profile',
+    'Payout review': 'Payout requests',
+    'Creator Dashboard': 'Creator Dashboard',
+    Wallet: 'Wallet',
+    'Manage subscriptions': 'Subscriptions',
+    'Saved posts': /^Saved/,
+    'Find friends': 'Find friends',
+    Notifications: /^Notification/,
+    'Data saver': 'Data saver',
+  };
+
+  for (const [rowTitle, name] of Object.entries(expectedHeadingByRow)) {
+    await pressText(new RegExp(`${rowTitle}$`));
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  }
+});
+
+test('the link rows of Settings open the configured addresses', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const { adapters } = await renderApp({ user: await fixtures.createUser(), route: 'Settings' });
+
+  for (const title of ['Help and support', 'Terms of service', 'Privacy policy']) {
+    await pressText(title);
+  }
+
+  const { support, terms, privacy } = adapters.links;
+  expect(openURL.mock.calls).toEqual([[support], [terms], [privacy]]);
+});
+
+test('reported audio that fails to play offers a reload', async () => {
+  const { caseId, moderator } = await createReportedPost('audio');
+  await renderApp({ user: moderator, route: 'ModerationCase', params: { caseId } });
+  await pressText('Show media');
+  const { player } = (await screen.findByLabelText('Reported audio')).props;
+
+  await act(async () => player.emit('statusChange', { status: 'error' }));
+
+  expect(screen.getByText(/This didn’t play/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Reload media' })).toBeOnTheScreen();
 });
 
 test('an ordinary user has no access to the staff screens', async () => {

@@ -4,6 +4,7 @@ import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js'
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 
 async function captureWhenShown(page, text, name) {
+  await page.setViewportSize({ width: 360, height: 640 });
   await page.getByText(text).last().scrollIntoViewIfNeeded();
   await takeScreenshots(page, `safety/${name}`);
 }

@@ -14,13 +14,13 @@ import { useAuditLog } from '../../hooks/safety/useModeration';
 import { formatDateTime } from '../../utils/format';
 
 const ACTIONS = {
-  removal: { icon: Gavel, tone: 'accent', verb: 'Removed content by' },
+  removal: { icon: Gavel, tone: 'accent', verb: 'Removed content from' },
   suspension: { icon: Gavel, tone: 'accent', verb: 'Suspended' },
   sessionEnd: { icon: Gavel, tone: 'accent', verb: 'Ended the room of' },
   appealRejection: { icon: Gavel, tone: 'neutral', verb: 'Declined the appeal of' },
   dismissal: { icon: Check, tone: 'neutral', verb: 'Dismissed reports about' },
   reversal: { icon: Undo2, tone: 'earnings', verb: 'Reversed a decision about' },
-  mediaAccess: { icon: Eye, tone: 'neutral', verb: 'Viewed media by' },
+  mediaAccess: { icon: Eye, tone: 'neutral', verb: 'Viewed media from' },
   payoutPaid: { icon: Banknote, tone: 'earnings', verb: 'Paid the payout of' },
   payoutRejected: { icon: Banknote, tone: 'neutral', verb: 'Rejected the payout of' },
   roleGrant: { icon: KeyRound, tone: 'credit', verb: 'Gave the moderator role to' },

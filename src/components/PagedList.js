@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { Button } from './Button';
+import { PullToRefresh } from './PullToRefresh';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 /** Renders a `usePagedQuery` with its states, pull to refresh and endless paging. */
@@ -14,14 +14,6 @@ export function PagedList({
   contentContainerStyle,
   ...listProps
 }) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refresh();
-    setIsRefreshing(false);
-  }
-
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
       query.fetchNextPage();
@@ -38,15 +30,7 @@ export function PagedList({
       ListFooterComponent={renderFooter(query)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && !query.isPaused}
-          onRefresh={refreshList}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={query.refresh} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

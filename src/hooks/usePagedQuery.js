@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { showErrorToast } from '../stores/overlayStore';
 import { queryClient } from '../stores/queryClient';
+import { refreshQuery } from './refreshQuery';
 
 /**
  * Loads `{ items, nextCursor }` pages for `PagedList`. `data` is the items of all pages, and
@@ -18,14 +18,13 @@ export function usePagedQuery({ queryKey, fetchPage, isPersisted = false, ...opt
     ...options,
   });
 
-  /** Reloads only the first page. A failure keeps the list and shows a message. */
-  async function refresh() {
+  /** Reloads only the first page. */
+  function refresh() {
     queryClient.setQueryData(
       queryKey,
       (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
     );
-    const { error, data } = await query.refetch();
-    if (error && data) showErrorToast(error);
+    return refreshQuery(query);
   }
 
   return { ...query, data: query.data?.items, firstPage: query.data?.firstPage, refresh };

@@ -11,7 +11,7 @@ import { ViewsCard } from '../../components/reach/ViewsCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Skeleton } from '../../components/Skeleton';
 import { useReachReport } from '../../hooks/discovery/useReachReport';
-import { showErrorToast } from '../../hooks/overlays';
+import { refreshQuery } from '../../hooks/refreshQuery';
 import { radii, spacing } from '../../theme';
 import { capitalizeWord, formatDate } from '../../utils/format';
 
@@ -28,7 +28,7 @@ export function ReachReportScreen({ route }) {
             icon={RefreshCw}
             label="Refresh"
             isDisabled={reportQuery.isFetching}
-            onPress={() => reportQuery.refetch({ throwOnError: true }).catch(showErrorToast)}
+            onPress={() => refreshQuery(reportQuery)}
           />
         )
       }

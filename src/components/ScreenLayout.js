@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollableBody } from './ScrollableBody';
 
 /**
  * The frame of a screen: safe areas, header, connection banner and keyboard avoidance.
@@ -16,31 +17,27 @@ import { ScreenHeader } from './ScreenHeader';
 export function ScreenLayout({ title, headerRight, header, footer, isScrollable, children }) {
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const paddedFooter = Boolean(footer) && <View style={styles.footer}>{footer}</View>;
 
   return (
-    <View
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={0} style={styles.fill}>
-        {header === undefined ? (
-          <ScreenHeader title={title} isTab={isTab} right={headerRight} />
-        ) : (
-          header
-        )}
-        <ConnectionBanner />
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+      {header === undefined ? (
+        <ScreenHeader title={title} isTab={isTab} right={headerRight} />
+      ) : (
+        header
+      )}
+      <ConnectionBanner />
+      {isScrollable ? (
+        <ScrollableBody footer={paddedFooter} bottomInset={bottomInset}>
+          {children}
+        </ScrollableBody>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>{children}</View>
-        )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+          {paddedFooter}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -48,12 +45,5 @@ export function ScreenLayout({ title, headerRight, header, footer, isScrollable,
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });

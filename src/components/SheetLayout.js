@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
@@ -12,6 +13,10 @@ import { IconButton } from './IconButton';
 export function SheetLayout({ title, headerRight, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // The screen beneath keeps its focused field, whose keyboard would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   function closeSheet() {
     if (navigation.isFocused()) navigation.goBack();

@@ -36,8 +36,6 @@ function createProject(platform) {
 export default {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
-  // Firestore's gRPC channel outlives deleteApp.
-  forceExit: true,
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { useConnectionStore } from '../src/stores/connectionStore';
 import { createDevAppAdapters } from './app/devAppAdapters';
 import { DevPanel } from './panel/DevPanel';
 
@@ -12,7 +13,7 @@ const adapters = createDevAppAdapters(device);
 const navigationRef = createNavigationContainerRef();
 
 // End-to-end tests drive sign-in, navigation and the fakes through this object.
-globalThis.fondlyDev = { adapters, navigationRef };
+globalThis.fondlyDev = { adapters, navigationRef, connectionStore: useConnectionStore };
 
 registerRootComponent(() => (
   <App adapters={adapters} navigationRef={navigationRef}>

@@ -13,7 +13,14 @@ test('home and explore', async ({ openApp }) => {
   const page = await openApp({ id: 'sam' });
   await page.getByRole('button', { name: 'Post options' }).first().waitFor();
   await takeScreenshots(page, 'discovery/following');
-  await pressTab(page, 'For You');
+  await page.context().setOffline(true);
+  await captureText(page, 'You’re offline', 'following-offline');
+  await page.context().setOffline(false);
+  await takeStateScreenshots(page, 'discovery/for-you', {
+    route: 'Tabs',
+    params: { screen: 'Home', params: { screen: 'ForYou' } },
+    callable: 'getFeed',
+  });
   await pressButton(page, 'Post options');
   await page.getByText('Why am I seeing this?').click();
   await captureText(page, 'Change my interests', 'ranking-reasons');
@@ -41,6 +48,7 @@ test('profiles and reach', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' });
   await pressTab(page, 'Profile');
   await page.getByLabel('Loading').waitFor({ state: 'detached' });
+  await page.getByAltText('Photo of Maya').waitFor();
   await captureText(page, 'Edit profile', 'own-profile');
   await pressButton(page, 'Followers');
   await captureText(page, '@priya', 'followers');

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    marginBottom: spacing.xs,
     padding: spacing.sm,
     backgroundColor: colors.creditSurface,
   },

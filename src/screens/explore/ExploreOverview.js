@@ -71,5 +71,5 @@ export function ExploreOverview({ onSearch }) {
 
 const styles = StyleSheet.create({
   overview: { paddingBottom: spacing.sm },
-  sections: { gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  sections: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
 });

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { CreditPill } from '../../components/CreditPill';
 import { Logo } from '../../components/Logo';
 import { TextTabs } from '../../components/TextTabs';
-import { useAvailableCredits } from '../../hooks/useWallet';
 import { spacing } from '../../theme';
+import { CreditBalance } from '../post/CreditBalance';
 
 const LOGO_SIZE = 28;
 const SIDE_WIDTH = 84;
@@ -14,9 +12,6 @@ const FEED_OPTIONS = [
 ];
 
 export function HomeHeader({ feedName, onSelectFeed }) {
-  const navigation = useNavigation();
-  const credits = useAvailableCredits();
-
   return (
     <View style={styles.header}>
       <View style={styles.logo}>
@@ -29,7 +24,7 @@ export function HomeHeader({ feedName, onSelectFeed }) {
         style={styles.tabs}
       />
       <View style={styles.credits}>
-        <CreditPill credits={credits} onPress={() => navigation.navigate('LoveStore')} />
+        <CreditBalance />
       </View>
     </View>
   );

@@ -57,3 +57,20 @@ test('a refused comment keeps its text and can be sent again', async ({ openApp 
     .poll(() => fixtures.listDocuments(`posts/${post.id}/comments`))
     .toMatchObject([{ text: 'Worth keeping' }]);
 });
+
+test('a viewer reports a comment', async ({ openApp }) => {
+  const { creator, viewer, post } = await createFollowerWithPost();
+  await fixtures.createComment(creator, post.id, 'Buy followers here');
+  const [comment] = await fixtures.listDocuments(`posts/${post.id}/comments`);
+  const page = await openComments(openApp, viewer, post);
+
+  await page.getByRole('button', { name: /Options for .* comment/ }).click();
+  await page.getByRole('menuitem', { name: 'Report comment' }).click();
+  await getButton(page, 'Spam or scams').click();
+  await getButton(page, 'Send report').click();
+
+  await expect(page.getByText('Report sent.')).toBeVisible();
+  expect(await fixtures.listDocuments('reports')).toContainEqual(
+    expect.objectContaining({ targetType: 'comment', targetId: comment.id, reporterId: viewer.id }),
+  );
+});

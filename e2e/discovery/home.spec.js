@@ -35,6 +35,21 @@ test('Home draws its feed and story bar from one request', async ({ openApp }) =
   await expect(page.getByLabel(`${author.displayName}’s story, new`)).toBeVisible();
 });
 
+test('push registration waits until Home has its feed', async ({ openApp }) => {
+  const { viewer } = await createFollowedPost();
+  const page = await openApp();
+  const events = [];
+  page.on('response', (response) => /getFeed/.test(response.url()) && events.push('feedResponse'));
+  const registration = page
+    .waitForRequest(/registerPushDevice/)
+    .then(() => events.push('pushRequest'));
+
+  await signInAs(page, viewer);
+
+  await registration;
+  expect(events[0]).toBe('feedResponse');
+});
+
 test('Following pages to its end and keeps its position across For You', async ({ openApp }) => {
   const { author, viewer, post } = await createFollowedPost();
   await fixtures.advanceClock(1000);

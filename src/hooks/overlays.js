@@ -1,1 +1,7 @@
-export { confirmAction, showActionMenu, showErrorToast, showToast } from '../stores/overlayStore';
+export {
+  confirmAction,
+  dismissOverlays,
+  showActionMenu,
+  showErrorToast,
+  showToast,
+} from '../stores/overlayStore';

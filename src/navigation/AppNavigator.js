@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { dismissOverlays } from '../hooks/overlays';
 import { useAppStage } from '../hooks/useAppStage';
 import { LaunchScreen } from '../screens/system/LaunchScreen';
 import { colors } from '../theme';
@@ -7,6 +9,7 @@ import { navigationTheme } from '../theme/navigationTheme';
 import { AccountEffects } from './AccountEffects';
 import { createLinking } from './linking';
 import { ROUTES_BY_STAGE } from './routes';
+import { SignedOutEffects } from './SignedOutEffects';
 
 const Stack = createNativeStackNavigator();
 const mainLinking = createLinking(ROUTES_BY_STAGE.main);
@@ -23,6 +26,8 @@ const OPTIONS_BY_PRESENTATION = {
 /** Each stage has its own container, so a link that opened the app is followed after sign-in. */
 export function AppNavigator({ navigationRef }) {
   const { stage, pendingQuery } = useAppStage();
+  // A menu or dialog acts on the screens of the stage that opened it.
+  useEffect(() => dismissOverlays, [stage]);
   if (stage === 'loading') return <LaunchScreen pendingQuery={pendingQuery} />;
 
   return (
@@ -43,6 +48,7 @@ export function AppNavigator({ navigationRef }) {
         ))}
       </Stack.Navigator>
       {stage === 'main' && <AccountEffects />}
+      {stage === 'signedOut' && <SignedOutEffects />}
     </NavigationContainer>
   );
 }

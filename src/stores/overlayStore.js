@@ -25,6 +25,7 @@ export function showErrorToast(error) {
  */
 export function confirmAction(dialog) {
   Keyboard.dismiss();
+  dismissOverlays();
   return new Promise((resolve) => {
     function onAnswer(isConfirmed) {
       useOverlayStore.setState({ dialog: null });
@@ -39,4 +40,11 @@ export function showActionMenu({ title, actions }) {
   Keyboard.dismiss();
   const onClose = () => useOverlayStore.setState({ menu: null });
   useOverlayStore.setState({ menu: { title, actions: actions.filter(Boolean), onClose } });
+}
+
+/** Closes the open menu, and cancels the open dialog. */
+export function dismissOverlays() {
+  const { dialog, menu } = useOverlayStore.getState();
+  dialog?.onAnswer(false);
+  menu?.onClose();
 }

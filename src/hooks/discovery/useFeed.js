@@ -6,7 +6,9 @@ import { queryClient } from '../../stores/queryClient';
 import { useOwnProfile } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
 
-const getFeedKey = (feed) => [POSTS_QUERY_KEY, 'feed', feed];
+const FEEDS_QUERY_KEY = [POSTS_QUERY_KEY, 'feed'];
+
+const getFeedKey = (feed) => [...FEEDS_QUERY_KEY, feed];
 
 /** @param {'following' | 'subscriptions' | 'forYou'} feed */
 export function useFeed(feed) {
@@ -24,6 +26,13 @@ export function useFeed(feed) {
     fetchPage: (cursor) => getFeed(feed, cursor),
     isPersisted: true,
   });
+}
+
+/** Resolves when every feed request that is in flight has succeeded or failed. */
+export function waitForFeedRequests() {
+  const filters = { queryKey: FEEDS_QUERY_KEY, fetchStatus: 'fetching' };
+  const queries = queryClient.getQueryCache().findAll(filters);
+  return Promise.allSettled(queries.map((query) => query.promise));
 }
 
 /** Reloads a feed when it is next focused, so that it does not change under the user's finger. */

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { getAdapters } from '../../adapters/registry';
 import { registerPushDevice } from '../../services/pushService';
+import { waitForFeedRequests } from '../discovery/useFeed';
+import { dismissOverlays } from '../overlays';
 import { useUserId } from '../useAccount';
 import { useIsOnline } from '../useConnection';
 import { useIsPushDenied } from './useIsPushDenied';
@@ -17,7 +19,13 @@ export function usePushEffects() {
 
   // `isPushDenied` changes when the user allows notifications in the phone's Settings.
   useEffect(() => {
-    if (isOnline && isPushDenied !== undefined) registerPushDevice();
+    if (!isOnline || isPushDenied === undefined) return undefined;
+    let isCurrent = true;
+    // Neither the request nor the permission prompt may delay Home.
+    waitForFeedRequests().then(() => isCurrent && registerPushDevice());
+    return () => {
+      isCurrent = false;
+    };
   }, [isOnline, isPushDenied]);
 
   useEffect(
@@ -25,6 +33,7 @@ export function usePushEffects() {
       getAdapters().push.onMessage((data) => {
         if (data?.recipientId !== userId) return;
         const { route, params } = data.target ?? NOTIFICATIONS_TAB;
+        dismissOverlays();
         navigation.navigate(route, params, { pop: route === NOTIFICATIONS_TAB.route });
       }),
     [navigation, userId],

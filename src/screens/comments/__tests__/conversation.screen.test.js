@@ -11,6 +11,15 @@ import { LoveButton } from '../../post/LoveButton';
 
 const getSendButton = () => screen.getByRole('button', { name: 'Post comment' });
 
+function createPushStub() {
+  return {
+    register: jest.fn(async () => ({ token: 'device-token', platform: 'android' })),
+    unregister: jest.fn(async () => {}),
+    isDenied: async () => false,
+    onMessage: () => () => {},
+  };
+}
+
 async function renderComments() {
   const [user, post] = await Promise.all([fixtures.createUser(), fixtures.createPublishedPost()]);
   await renderApp({ user, route: 'Comments', params: { postId: post.id } });
@@ -100,4 +109,31 @@ test('denied contacts access is explained with a Settings link', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Check my contacts' }));
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('a push that launched the app opens its target', async () => {
+  const user = await fixtures.createUser();
+  const push = createPushStub();
+  push.onMessage = (onOpen) => onOpen({ recipientId: user.id, target: { route: 'FindFriends' } });
+
+  await renderApp({ user, adapters: { push } });
+
+  expect(await screen.findByText('See who’s already here')).toBeOnTheScreen();
+});
+
+test('a push token that an offline sign-out left valid is revoked on reconnection', async () => {
+  const push = createPushStub();
+  await renderApp({ user: await fixtures.createUser(), route: 'Settings', adapters: { push } });
+  await waitFor(() => expect(push.register).toHaveBeenCalled());
+  await setOnline(false);
+  push.unregister.mockReset().mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+  fireEvent.press(screen.getByText('Sign out'));
+  await screen.findByText('Sign out?');
+  fireEvent.press(screen.getAllByText('Sign out').at(-1));
+  await screen.findByText('Every love pays.');
+  expect(push.unregister).toHaveBeenCalledTimes(1);
+
+  await setOnline(true);
+
+  await waitFor(() => expect(push.unregister).toHaveBeenCalledTimes(2));
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { fixtures, renderApp } from '../../../../test/support/renderApp';
 
@@ -74,4 +74,25 @@ test('a post after the ranked ones is explained by its date', async () => {
   await renderApp({ user, route: 'RankingReasons', params });
 
   expect(await screen.findByText('It’s next by date')).toBeOnTheScreen();
+});
+
+test('an open menu closes when the account is suspended', async () => {
+  const viewer = await fixtures.createUser();
+  await renderApp({ user: viewer, route: 'Profile', params: { userId: post.author.id } });
+  await pressButton('Profile options');
+  await screen.findByText('Share profile');
+
+  await fixtures.updateDocument(`privateUserData/${viewer.id}`, { suspendedAt: Date.now() });
+
+  await waitFor(() => expect(screen.queryByText('Share profile')).toBeNull());
+});
+
+test('a screen that throws is replaced by a restart button', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderApp({ user, route: 'Hashtag', params: undefined });
+
+  await pressButton('Restart Fondly');
+
+  expect(await screen.findByText('Suggested creators')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

@@ -27,7 +27,7 @@ test("a post's author deletes a subscriber's comment", async ({ openApp }) => {
   await getButton(page, 'Delete').click();
 
   await expect(page.getByText('No comments yet')).toBeVisible();
-  expect((await fixtures.getDocument(`posts/${post.id}`)).commentCount).toBe(0);
+  expect((await fixtures.call(creator, 'getPost', { postId: post.id })).commentCount).toBe(0);
 });
 
 test('the comments of a locked post open after subscribing', async ({ openApp }) => {

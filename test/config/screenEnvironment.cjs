@@ -1,5 +1,12 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
+/** Loading the app blocks the event loop past a server's idle timeout, so a pooled socket can be dead. */
+function fetchWithoutKeepAlive(input, init) {
+  const request = new Request(input, init);
+  request.headers.set('Connection', 'close');
+  return fetch(request);
+}
+
 /** Keeps Node's networking globals, which jest-expo replaces, so that screens can reach the emulators. */
 module.exports = class ScreenEnvironment extends ReactNativeEnvironment {
   timers = new Set();
@@ -7,7 +14,7 @@ module.exports = class ScreenEnvironment extends ReactNativeEnvironment {
   constructor(...args) {
     super(...args);
     this.global.nodeGlobals = {
-      fetch,
+      fetch: fetchWithoutKeepAlive,
       Headers,
       Request,
       Response,

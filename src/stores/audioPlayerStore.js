@@ -15,6 +15,9 @@ const AUDIO_MODE = {
   shouldPlayInBackground: true,
   interruptionMode: 'doNotMix',
 };
+// By default iOS deactivates the audio session 100 ms after a pause, which would stop the video,
+// recorder or live room that requested the pause.
+const PLAYER_OPTIONS = { updateInterval: 250, keepAudioSessionActive: true };
 
 /** The one audio post that is loaded. `isLoading` means that a URL is being signed or opened. */
 export const useAudioPlayerStore = create(() => ({
@@ -30,10 +33,14 @@ const { getState, setState } = useAudioPlayerStore;
 /** @type {?{ renewer: object, player?: AudioPlayer, subscription?: object, isSeekPending?: boolean }} */
 let session = null;
 
+export function applyPlaybackAudioMode() {
+  setAudioModeAsync(AUDIO_MODE).catch(reportError);
+}
+
 export function playAudio(post) {
   if (getState().post?.id !== post.id || !session) openSession(post);
   setState({ isPlaying: true });
-  setAudioModeAsync(AUDIO_MODE).catch(reportError);
+  applyPlaybackAudioMode();
   session.renewer.ensureUrl();
   if (!getState().isLoading) session.player.play();
 }
@@ -96,7 +103,7 @@ function loadUrl(uri) {
     return;
   }
   const { post } = getState();
-  const player = createAudioPlayer({ uri }, { updateInterval: 250 });
+  const player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
   session.player = player;
   session.subscription = player.addListener('playbackStatusUpdate', handleStatus);
   player.setActiveForLockScreen(

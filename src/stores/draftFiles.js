@@ -9,15 +9,16 @@ import { showToast } from './overlayStore';
 /** Stages picked assets and adds them to a draft: photos are appended, anything else is replaced. */
 export async function addAssets(draftId, assets) {
   for (const asset of assets) {
-    const { kind, files } = getDraft(draftId);
-    const { maxFileCount } = POST_KINDS[kind];
-    if (files.length >= maxFileCount) {
+    // The draft can be discarded while the picker copies a large file, or while it is staged.
+    const draft = getDraft(draftId);
+    if (!draft) return;
+    const { maxFileCount } = POST_KINDS[draft.kind];
+    if (draft.files.length >= maxFileCount) {
       throw new AppError('too-many-photos', `a post holds at most ${maxFileCount} photos`);
     }
-    const file = await stageAsset(kind, asset);
-    updateDraft(draftId, (draft) => ({ files: insertFile(draft, file) }));
-    // The composer can be closed while a large file is staged.
-    if (!getDraft(draftId)) return;
+    const file = await stageAsset(draft.kind, asset);
+    updateDraft(draftId, (currentDraft) => ({ files: insertFile(currentDraft, file) }));
+    await removeUnusedFiles([file.id]);
   }
 }
 
@@ -36,7 +37,7 @@ export function startFileCleanup(onError) {
   });
 }
 
-/** Tidies up after a launch that ended in the middle of a pick. */
+/** Removes orphaned files and empty drafts, and recovers a pick that the previous launch lost. */
 export async function recoverDrafts() {
   const { drafts } = useDraftStore.getState();
   await removeUnusedFiles(await getAdapters().localFiles.listIds());

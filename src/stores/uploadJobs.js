@@ -1,13 +1,12 @@
 import { create } from 'zustand';
 import { cancelPost, listenToAttempt, uploadDraft } from '../services/publishingService';
+import { getRetryDelayMs } from '../utils/backoff';
 import { completeWithdrawal, removeDraft, updateDraft } from './draftStore';
 import { showErrorToast, showToast } from './overlayStore';
 import { invalidatePosts } from './postCache';
 import { queryClient } from './queryClient';
 import { startRetryingListener } from './retryingListener';
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 // A transport error has no reason. After `upload-ended`, resuming learns the post's new status.
 const TRANSIENT_REASONS = [undefined, 'unreachable', 'upload-incomplete', 'upload-ended'];
 const COMPLETION_MESSAGES = {
@@ -84,13 +83,13 @@ function completeDraft(draft, post) {
 }
 
 async function retryTransientErrors(run, { signal, onRetry }) {
-  for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)) {
+  for (let failureCount = 0; ; failureCount += 1) {
     try {
       return await run();
     } catch (error) {
       if (signal.aborted || !TRANSIENT_REASONS.includes(error.reason)) throw error;
       onRetry?.();
-      await waitUnlessAborted(delayMs, signal);
+      await waitUnlessAborted(getRetryDelayMs(failureCount), signal);
     }
   }
 }

@@ -56,9 +56,10 @@ function listJobs({ drafts, withdrawnPostIds }, { userId, canUpload }) {
 function startJob({ postId, run }) {
   const controller = new AbortController();
   const previousJob = lastJobByPostId.get(postId) ?? Promise.resolve();
-  lastJobByPostId.set(
-    postId,
-    previousJob.then(() => controller.signal.aborted || run(controller.signal)),
-  );
+  const job = previousJob.then(async () => {
+    if (!controller.signal.aborted) await run(controller.signal);
+    if (lastJobByPostId.get(postId) === job) lastJobByPostId.delete(postId);
+  });
+  lastJobByPostId.set(postId, job);
   return controller;
 }

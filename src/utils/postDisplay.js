@@ -1,4 +1,5 @@
 import { truncateText } from '../../functions/common/text';
+import { clamp } from './clamp';
 import { formatDuration } from './format';
 
 const MIN_ASPECT_RATIO = 4 / 5;
@@ -16,7 +17,7 @@ const KIND_LABELS = {
 };
 
 export function getFrameAspectRatio({ aspectRatio }) {
-  return Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio));
+  return clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 }
 
 /** Returns text such as `3 photos` or `Video · 12:05`. */
@@ -42,7 +43,7 @@ export function getNextPlaybackRate(rate) {
 }
 
 export function clampPosition(positionSec, durationSec) {
-  return Math.min(durationSec, Math.max(0, positionSec));
+  return clamp(positionSec, 0, durationSec);
 }
 
 /** Media close to the screen's shape fills it. Wider media is shown whole. */

@@ -1,9 +1,10 @@
-// expo-video and expo-audio ship no mock. A player here loads at once and records its commands.
+// expo-video and expo-audio ship no mock. A player here is loaded from the start, and records its commands.
 function mockCreatePlayer(source, emitState) {
   const listeners = new Set();
   const player = {
     source,
     playing: false,
+    status: source ? 'readyToPlay' : 'idle',
     isLoaded: true,
     currentTime: 0,
     addListener(eventName, listener) {
@@ -38,7 +39,7 @@ function mockCreatePlayer(source, emitState) {
 
 jest.mock('expo-video', () => {
   const { useMemo } = require('react');
-  const emitState = (player) => player.emit('statusChange', { status: 'readyToPlay' });
+  const emitState = (player) => player.emit('playingChange', { isPlaying: player.playing });
   return {
     VideoView: 'VideoView',
     useVideoPlayer(source) {
@@ -49,28 +50,39 @@ jest.mock('expo-video', () => {
 });
 
 jest.mock('expo-audio', () => {
-  const { useState } = require('react');
+  const { useSyncExternalStore } = require('react');
   const getStatus = ({ playing, isLoaded, currentTime }) => ({ playing, isLoaded, currentTime });
   const emitState = (player) => player.emit('playbackStatusUpdate', getStatus(player));
   const createAudioPlayer = jest.fn((source) => mockCreatePlayer(source, emitState));
+
+  const recorderListeners = new Set();
+  function setRecording(isRecording) {
+    recorder.isRecording = isRecording;
+    for (const listener of recorderListeners) listener();
+  }
+  function subscribeToRecorder(listener) {
+    recorderListeners.add(listener);
+    return () => recorderListeners.delete(listener);
+  }
   const recorder = {
     uri: 'file:///recording.m4a',
-    prepareToRecordAsync: jest.fn(async () => {}),
-    record: jest.fn(),
-    pause: jest.fn(),
-    stop: jest.fn(async () => {}),
-    getStatus: () => ({ isRecording: false, durationMillis: 0, metering: -160 }),
+    isRecording: false,
+    prepareToRecordAsync: async () => {},
+    record: () => setRecording(true),
+    pause: () => setRecording(false),
+    stop: async () => setRecording(false),
   };
-  const grantPermission = () => jest.fn(async () => ({ granted: true, status: 'granted' }));
+
   return {
+    mockRecorder: recorder,
     createAudioPlayer,
-    useAudioPlayer: (source) => useState(() => createAudioPlayer(source))[0],
-    useAudioPlayerStatus: getStatus,
     useAudioRecorder: () => recorder,
-    useAudioRecorderState: recorder.getStatus,
+    useAudioRecorderState: () => ({
+      isRecording: useSyncExternalStore(subscribeToRecorder, () => recorder.isRecording),
+      durationMillis: 0,
+    }),
     RecordingPresets: { HIGH_QUALITY: {} },
-    getRecordingPermissionsAsync: grantPermission(),
-    requestRecordingPermissionsAsync: grantPermission(),
+    requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
     setAudioModeAsync: jest.fn(async () => {}),
   };
 });

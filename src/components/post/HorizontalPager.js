@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
+import { clamp } from '../../utils/clamp';
 
 /** Fills its parent with swipeable pages. Only the current page and its neighbors are rendered. */
 export function HorizontalPager({ pageCount, index, onIndexChange, renderPage, isLocked }) {
@@ -9,7 +10,7 @@ export function HorizontalPager({ pageCount, index, onIndexChange, renderPage, i
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     const nearestIndex = Math.round(contentOffset.x / size.width);
-    onIndexChange(Math.min(pageCount - 1, Math.max(0, nearestIndex)));
+    onIndexChange(clamp(nearestIndex, 0, pageCount - 1));
   }
 
   return (

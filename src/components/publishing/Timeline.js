@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
 import { colors, radii, sizes, spacing } from '../../theme';

@@ -27,7 +27,8 @@ export function TimelineHandle({ label, edge, timeSec, pixelsPerSec, onChange })
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={formatDuration(timeSec)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -14,6 +14,10 @@ export function useCurrentAudioPost() {
   return useAudioPlayerStore((state) => state.post);
 }
 
+export function useIsAudioPlaying() {
+  return useAudioPlayerStore((state) => state.isPlaying);
+}
+
 /** Returns the state and controls of one audio post. Another post's progress causes no render. */
 export function useAudioPlayback(post) {
   const state = useAudioPlayerStore(

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { recordPostView } from '../discovery/recordPostView';
 import { usePost } from './postQueries';
 
-/** Loads a post. On its first answer it records the view, and opens Subscribe for a locked post. */
+/** Loads a post. On the first response it records the view, and opens Subscribe for a locked post. */
 export function usePostDetail(postId, source = 'other') {
   const navigation = useNavigation();
   const query = usePost(postId);

@@ -2,10 +2,17 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { pauseAudio } from '../../stores/audioPlayerStore';
+import { usePlayerStatus } from './usePlayerStatus';
 import { useRenewedUrl } from './useRenewedUrl';
 import { useIsScreenActive } from './useScreenState';
 
-const TIME_UPDATE_INTERVAL_SEC = 0.25;
+const PLAYER_SETTINGS = {
+  // With iOS's default, a muted video would stop another app's music.
+  audioMixingMode: 'auto',
+  // Android's default is false.
+  preservesPitch: true,
+  timeUpdateEventInterval: 0.25,
+};
 
 /**
  * Plays a video link while `shouldPlay` is true and the screen is active. Nothing downloads before
@@ -27,21 +34,20 @@ export function useVideoPlayback(
   useEffect(() => restorePosition(), [player]);
 
   useEffect(() => {
-    configurePlayer(player, { muted: isMuted, loop: isLooping });
-  }, [player, isMuted, isLooping]);
-
-  useEffect(() => {
     if (!isPlaying || !hasLoaded) {
       player.pause();
       return;
     }
-    // On iOS, setting the rate also starts a paused player.
+    // Only a player that should play is configured: on iOS, `playbackRate` starts it, and `muted`
+    // changes the category of the audio session that a live room or the recorder may be using.
     configurePlayer(player, {
+      ...PLAYER_SETTINGS,
+      muted: isMuted,
+      loop: isLooping,
       playbackRate: rate,
-      timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SEC,
     });
     player.play();
-  }, [player, isPlaying, hasLoaded, rate]);
+  }, [player, isPlaying, hasLoaded, isMuted, isLooping, rate]);
 
   useEffect(() => {
     if (isPlaying && !isMuted) pauseAudio();
@@ -72,20 +78,6 @@ export function useVideoPlayback(
     seekTo,
     retry: renewer.renewUrl,
   };
-}
-
-/** `hasLoaded` stays true while the same player buffers again. */
-function usePlayerStatus(player, onError) {
-  const [report, setReport] = useState({});
-  useEventListener(player, 'statusChange', ({ status }) => {
-    setReport((previous) => ({
-      player,
-      status,
-      hasLoaded: status === 'readyToPlay' || (previous.player === player && previous.hasLoaded),
-    }));
-    if (status === 'error') onError();
-  });
-  return report.player === player ? report : { status: 'loading', hasLoaded: false };
 }
 
 function configurePlayer(player, properties) {

@@ -2,6 +2,7 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { pauseAudio } from '../../stores/audioPlayerStore';
+import { usePlayerStatus } from '../playback/usePlayerStatus';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 
@@ -14,7 +15,7 @@ export function useClipPlayer(uri, { range, onDurationKnown }) {
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { status } = usePlayerStatus(player);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const [positionSec, setPositionSec] = useState(0);
 

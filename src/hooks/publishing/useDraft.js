@@ -42,7 +42,7 @@ export function useDraft(draftId) {
         cropAspect,
         files: files.map((file) => ({ ...file, crop: createCenteredCrop(file, cropAspect) })),
       })),
-    publish: () => queueDraft(draftId),
-    discard: () => removeDraft(draftId),
+    queueDraft: () => queueDraft(draftId),
+    removeDraft: () => removeDraft(draftId),
   };
 }

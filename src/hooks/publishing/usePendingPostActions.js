@@ -14,7 +14,7 @@ export function usePendingPostActions({ id, kind, details, state, draft }) {
   const navigation = useNavigation();
 
   /** Returns the id of a draft that can be edited. A post from another device keeps only its details. */
-  function takeBackDraft() {
+  function convertToDraft() {
     if (draft) return draft.upload ? withdrawDraft(id) : id;
     const draftId = createDraft(kind, details);
     withdrawPost(id);
@@ -24,7 +24,7 @@ export function usePendingPostActions({ id, kind, details, state, draft }) {
   const editMutation = useMutation({
     async mutationFn() {
       if (state === 'scheduled') navigation.navigate('EditScheduledPost', { postId: id });
-      else navigation.navigate('Compose', { draftId: takeBackDraft() });
+      else navigation.navigate('Compose', { draftId: convertToDraft() });
     },
   });
 

@@ -5,14 +5,13 @@ import {
   useAudioRecorder,
   useAudioRecorderState,
 } from 'expo-audio';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { POST_KINDS } from '../../../functions/common/postKinds';
 import { SECOND_MS } from '../../../functions/common/time';
-import { reportError } from '../../adapters/crashReporting';
 import { assertMicrophoneGranted } from '../../services/captureService';
-import { pauseAudio } from '../../stores/audioPlayerStore';
+import { applyPlaybackAudioMode, pauseAudio } from '../../stores/audioPlayerStore';
 import { addAssets } from '../../stores/draftFiles';
-import { clamp } from '../../utils/publishing/clamp';
+import { clamp } from '../../utils/clamp';
 
 const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
 const METER_INTERVAL_MS = 100;
@@ -51,19 +50,18 @@ export function useRecorder(draftId) {
     if (isAtLimit) finishAtLimit();
   }, [isAtLimit]);
 
-  // While recording is allowed, iOS plays through the earpiece.
-  useEffect(
-    () => () =>
-      void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(
-        reportError,
-      ),
-    [],
-  );
+  useEffect(() => applyPlaybackAudioMode, []);
+
+  // Returning to the foreground, expo-audio resumes every paused recorder, whoever paused it.
+  const isPausedByUser = useRef(false);
+  useEffect(() => {
+    if (isRecording && isPausedByUser.current) recorder.pause();
+  }, [recorder, isRecording]);
 
   function toggleRecording() {
-    if (!startMutation.isSuccess) startMutation.mutate();
-    else if (isRecording) recorder.pause();
-    else recorder.record();
+    if (!startMutation.isSuccess) return startMutation.mutate();
+    isPausedByUser.current = recorder.isRecording;
+    return recorder.isRecording ? recorder.pause() : recorder.record();
   }
 
   return {

@@ -16,26 +16,26 @@ export function ComposeScreen({ navigation, route }) {
   const [isOnDetails, setIsOnDetails] = useState(false);
 
   usePreventRemove(Boolean(draft), ({ data: { action } }) => {
-    const leave = () => navigation.dispatch(action);
-    function discardAndLeave() {
-      leave();
-      editor.discard();
+    const leaveScreen = () => navigation.dispatch(action);
+    function discardDraft() {
+      leaveScreen();
+      editor.removeDraft();
     }
-    function keepAndLeave() {
-      leave();
+    function saveDraft() {
+      leaveScreen();
       showToast('Saved to your drafts.');
     }
 
     // Publishing, or a link that opens another screen: the draft is already saved.
-    if (!['GO_BACK', 'POP'].includes(action.type)) leave();
+    if (!['GO_BACK', 'POP'].includes(action.type)) leaveScreen();
     else if (isOnDetails) setIsOnDetails(false);
-    else if (editor.isEmpty) discardAndLeave();
+    else if (editor.isEmpty) discardDraft();
     else {
       showActionMenu({
         title: 'Keep this post for later?',
         actions: [
-          { label: 'Save draft', icon: FileText, onPress: keepAndLeave },
-          { label: 'Discard', icon: Trash2, isDestructive: true, onPress: discardAndLeave },
+          { label: 'Save draft', icon: FileText, onPress: saveDraft },
+          { label: 'Discard', icon: Trash2, isDestructive: true, onPress: discardDraft },
         ],
       });
     }

@@ -35,7 +35,7 @@ export function CreateSheet({ navigation }) {
     <Chip
       icon={FileText}
       label={draftCount > 0 ? `Drafts (${draftCount})` : 'Drafts'}
-      onPress={() => navigation.replace('Drafts')}
+      onPress={() => navigation.popTo('Drafts')}
     />
   );
   return (

@@ -44,6 +44,7 @@ export function DetailsForm({
           onChange={onChangeAltText}
         />
       )}
+      {errors.altTexts && <Notice tone="danger" message={errors.altTexts} />}
       <Section title="Audience">
         <SwitchRow
           icon={Lock}

@@ -16,7 +16,7 @@ export function DetailsStep({ editor }) {
   const errors = findDetailErrors(draft.details, altTexts, now);
 
   function publishDraft() {
-    editor.publish();
+    editor.queueDraft();
     navigation.replace('Upload', { postId: draft.id });
   }
 

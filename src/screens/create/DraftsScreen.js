@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { EmptyView } from '../../components/EmptyView';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -18,6 +19,7 @@ const getSectionName = ({ state }) => (state in SECTION_TITLES ? state : 'active
 
 export function DraftsScreen({ navigation }) {
   const { pendingPosts, serverQuery } = usePendingPosts();
+  const isLocalOnly = serverQuery.isPaused && !serverQuery.data && pendingPosts.length > 0;
 
   return (
     <ScreenLayout title="Drafts" isScrollable>
@@ -35,19 +37,23 @@ export function DraftsScreen({ navigation }) {
           )
         );
       })}
-      <QueryView query={serverQuery} skeleton={<RowsSkeleton rowCount={3} />}>
-        {() =>
-          pendingPosts.length === 0 && (
-            <EmptyView
-              icon={FileText}
-              title="No drafts"
-              message="Posts that you save or schedule wait here."
-              actionLabel="Create a post"
-              onAction={() => navigation.navigate('Create')}
-            />
-          )
-        }
-      </QueryView>
+      {isLocalOnly ? (
+        <Notice message="Scheduled posts appear when you’re back online." />
+      ) : (
+        <QueryView query={serverQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+          {() =>
+            pendingPosts.length === 0 && (
+              <EmptyView
+                icon={FileText}
+                title="No drafts"
+                message="Posts that you save or schedule wait here."
+                actionLabel="Create a post"
+                onAction={() => navigation.navigate('Create')}
+              />
+            )
+          }
+        </QueryView>
+      )}
     </ScreenLayout>
   );
 }

@@ -1,26 +1,43 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Linking, ScrollView, StyleSheet } from 'react-native';
 import { POST_KINDS } from '../../../functions/common/postKinds';
 import { IconButton } from '../../components/IconButton';
 import { PressableScale } from '../../components/PressableScale';
-import { showActionMenu } from '../../hooks/overlays';
+import { confirmAction, showActionMenu } from '../../hooks/overlays';
 import { useAddMedia } from '../../hooks/publishing/useAddMedia';
 import { colors, radii, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { StagedThumbnail } from './StagedThumbnail';
 
 const THUMBNAIL_SIZE = 52;
+const CAMERA_DENIED_REASON = 'capture-camera-denied';
+
+async function offerSettings(error) {
+  if (error.reason !== CAMERA_DENIED_REASON) return;
+  const isConfirmed = await confirmAction({
+    title: 'Camera access is off',
+    message: getErrorMessage(error),
+    confirmLabel: 'Open Settings',
+    cancelLabel: 'Not now',
+  });
+  if (isConfirmed) await Linking.openSettings();
+}
 
 export function PhotoStrip({ draft, selectedId, onSelect }) {
-  const addMedia = useAddMedia(draft);
+  const addMedia = useAddMedia(draft, { inlineReasons: [CAMERA_DENIED_REASON] });
 
   function showSources() {
     showActionMenu({
       title: 'Add photos',
       actions: [
         { label: 'Choose from library', icon: Images, onPress: () => addMedia.mutate('library') },
-        { label: 'Take a photo', icon: Camera, onPress: () => addMedia.mutate('photo') },
+        {
+          label: 'Take a photo',
+          icon: Camera,
+          onPress: () => addMedia.mutate('photo', { onError: offerSettings }),
+        },
       ],
     });
   }

@@ -47,6 +47,7 @@ export function PickStep({ draft }) {
       {...button}
       variant={index === 0 ? 'primary' : 'secondary'}
       isLoading={addMedia.isPending && addMedia.variables === source}
+      isDisabled={addMedia.isPending && addMedia.variables !== source}
       onPress={() => openSource(source)}
     />
   ));

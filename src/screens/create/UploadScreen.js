@@ -12,13 +12,9 @@ import { PendingPostCard } from './PendingPostCard';
 
 const COVER_SIZE = 200;
 
-/** Stands in for Post Detail until the post exists, which it does not while the phone is offline. */
-export function UploadScreen({
-  navigation,
-  route: {
-    params: { postId },
-  },
-}) {
+/** Replaces Post Detail until the post is published. Offline, the post document does not exist yet. */
+export function UploadScreen({ navigation, route }) {
+  const { postId } = route.params;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { pendingPost, finalStatus } = useUploadOutcome(postId);
   const isPending = Boolean(pendingPost);
@@ -28,7 +24,7 @@ export function UploadScreen({
     useCallback(() => {
       if (isPending) return;
       if (finalStatus === 'published') navigation.replace('PostDetail', { postId });
-      else if (finalStatus === 'scheduled') navigation.replace('Drafts');
+      else if (finalStatus === 'scheduled') navigation.popTo('Drafts');
       else navigation.goBack();
     }, [navigation, postId, isPending, finalStatus]),
   );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { extractHashtags } from '../../../functions/common/hashtags';
-import { MAX_CAPTION_LENGTH, MAX_HASHTAG_COUNT } from '../../../functions/common/limits';
+import { MAX_CAPTION_LENGTH } from '../../../functions/common/limits';
 import { Button } from '../../components/Button';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TextField } from '../../components/TextField';
 import { useUpdatePost } from '../../hooks/playback/postMutations';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { findCaptionError } from '../../utils/publishing/detailErrors';
 
 export function EditCaptionForm({ post }) {
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function EditCaptionForm({ post }) {
   const updateMutation = useUpdatePost();
   const isChanged = caption.trim() !== post.caption;
   const allowLeaving = useDiscardConfirmation(isChanged);
-  const hasTooManyHashtags = extractHashtags(caption).length > MAX_HASHTAG_COUNT;
+  const captionError = findCaptionError(caption);
 
   function leaveScreen() {
     allowLeaving();
@@ -29,7 +29,7 @@ export function EditCaptionForm({ post }) {
         <Button
           label="Save"
           isLoading={updateMutation.isPending}
-          isDisabled={!isChanged || hasTooManyHashtags || caption.length > MAX_CAPTION_LENGTH}
+          isDisabled={!isChanged || Boolean(captionError)}
           onPress={() =>
             updateMutation.mutate({ postId: post.id, caption }, { onSuccess: leaveScreen })
           }
@@ -44,7 +44,7 @@ export function EditCaptionForm({ post }) {
         autoFocus
         limit={MAX_CAPTION_LENGTH}
         hint="Captions are public, even on exclusive posts."
-        error={hasTooManyHashtags ? `Use at most ${MAX_HASHTAG_COUNT} hashtags.` : undefined}
+        error={captionError}
       />
     </ScreenLayout>
   );

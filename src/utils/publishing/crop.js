@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../clamp';
 
 // A crop is `{ x, y, width, height }` in fractions of the upright image. Null means the whole image.
 

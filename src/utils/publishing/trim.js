@@ -1,5 +1,5 @@
 import { isTooLong, POST_KINDS } from '../../../functions/common/postKinds';
-import { clamp } from './clamp';
+import { clamp } from '../clamp';
 
 const MIN_RANGE_SEC = 1;
 

@@ -10,7 +10,8 @@ import { readFileSync } from 'node:fs';
 import { Switch } from 'react-native';
 import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
 import { localFiles } from '../../../adapters/localFiles';
-import { createDraft, updateDraft } from '../../../stores/draftStore';
+import { addAssets } from '../../../stores/draftFiles';
+import { createDraft, removeDraft, updateDraft } from '../../../stores/draftStore';
 
 const adapters = { localFiles: { ...localFiles, getFrames: async () => [] } };
 
@@ -58,6 +59,28 @@ test('a denied camera is explained with a Settings link, and the library stays u
   expect(screen.getByRole('button', { name: 'Choose from library' })).toBeEnabled();
 });
 
+test('a denied camera offers Settings when a photo is added to others', async () => {
+  await openCropStep();
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await pressButton('Add photos');
+
+  fireEvent.press(screen.getByText('Take a photo'));
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('a paused recording stays paused when the system resumes the recorder', async () => {
+  const { mockRecorder } = jest.requireMock('expo-audio');
+  await openComposer('Audio');
+  await pressButton('Record audio');
+  await pressButton('Start recording');
+  await pressButton('Pause recording');
+
+  await act(async () => mockRecorder.record());
+
+  expect(mockRecorder.isRecording).toBe(false);
+});
+
 test('a denied microphone is explained with a Settings link', async () => {
   await openComposer('Audio');
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
@@ -86,6 +109,17 @@ test('discarding a draft deletes its staged file', async () => {
   fireEvent.press(await screen.findByText('Discard'));
 
   await waitFor(async () => expect(await localFiles.listIds()).toEqual([]));
+});
+
+test('a draft that is discarded during staging leaves no file', async () => {
+  await renderApp({ user: await fixtures.createUser(), adapters });
+  const draftId = createDraft('image');
+
+  const staging = addAssets(draftId, [createPhotoAsset(), createPhotoAsset()]);
+  removeDraft(draftId);
+  await staging;
+
+  expect(await localFiles.listIds()).toEqual([]);
 });
 
 test('a photo is uploaded by the phone’s file adapter, scheduled and opened for editing', async () => {

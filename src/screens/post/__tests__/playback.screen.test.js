@@ -64,6 +64,26 @@ test('playing an audio post activates the lock-screen controls', async () => {
   );
 });
 
+test('pausing an audio post leaves the audio session active', async () => {
+  await renderPost('PostDetail', { kind: 'audio' });
+
+  fireEvent.press(await findButton('Play'));
+
+  await findButton('Pause');
+  expect(createAudioPlayer.mock.lastCall[1]).toMatchObject({ keepAudioSessionActive: true });
+});
+
+test('a video that loaded before its listener was added plays, at its own pitch', async () => {
+  await renderPost('PostDetail', { kind: 'long_video' });
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType('VideoView').props.player).toMatchObject({
+      playing: true,
+      preservesPitch: true,
+    }),
+  );
+});
+
 test('a screen reader can move the position of a video', async () => {
   await renderPost('PostDetail', { kind: 'long_video' });
 
@@ -131,6 +151,16 @@ test('a tap on the right half shows the next story', async () => {
   fireEvent.press(await findButton('Next story'));
 
   expect(screen.getByLabelText('Story 2 of 2')).toBeOnTheScreen();
+});
+
+test('a video story pauses while it is held', async () => {
+  await renderPost('StoryViewer', { kind: 'story', mediaType: 'video' });
+  const getPlayer = () => screen.UNSAFE_getByType('VideoView').props.player;
+  await waitFor(() => expect(getPlayer().playing).toBe(true));
+
+  fireEvent(await findButton('Next story'), 'longPress');
+
+  expect(getPlayer().playing).toBe(false);
 });
 
 test('the short video pager starts at the opened post', async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../../functions/common/time';
 import { findDetailErrors } from '../detailErrors';
 
 const NOW = 1000;
@@ -10,6 +11,7 @@ test.each([
   ['30 hashtags', { caption: createHashtags(30) }, []],
   ['31 hashtags', { caption: createHashtags(31) }, ['caption']],
   ['a time in the past', { caption: '', scheduledAt: NOW - 1 }, ['scheduledAt']],
+  ['a time 76 days ahead', { caption: '', scheduledAt: NOW + 76 * DAY_MS }, ['scheduledAt']],
 ])('%s', (_description, details, expectedFields) => {
   expect(Object.keys(findDetailErrors(details, [], NOW))).toEqual(expectedFields);
 });

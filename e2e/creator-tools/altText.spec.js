@@ -1,11 +1,18 @@
-import { expect, test } from '../support/app.js';
-import { createFollowedPost } from '../support/discovery.js';
+import { generatePhoto, removeTemporaryFiles } from '../../test/support/mediaFiles.js';
+import { clickButton, composePost, waitForOnlyPost } from '../publishing/composer.js';
+import { expect, fixtures, test } from '../support/app.js';
 
-test("a photo's alt text is its accessible name", async ({ openApp }) => {
-  const altText = 'An espresso in a red cup';
-  const { viewer } = await createFollowedPost({ altTexts: [altText] });
+test.afterAll(removeTemporaryFiles);
 
-  const page = await openApp(viewer);
+test('alt text becomes the accessible name of the published photo', async ({ openApp }) => {
+  const author = await fixtures.createUser();
+  const page = await openApp(author);
+  await composePost(page, 'Image', await generatePhoto());
 
-  await expect(page.getByRole('button', { name: altText })).toBeVisible();
+  await clickButton(page, /^Add alt text/);
+  await page.getByLabel('Alt text').fill('A red wall beside a blue wall');
+  await clickButton(page, 'Publish');
+
+  await waitForOnlyPost(author);
+  await expect(page.getByRole('button', { name: /^A red wall beside a blue wall/ })).toBeVisible();
 });

@@ -26,14 +26,6 @@ export async function composePost(page, tileName, filePaths, caption = '') {
   await page.getByLabel('Caption', { exact: true }).fill(caption);
 }
 
-export async function dragBy(page, locator, deltaX) {
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + deltaX, y + height / 2, { steps: 8 });
-  await page.mouse.up();
-}
-
 export async function listPosts(author) {
   return (await fixtures.listDocuments('posts')).filter(({ authorId }) => authorId === author.id);
 }

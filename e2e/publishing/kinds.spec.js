@@ -9,11 +9,11 @@ import {
   removeTemporaryFiles,
 } from '../../test/support/mediaFiles.js';
 import { expect, fixtures, test } from '../support/app.js';
+import { dragBy, pinchOut } from '../support/gestures.js';
 import {
   chooseFiles,
   clickButton,
   composePost,
-  dragBy,
   getCurrentRoute,
   getFirstMedia,
   openComposer,
@@ -42,11 +42,13 @@ test('photos are cropped, published and lead to Post Detail', async ({ openApp }
   await dragBy(page, page.getByLabel('Crop area'), -300);
   await clickButton(page, 'Next');
   await page.getByLabel('Caption', { exact: true }).fill('Two walls #Art');
+  await page.getByRole('switch', { name: 'Allow comments' }).click();
   await clickButton(page, 'Publish');
 
   const post = await waitForOnlyPost(author);
   expect(post).toMatchObject({
     hashtags: ['art'],
+    areCommentsEnabled: false,
     media: [
       { width: 300, height: 300 },
       { width: 300, height: 300 },
@@ -56,6 +58,18 @@ test('photos are cropped, published and lead to Post Detail', async ({ openApp }
   await expect
     .poll(() => getCurrentRoute(page))
     .toMatchObject({ name: 'PostDetail', params: { postId: post.id } });
+});
+
+test('a pinch zooms the crop', async ({ openApp }) => {
+  const author = await fixtures.createUser();
+  const page = await openApp(author, { hasTouch: true });
+  await openComposer(page, 'Image');
+  await chooseFiles(page, await generatePhoto(800, 800));
+
+  await pinchOut(page, page.getByLabel('Crop area'));
+  await publishFromEditStep(page);
+
+  expect((await waitForOnlyPost(author)).media[0].width).toBeLessThan(400);
 });
 
 test('a short video is served without the part that was trimmed away', async ({ openApp }) => {
@@ -79,7 +93,13 @@ test('a trimmed long video is encoded in segments and gets the chosen cover', as
   await openComposer(page, 'Long Video');
   await chooseFiles(
     page,
-    await generateVideo({ size: '160x90', durationSec: 200, frameRate: 1, turnsBlueAtSec: 50 }),
+    await generateVideo({
+      size: '160x90',
+      durationSec: 200,
+      frameRate: 1,
+      turnsBlueAtSec: 50,
+      hasAudio: false,
+    }),
   );
 
   await clickButton(page, 'End earlier');
@@ -97,7 +117,7 @@ test('a 61 s library video opens the trim step and becomes a 60 s story', async 
   const page = await openApp(author);
   await openComposer(page, 'Story');
 
-  await chooseFiles(page, await generateVideo({ durationSec: 61, frameRate: 2 }));
+  await chooseFiles(page, await generateVideo({ durationSec: 61, frameRate: 2, hasAudio: false }));
   await page.getByText('1:00 selected').waitFor();
   await publishFromEditStep(page);
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../functions/common/time.js';
-import { advanceClock, expect, test } from '../support/app.js';
-import { getButton, openNewPost } from '../support/playback.js';
+import { advanceClock, expect, fixtures, test } from '../support/app.js';
+import { createFollowedPost } from '../support/discovery.js';
+import { getButton, listVideos, openNewPost, waitUntilPlaying } from '../support/playback.js';
 
 async function getPositionSec(page) {
   return Number(await page.getByRole('slider', { name: 'Position' }).getAttribute('aria-valuenow'));
@@ -23,6 +24,17 @@ test('audio continues in the mini player and the system controls after leaving t
       navigator.mediaSession.playbackState,
     ]),
   ).toEqual(['Monday groove', 'playing']);
+});
+
+test('the feed holds no video player while audio plays', async ({ openApp }) => {
+  const { author, viewer, post } = await createFollowedPost({ kind: 'long_video' });
+  await fixtures.createPublishedPost({ author, kind: 'audio' });
+  const page = await openApp(viewer, { viewport: { width: 390, height: 1200 } });
+  await waitUntilPlaying(page, post);
+
+  await getButton(page, 'Play').click();
+
+  await expect.poll(() => listVideos(page)).toEqual([]);
 });
 
 test('audio keeps its position when its link is renewed', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 import { expect, fixtures, test } from '../support/app.js';
+import { pinchOut } from '../support/gestures.js';
 import { chooseMenuItem, getButton, getPostImage, openNewPost } from '../support/playback.js';
 
 async function openOwnPost(openApp, postOptions) {
@@ -17,19 +18,33 @@ test('a post link opens the post after sign-in', async ({ openApp }) => {
   await expect(getPostImage(page, post)).toBeVisible();
 });
 
-test('a double tap zooms the tapped photo of a carousel', async ({ openApp }) => {
-  const { page } = await openNewPost(openApp, { photos: ['espresso', 'cat'] });
+async function openSecondPhoto(openApp, options) {
+  const { page } = await openNewPost(openApp, { photos: ['espresso', 'cat'], ...options });
   await page
     .getByRole('button', { name: /^Photo 2 of 2/ })
     .last()
     .click();
   const photo = page.getByRole('img', { name: /^Photo 2 of 2/ });
   await expect(photo).toBeInViewport({ ratio: 0.99 });
+  const getScale = async () =>
+    (await photo.locator('img').last().boundingBox()).width / page.viewportSize().width;
+  return { page, photo, getScale };
+}
+
+test('a double tap zooms the tapped photo of a carousel', async ({ openApp }) => {
+  const { photo, getScale } = await openSecondPhoto(openApp);
 
   await photo.dblclick({ delay: 30 });
 
-  const getWidth = async () => (await photo.locator('img').last().boundingBox()).width;
-  await expect.poll(getWidth).toBeGreaterThan(2 * page.viewportSize().width);
+  await expect.poll(getScale).toBeGreaterThan(2);
+});
+
+test('a pinch zooms a photo', async ({ openApp }) => {
+  const { page, photo, getScale } = await openSecondPhoto(openApp, { hasTouch: true });
+
+  await pinchOut(page, photo);
+
+  await expect.poll(getScale).toBeGreaterThan(2);
 });
 
 test('an edited caption shows as text, with its hashtag as a link', async ({ openApp }) => {

@@ -12,12 +12,9 @@ import {
 } from '../support/playback.js';
 
 const EXCLUSIVE_VIDEO = { kind: 'long_video', access: 'exclusive' };
+const PAUSED_VIDEO = { kind: 'long_video', isAutoplayOff: true };
 // Two thirds of the 45 s sample.
 const SEEK_TARGET_SEC = 30;
-
-async function showControls(page) {
-  await getButton(page, 'Show controls').click();
-}
 
 async function seekToTwoThirds(page) {
   const slider = page.getByRole('slider', { name: 'Position' });
@@ -61,7 +58,7 @@ test('a playing video pauses when the user changes tab', async ({ openApp }) => 
 test('a seek at minute 11 uses a renewed link and keeps its position', async ({ openApp }) => {
   const { page, post } = await openNewPost(openApp, { ...EXCLUSIVE_VIDEO, isSubscriber: true });
   const { url: firstUrl } = await waitUntilPlaying(page, post);
-  await showControls(page);
+  await getButton(page, 'Show controls').click();
   await getButton(page, 'Pause').click();
   await advanceClock(11 * MINUTE_MS, page);
   expect((await fetch(firstUrl)).status).toBe(403);
@@ -90,23 +87,19 @@ test('a video locks at renewal once it has become exclusive', async ({ openApp }
 });
 
 test('a long video starts where it was left', async ({ openApp }) => {
-  const { page, post } = await openNewPost(openApp, { kind: 'long_video' });
-  await showControls(page);
-  await getButton(page, 'Pause').click();
+  const { page, post } = await openNewPost(openApp, PAUSED_VIDEO);
   await seekToTwoThirds(page);
   await expect(page.getByText('0:30 / 0:45')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await navigate(page, 'PostDetail', { postId: post.id });
+  await navigate(page, 'PostDetail', { postId: post.id, shouldPlay: true });
 
   const { positionSec } = await waitUntilPlaying(page, post);
   expect(positionSec).toBeGreaterThanOrEqual(SEEK_TARGET_SEC);
 });
 
 test('full screen keeps the chosen speed', async ({ openApp }) => {
-  const { page, post } = await openNewPost(openApp, { kind: 'long_video' });
-  await showControls(page);
-  await getButton(page, 'Pause').click();
+  const { page, post } = await openNewPost(openApp, PAUSED_VIDEO);
   await getButton(page, 'Speed 1×').click();
 
   await getButton(page, 'Full screen').click();

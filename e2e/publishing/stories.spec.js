@@ -38,6 +38,9 @@ test('segments advance by themselves, and the ring is then marked seen', async (
 
   await expect(page.getByLabel('Story 1 of 2')).toBeVisible();
   await waitUntilPlaying(page, video);
+  await page.locator('video').evaluate((element) => {
+    element.currentTime = element.duration - 0.5;
+  });
   await expect(getRing(page, author, 'seen')).toBeVisible();
 });
 

@@ -117,3 +117,28 @@ test('stories and settings', async ({ openApp }) => {
   await page.getByText('This post isn’t available').waitFor();
   await takeScreenshots(page, 'playback/post-gone');
 });
+
+test('player states', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await takeStateScreenshots(page, 'playback/story', {
+    route: 'StoryViewer',
+    params: { userId: 'sam' },
+    callable: 'listStories',
+  });
+  await page.getByText('This story has ended').waitFor();
+  await takeScreenshots(page, 'playback/story-ended');
+  await goBack(page);
+
+  await takeStateScreenshots(page, 'playback/short-video', {
+    route: 'ShortVideos',
+    params: { postId: 'deleted' },
+    callable: 'getPost',
+  });
+  await goBack(page);
+
+  await page.route('**/*.mp4?*', (route) => route.abort());
+  const postId = await findPostId({ kind: 'long_video', access: 'free' });
+  await navigate(page, 'PostDetail', { postId });
+  await getButton(page, 'Retry').waitFor();
+  await takeScreenshots(page, 'playback/video-error');
+});

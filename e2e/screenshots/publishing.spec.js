@@ -3,12 +3,14 @@ import {
   chooseFiles,
   clickButton,
   composePost,
-  dragBy,
   holdUploadAtPart,
   openComposer,
 } from '../publishing/composer.js';
 import { fixtures, navigate, test } from '../support/app.js';
+import { dragBy } from '../support/gestures.js';
 import { takeScreenshots } from '../support/screenshot.js';
+
+const FIRESTORE_LISTEN_PATTERN = /Firestore\/Listen\/channel/;
 
 const getPhotoPath = (name) => `dev/seed/photos/${name}.jpg`;
 
@@ -103,4 +105,46 @@ test('composing video and audio', async ({ openApp }) => {
   await takeScreenshots(page, 'publishing/drafts');
   await clickButton(page, /^Launch day/);
   await takeScreenshots(page, 'publishing/edit-scheduled');
+});
+
+test('drafts without the server', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
+  await page.route(FIRESTORE_LISTEN_PATTERN, () => {});
+  await navigate(page, 'Drafts');
+  await page.getByLabel('Loading').last().waitFor();
+  await takeScreenshots(page, 'publishing/drafts-loading');
+
+  await clickButton(page, 'Back');
+  await openComposer(page, 'Image');
+  await chooseFiles(page, getPhotoPath('cat'));
+  await page.getByLabel('Crop area').waitFor();
+  await saveDraftFromEditStep(page);
+  await page.context().setOffline(true);
+  await navigate(page, 'Drafts');
+  await takeScreenshots(page, 'publishing/drafts-offline');
+});
+
+test('a denied microphone and a file without a preview', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await openComposer(page, 'Long Video');
+  await chooseFiles(page, await writeTemporaryFile('clip.mp4', 'text'));
+  await page.getByText('No preview').waitFor();
+  await takeScreenshots(page, 'publishing/no-preview');
+  await clickButton(page, 'Back');
+  await takeScreenshots(page, 'publishing/leave-menu');
+  await page.getByText('Discard').click();
+
+  await openComposer(page, 'Audio');
+  await clickButton(page, 'Record audio');
+  await clickButton(page, 'Start recording');
+  await page.getByText('Microphone access is off').waitFor();
+  await takeScreenshots(page, 'publishing/microphone-denied');
+});
+
+test('a scheduled post that is gone', async ({ openApp }) => {
+  const params = { postId: 'deleted' };
+  const page = await openApp(await fixtures.createUser(), { route: 'EditScheduledPost', params });
+  await page.getByText('No longer scheduled').waitFor();
+  await takeScreenshots(page, 'publishing/scheduled-gone');
 });

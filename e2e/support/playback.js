@@ -27,11 +27,21 @@ export async function waitUntilPlaying(page, post) {
 }
 
 /** Creates a post, and opens its Post Detail as a new viewer, who subscribes if `isSubscriber`. */
-export async function openNewPost(openApp, { isSubscriber, ...postOptions }) {
+export async function openNewPost(
+  openApp,
+  { isSubscriber, isAutoplayOff, hasTouch, ...postOptions },
+) {
   const post = await fixtures.createPublishedPost(postOptions);
   const viewer = await fixtures.createUser({ credits: 5 });
   if (isSubscriber) await fixtures.subscribe(viewer, post.authorId);
-  const page = await openApp(viewer, { route: 'PostDetail', params: { postId: post.id } });
+  if (isAutoplayOff) {
+    await fixtures.updateDocument(`users/${viewer.id}/preferences/data`, { isAutoplayOff });
+  }
+  const page = await openApp(viewer, {
+    route: 'PostDetail',
+    params: { postId: post.id },
+    hasTouch,
+  });
   return { page, post, viewer };
 }
 

@@ -2,19 +2,19 @@ import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { MAX_SCHEDULE_DAYS } from '../../../functions/common/postKinds';
 import { spacing } from '../../theme';
+import { formatDay } from '../../utils/scheduleOptions';
 import { ChipRow } from '../ChipRow';
 import { Stepper } from './Stepper';
 
 const MINUTE_STEP = 5;
-const NEAREST_DAY_LABELS = ['Today', 'Tomorrow'];
 
 /** Chooses a day and a time in the phone's time zone. `value` and `now` are epoch milliseconds. */
-export function SchedulePicker({ value, now, onChange }) {
+export function SchedulePicker({ value, now, dayCount = MAX_SCHEDULE_DAYS, onChange }) {
   const time = dayjs(value);
   const today = dayjs(now).startOf('day');
-  const dayOptions = Array.from({ length: MAX_SCHEDULE_DAYS }, (_, index) => {
+  const dayOptions = Array.from({ length: dayCount }, (_, index) => {
     const day = today.add(index, 'day');
-    return { value: day.valueOf(), label: NEAREST_DAY_LABELS[index] ?? day.format('ddd, MMM D') };
+    return { value: day.valueOf(), label: formatDay(day.valueOf(), now) };
   });
 
   return (

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { Share } from 'react-native';
 import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
+import { useOverlayStore } from '../../../stores/overlayStore';
 import * as captionUtils from '../../../utils/caption';
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -14,7 +15,11 @@ async function renderPost(route, postOptions, params) {
   return post;
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  // A dialog that a test leaves open would pause the next test's story.
+  useOverlayStore.setState(useOverlayStore.getInitialState());
+});
 
 test('a love renders no other card again', async () => {
   const [author, viewer] = [await fixtures.createUser(), await fixtures.createUser({ credits: 5 })];
@@ -64,7 +69,7 @@ test('playing an audio post activates the lock-screen controls', async () => {
   );
 });
 
-test('pausing an audio post leaves the audio session active', async () => {
+test('the audio player keeps the audio session active', async () => {
   await renderPost('PostDetail', { kind: 'audio' });
 
   fireEvent.press(await findButton('Play'));

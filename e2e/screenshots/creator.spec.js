@@ -12,7 +12,7 @@ async function captureScrolledTo(page, text, name) {
   await takeScreenshots(page, `creator/${name}`);
 }
 
-test('a creator with earnings', async ({ openApp }) => {
+test('dashboard', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' });
   await takeStateScreenshots(page, 'creator/dashboard', {
     route: 'Dashboard',
@@ -26,14 +26,31 @@ test('a creator with earnings', async ({ openApp }) => {
   await captureScrolledTo(page, '7 days', 'dashboard-90-days');
   await captureScrolledTo(page, 'Manage', 'dashboard-links');
   await captureScrolledTo(page, 'Top-earning posts', 'dashboard-top-posts');
+});
 
+test('subscribers and statement', async ({ openApp }) => {
+  const page = await openApp({ id: 'maya' });
+  await takeStateScreenshots(page, 'creator/subscribers', {
+    route: 'Subscribers',
+    callable: 'listSubscribers',
+  });
   await captureRoute(page, 'Subscribers', /^Since/, 'subscribers');
+  await takeStateScreenshots(page, 'creator/statement', {
+    route: 'Statement',
+    callable: 'listStatement',
+  });
   await captureRoute(page, 'Statement', /^Gross/, 'statement');
   await page.getByRole('button', { name: 'Subscriptions' }).click();
   await page.getByRole('button', { name: 'Export CSV' }).click();
   await takeScreenshots(page, 'creator/statement-export');
-  await page.getByRole('menuitem', { name: 'This month' }).click();
+});
 
+test('payouts and price', async ({ openApp }) => {
+  const page = await openApp({ id: 'maya' });
+  await takeStateScreenshots(page, 'creator/payouts', {
+    route: 'Payouts',
+    callable: 'getDashboard',
+  });
   await captureRoute(page, 'Payouts', /^Requested/, 'payouts');
   await page.getByRole('button', { name: 'Request payout' }).click();
   await takeScreenshots(page, 'creator/payout-request');
@@ -62,6 +79,10 @@ test('payout review', async ({ openApp }) => {
   await captureRoute(await openApp(creator), 'Payouts', /^Requested/, 'payouts-open');
 
   const page = await openApp({ id: 'robin' });
+  await takeStateScreenshots(page, 'creator/payout-review', {
+    route: 'PayoutReview',
+    callable: 'listOpenPayouts',
+  });
   await captureRoute(page, 'PayoutReview', /accounts with refunds/, 'payout-review');
   await page.getByRole('button', { name: 'Reject' }).first().click();
   await takeScreenshots(page, 'creator/payout-rejection');

@@ -10,3 +10,8 @@ export function formatBasisPoints(basisPoints) {
 export function formatDestination({ method, account }) {
   return method === 'bank' ? `Bank account ending ${account.slice(-4)}` : `PayPal · ${account}`;
 }
+
+/** Returns an amount as it is typed into a field, or '' for no amount. */
+export function formatAmountInput(cents) {
+  return Number.isInteger(cents) ? (cents / 100).toFixed(2) : '';
+}

@@ -33,7 +33,7 @@ export function DailyBars({ days, selectedIndex, valueText, onSelect }) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Daily earnings"
       aria-valuetext={valueText}
       accessibilityActions={Object.keys(STEP_BY_ACTION).map((name) => ({ name }))}

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { canPublish, isPresent } from '../../../functions/common/liveSessions';
 import { reportError } from '../../adapters/crashReporting';
 import { getAdapters } from '../../adapters/registry';
-import { setPublication } from '../../services/sessionService';
+import { createPublicationAnnouncer } from '../../stores/publicationAnnouncer';
 import { getMediaStatus } from '../../utils/sessionStatus';
 import { useConnection } from '../useConnection';
 import { enableTracks, useLocalStream } from './useLocalStream';
@@ -41,17 +40,11 @@ export function useRoomMedia({ room, member, admission, initialFacingMode }) {
 /** Joining again resets the member document, so a new `joinedAt` repeats the announcement. */
 function usePublicationAnnouncement(sessionId, { joinedAt }, publication) {
   const { publicationId, isMuted, isCameraPaused } = publication;
-  const { mutate } = useMutation({
-    mutationFn: setPublication,
-    scope: { id: `publication:${sessionId}` },
-    retry: (failureCount, { reason }) =>
-      failureCount < 8 && (reason === 'unreachable' || reason === 'rate-limited'),
-    // Any other refusal means that the user's role has changed, which the room shows.
-    meta: { showsErrorInline: true },
-  });
+  const [announcer] = useState(createPublicationAnnouncer);
   useEffect(() => {
-    if (publicationId) mutate({ sessionId, publicationId, isMuted, isCameraPaused });
-  }, [mutate, sessionId, joinedAt, publicationId, isMuted, isCameraPaused]);
+    if (publicationId) announcer.announce({ sessionId, publicationId, isMuted, isCameraPaused });
+    return announcer.cancel;
+  }, [announcer, sessionId, joinedAt, publicationId, isMuted, isCameraPaused]);
 }
 
 function useAudioSession(title, usesMicrophone) {

@@ -30,6 +30,9 @@ export function useSessionVisit(sessionId) {
     queryFn: ({ signal }) => joinUnlessAborted({ sessionId, joinId }, signal),
     staleTime: Infinity,
     gcTime: 0,
+    // A paused fetch resumes only in the foreground, and would block a rejoin from the background.
+    networkMode: 'always',
+    retry: false,
   });
   const isAdmitted = admissionQuery.data !== undefined;
   const { member, block } = useOwnMembership({ sessionId, userId, joinId }, isAdmitted);

@@ -13,6 +13,7 @@ import { useSaveSpendingLimit } from '../../hooks/billing/useWalletActivity';
 import { showToast } from '../../hooks/overlays';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { spacing } from '../../theme';
+import { formatAmountInput } from '../../utils/earningsFormat';
 import { formatCents } from '../../utils/format';
 
 const PRESET_OPTIONS = [5, 10, 25, 50].map((dollars) => ({
@@ -20,11 +21,9 @@ const PRESET_OPTIONS = [5, 10, 25, 50].map((dollars) => ({
   label: `$${dollars}`,
 }));
 
-const toFieldText = (cents) => (cents === null ? '' : (cents / 100).toFixed(2));
-
 export function SpendingLimitForm({ title, spending }) {
   const navigation = useNavigation();
-  const savedText = toFieldText(spending.monthlyLimitCents);
+  const savedText = formatAmountInput(spending.monthlyLimitCents);
   const [text, setText] = useState(savedText);
   const [isErrorShown, setIsErrorShown] = useState(false);
   const save = useSaveSpendingLimit();
@@ -67,7 +66,7 @@ export function SpendingLimitForm({ title, spending }) {
       <ChipRow
         options={PRESET_OPTIONS}
         value={limitCents}
-        onChange={(cents) => setText(toFieldText(cents))}
+        onChange={(cents) => setText(formatAmountInput(cents))}
         style={styles.chips}
       />
       <AppText variant="caption" color="textMuted">

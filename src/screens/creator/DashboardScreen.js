@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { AmountRow } from '../../components/creator/AmountRow';
 import { BalanceCard } from '../../components/creator/BalanceCard';
-import { CardsSkeleton } from '../../components/creator/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EarningsChart } from '../../components/creator/EarningsChart';
 import { TopPostRow } from '../../components/creator/TopPostRow';
 import { ListRow } from '../../components/ListRow';

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { CardsSkeleton } from '../../components/creator/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { PagedList } from '../../components/PagedList';
 import { ScreenLayout } from '../../components/ScreenLayout';

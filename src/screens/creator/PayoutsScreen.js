@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { validatePayoutRequest } from '../../../functions/common/payout';
 import { Button } from '../../components/Button';
 import { BalanceCard } from '../../components/creator/BalanceCard';
-import { CardsSkeleton } from '../../components/creator/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { PayoutRow } from '../../components/creator/PayoutRow';
 import { EmptyView } from '../../components/EmptyView';
 import { Notice } from '../../components/Notice';

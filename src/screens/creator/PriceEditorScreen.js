@@ -7,7 +7,7 @@ import {
 } from '../../../functions/common/price';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { CardsSkeleton } from '../../components/creator/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { PriceBreakdown } from '../../components/creator/PriceBreakdown';
 import { PriceTierGrid } from '../../components/creator/PriceTierGrid';
 import { QueryView } from '../../components/QueryView';
@@ -18,16 +18,15 @@ import { useDashboard, useSetSubscriptionPrice } from '../../hooks/creator/useEa
 import { showToast } from '../../hooks/overlays';
 import { useOwnProfile } from '../../hooks/useAccount';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { formatAmountInput } from '../../utils/earningsFormat';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCents } from '../../utils/format';
-
-const toPriceText = (priceCents) => (priceCents ? (priceCents / 100).toFixed(2) : '');
 
 export function PriceEditorScreen({ navigation }) {
   const { subPriceCents } = useOwnProfile();
   const dashboardQuery = useDashboard();
   const priceUpdate = useSetSubscriptionPrice();
-  const [priceText, setPriceText] = useState(toPriceText(subPriceCents));
+  const [priceText, setPriceText] = useState(formatAmountInput(subPriceCents));
   const [shownReason, setShownReason] = useState(null);
 
   const priceCents = parsePriceCents(priceText);
@@ -58,7 +57,7 @@ export function PriceEditorScreen({ navigation }) {
         tiersCents={tiersCents}
         selectedCents={priceCents}
         rates={rates}
-        onSelect={(tierCents) => changePriceText(toPriceText(tierCents))}
+        onSelect={(tierCents) => changePriceText(formatAmountInput(tierCents))}
       />
     </Section>
   );

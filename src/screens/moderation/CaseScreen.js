@@ -1,5 +1,5 @@
 import { QueryView } from '../../components/QueryView';
-import { CardsSkeleton } from '../../components/safety/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ReportCard } from '../../components/safety/ReportCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../../../functions/common/time';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
-import { CardsSkeleton } from '../../components/safety/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { CaseCard } from '../../components/safety/CaseCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TextTabs } from '../../components/TextTabs';

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { CardsSkeleton } from '../../components/safety/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { confirmAction } from '../../hooks/overlays';
@@ -58,7 +58,7 @@ export function DeleteAccountScreen() {
       }
     >
       <AppText color="textMuted">Deleting is permanent. Here’s what it means for you.</AppText>
-      <QueryView query={summaryQuery} skeleton={<CardsSkeleton cardHeight={96} />}>
+      <QueryView query={summaryQuery} skeleton={<CardsSkeleton heights={[96, 96, 96]} />}>
         {(summary) => (
           <>
             <DeletionMoneySections summary={summary} />

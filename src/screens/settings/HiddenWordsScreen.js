@@ -9,7 +9,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
-import { CardsSkeleton } from '../../components/safety/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
@@ -47,7 +47,10 @@ export function HiddenWordsScreen() {
         Comments on your posts and chat in your rooms are hidden when they contain one of these. The
         writer isn’t told.
       </AppText>
-      <QueryView query={preferencesQuery} skeleton={<CardsSkeleton cardHeight={sizes.control} />}>
+      <QueryView
+        query={preferencesQuery}
+        skeleton={<CardsSkeleton heights={[sizes.control, 148]} />}
+      >
         {() => (
           <>
             <TextField

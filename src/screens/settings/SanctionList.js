@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { describeSanction } from '../../../functions/common/moderation';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
-import { CardsSkeleton } from '../../components/safety/CardsSkeleton';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { SanctionCard } from '../../components/safety/SanctionCard';
 import { useOwnSanctions } from '../../hooks/safety/useSanctions';
 

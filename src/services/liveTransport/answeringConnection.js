@@ -14,7 +14,7 @@ export function openAnsweringConnection({ iceConfig, stream, offerSdp, sendAnswe
   async function answerOffer() {
     await peer.setRemoteDescription({ type: 'offer', sdp: offerSdp });
     addSendOnlyTracks(peer, stream);
-    const answerSdp = await applyLocalDescription(peer, await peer.createAnswer());
+    const answerSdp = await applyLocalDescription(peer, await peer.createAnswer(), iceConfig);
     if (!isClosed) await sendAnswer(answerSdp);
   }
 

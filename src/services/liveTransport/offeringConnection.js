@@ -60,7 +60,7 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
 
     try {
       addMedia(peer);
-      const offerSdp = await applyLocalDescription(peer, await peer.createOffer());
+      const offerSdp = await applyLocalDescription(peer, await peer.createOffer(), iceConfig);
       if (!isCurrent()) return;
       const answerSdp = await exchangeOffer(offerSdp);
       if (isCurrent()) await peer.setRemoteDescription({ type: 'answer', sdp: answerSdp });

@@ -1,9 +1,10 @@
-import { MAX_SPEAKER_COUNT } from '../../../functions/common/liveSessions';
+import { MAX_SCHEDULE_AHEAD_MS, MAX_SPEAKER_COUNT } from '../../../functions/common/liveSessions';
+import { DAY_MS } from '../../../functions/common/time';
 
 export const liveMessages = {
   'live-unavailable': 'Live rooms aren’t available right now.',
   'already-live': 'You’re already live in another room.',
-  'schedule-out-of-range': 'Choose a time that hasn’t passed yet.',
+  'schedule-out-of-range': `Choose a time within the next ${MAX_SCHEDULE_AHEAD_MS / DAY_MS} days.`,
   'too-many-scheduled': 'You have too many upcoming rooms. Cancel one to schedule another.',
   'session-not-found': 'This room isn’t available.',
   'session-not-started': 'This room hasn’t started yet.',

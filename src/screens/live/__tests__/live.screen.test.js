@@ -66,6 +66,17 @@ describe('Go Live', () => {
 
     expect(await findButton('Cancel room')).toBeOnTheScreen();
   });
+
+  test('a start time in the past is explained', async () => {
+    await renderGoLive();
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Studio tour');
+    await pressButton('Later');
+    await pressButton('Hour earlier');
+
+    await pressButton('Schedule');
+
+    expect(await screen.findByText('Choose a time within the next 30 days.')).toBeOnTheScreen();
+  });
 });
 
 test('a host starts a scheduled room from its preview', async () => {

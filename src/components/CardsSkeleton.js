@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
-import { Skeleton } from '../Skeleton';
+import { spacing } from '../theme';
+import { Skeleton } from './Skeleton';
 
-export function CardsSkeleton({ heights }) {
+export function CardsSkeleton({ heights = [148, 148, 148] }) {
   return (
     <View style={styles.cards}>
       {heights.map((height, index) => (
@@ -12,4 +12,4 @@ export function CardsSkeleton({ heights }) {
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: spacing.lg } });
+const styles = StyleSheet.create({ cards: { gap: spacing.md } });

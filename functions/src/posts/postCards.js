@@ -33,7 +33,7 @@ async function findPostIds(query, posts) {
 }
 
 /** Lists its fields one by one, so that a new field of a post is private until it is added here. */
-export async function createPostCard(context, post, viewerState) {
+async function createPostCard(context, post, viewerState) {
   const readableMedia = viewerState.isLocked ? [] : post.media;
   return {
     id: post.id,

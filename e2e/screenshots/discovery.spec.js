@@ -1,4 +1,4 @@
-import { fixtures, navigate, test } from '../support/app.js';
+import { expect, fixtures, navigate, test } from '../support/app.js';
 import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
 
 const pressTab = (page, name) => page.getByRole('tab', { name }).last().click();
@@ -47,7 +47,7 @@ test('home and explore', async ({ openApp }) => {
 test('profiles and reach', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' });
   await pressTab(page, 'Profile');
-  await page.getByLabel('Loading').waitFor({ state: 'detached' });
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
   await page.getByAltText('Photo of Maya').waitFor();
   await captureText(page, 'Edit profile', 'own-profile');
   await pressButton(page, 'Followers');
@@ -92,4 +92,23 @@ test('new account', async ({ openApp }) => {
   await captureText(page, 'Edit profile', 'own-profile-empty');
   await navigate(page, 'Profile', { userId: creator.id });
   await captureText(page, 'Subscribe ·', 'profile-long');
+});
+
+test('states of hashtag, follower and profile screens', async ({ openApp }) => {
+  const user = await fixtures.createUser();
+  const page = await openApp(user);
+  await takeStateScreenshots(page, 'discovery/hashtag', {
+    route: 'Hashtag',
+    params: { tag: 'ज़िंदगी' },
+    callable: 'listHashtagPosts',
+  });
+  await captureText(page, 'Be the first to post with', 'hashtag-empty');
+  await takeStateScreenshots(page, 'discovery/followers', {
+    route: 'Follows',
+    params: { userId: user.id, handle: user.handle, relation: 'followers' },
+    callable: 'listFollows',
+  });
+  await captureText(page, 'No followers yet', 'followers-empty');
+  await navigate(page, 'Profile', { handle: 'no_such_handle' });
+  await captureText(page, 'This account isn’t available', 'profile-missing');
 });

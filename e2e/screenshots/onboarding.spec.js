@@ -7,6 +7,10 @@ test('onboarding', async ({ openApp }) => {
   await takeScreenshots(page, 'onboarding/welcome');
 
   await page.getByRole('checkbox').click();
+  await page.getByRole('button', { name: 'Continue with phone' }).click();
+  await takeScreenshots(page, 'onboarding/phone');
+
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Continue with email' }).click();
   await page.getByLabel('Email address').fill('ada@example');
   await page.getByRole('button', { name: 'Send code' }).click();

@@ -19,7 +19,12 @@ export function ProfileHero({ profile: { avatar, displayName } }) {
     >
       <Avatar user={{ displayName }} size={96} />
       {avatar && (
-        <MediaImage link={avatar} alt={`Photo of ${displayName}`} style={StyleSheet.absoluteFill} />
+        <MediaImage
+          link={avatar}
+          accessible
+          accessibilityLabel={`Photo of ${displayName}`}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </LinearGradient>
   );

@@ -29,7 +29,12 @@ export function AvatarStep({ layoutProps, profile, onChange, onNext }) {
     >
       <View style={styles.picker}>
         {profile.avatar ? (
-          <Image alt="Your photo" source={{ uri: profile.avatar.uri }} style={styles.photo} />
+          <Image
+            accessible
+            accessibilityLabel="Your photo"
+            source={{ uri: profile.avatar.uri }}
+            style={styles.photo}
+          />
         ) : (
           <Avatar user={{ displayName: profile.displayName }} size={AVATAR_SIZE} />
         )}

@@ -19,7 +19,12 @@ export function AvatarEditor({ user, photo, onChange }) {
   return (
     <View style={styles.editor}>
       {photo ? (
-        <Image alt="Your new photo" source={{ uri: photo.uri }} style={styles.photo} />
+        <Image
+          accessible
+          accessibilityLabel="Your new photo"
+          source={{ uri: photo.uri }}
+          style={styles.photo}
+        />
       ) : (
         <Avatar user={{ displayName: user.displayName, avatarKey }} size={AVATAR_SIZE} />
       )}

@@ -1,11 +1,12 @@
 import { expect, fixtures, test } from '../support/app.js';
-import { createFollowerWithPost, getButton, postComment } from '../support/conversation.js';
+import { getButton, postComment } from '../support/conversation.js';
+import { createFollowedPost } from '../support/discovery.js';
 
 const openComments = (openApp, user, post) =>
   openApp(user, { route: 'Comments', params: { postId: post.id } });
 
 test('markup in a caption and a comment stays text', async ({ openApp }) => {
-  const { viewer, post } = await createFollowerWithPost({ caption: '<b>Bold</b> claim' });
+  const { viewer, post } = await createFollowedPost({ caption: '<b>Bold</b> claim' });
   const page = await openComments(openApp, viewer, post);
 
   await postComment(page, '<b>Bold</b> reply');
@@ -16,10 +17,10 @@ test('markup in a caption and a comment stays text', async ({ openApp }) => {
 });
 
 test("a post's author deletes a subscriber's comment", async ({ openApp }) => {
-  const { creator, viewer, post } = await createFollowerWithPost({ access: 'exclusive' });
-  await fixtures.subscribe(viewer, creator.id);
+  const { author, viewer, post } = await createFollowedPost({ access: 'exclusive' });
+  await fixtures.subscribe(viewer, author.id);
   await fixtures.createComment(viewer, post.id);
-  const page = await openComments(openApp, creator, post);
+  const page = await openComments(openApp, author, post);
   await expect(page.getByText('Subscriber', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: /Options for .* comment/ }).click();
@@ -27,22 +28,22 @@ test("a post's author deletes a subscriber's comment", async ({ openApp }) => {
   await getButton(page, 'Delete').click();
 
   await expect(page.getByText('No comments yet')).toBeVisible();
-  expect((await fixtures.call(creator, 'getPost', { postId: post.id })).commentCount).toBe(0);
+  expect((await fixtures.call(author, 'getPost', { postId: post.id })).commentCount).toBe(0);
 });
 
 test('the comments of a locked post open after subscribing', async ({ openApp }) => {
-  const { creator, viewer, post } = await createFollowerWithPost({ access: 'exclusive' });
-  await fixtures.createComment(creator, post.id, 'Only for you');
+  const { author, viewer, post } = await createFollowedPost({ access: 'exclusive' });
+  await fixtures.createComment(author, post.id, 'Only for you');
   const page = await openComments(openApp, viewer, post);
   await expect(page.getByRole('heading', { name: 'For subscribers' })).toBeVisible();
 
-  await fixtures.subscribe(viewer, creator.id);
+  await fixtures.subscribe(viewer, author.id);
 
   await expect(page.getByText('Only for you')).toBeVisible();
 });
 
 test('a refused comment keeps its text and can be sent again', async ({ openApp }) => {
-  const { viewer, post } = await createFollowerWithPost();
+  const { viewer, post } = await createFollowedPost();
   const page = await openComments(openApp, viewer, post);
   await page.getByText('No comments yet').waitFor();
   await fixtures.updateDocument(`posts/${post.id}`, { areCommentsEnabled: false });
@@ -59,8 +60,8 @@ test('a refused comment keeps its text and can be sent again', async ({ openApp 
 });
 
 test('a viewer reports a comment', async ({ openApp }) => {
-  const { creator, viewer, post } = await createFollowerWithPost();
-  await fixtures.createComment(creator, post.id, 'Buy followers here');
+  const { author, viewer, post } = await createFollowedPost();
+  await fixtures.createComment(author, post.id, 'Buy followers here');
   const [comment] = await fixtures.listDocuments(`posts/${post.id}/comments`);
   const page = await openComments(openApp, viewer, post);
 

@@ -1,5 +1,6 @@
 import { expect, fixtures, navigate, test } from '../support/app.js';
-import { createFollowerWithPost, getButton, postComment } from '../support/conversation.js';
+import { getButton, postComment } from '../support/conversation.js';
+import { createFollowedPost } from '../support/discovery.js';
 
 const getTab = (page, name) => page.getByRole('tab', { name, exact: true });
 
@@ -7,22 +8,29 @@ async function listUserDevices(user) {
   return (await fixtures.listDocuments('pushDevices')).filter(({ userId }) => userId === user.id);
 }
 
+function openLatestPush(page) {
+  return page.evaluate(async () => {
+    const { push } = globalThis.fondlyDev.adapters;
+    push.openMessage((await push.listMessages()).at(-1));
+  });
+}
+
 test("a fan's love and comment reach the creator's open app, and are then read", async ({
   openApp,
 }) => {
-  const { creator, viewer, post } = await createFollowerWithPost();
-  const creatorPage = await openApp(creator);
+  const { author, viewer, post } = await createFollowedPost();
+  const authorPage = await openApp(author);
   const viewerPage = await openApp(viewer);
 
   await getButton(viewerPage, 'Love, 0 loves').click();
   await navigate(viewerPage, 'Comments', { postId: post.id });
   await postComment(viewerPage, 'Where is this?');
 
-  await getTab(creatorPage, 'Notifications, 3 unread').click();
-  await expect(creatorPage.getByText(`${viewer.displayName} loved your post`)).toBeVisible();
-  await expect(getTab(creatorPage, 'Notifications')).toBeVisible();
-  await creatorPage.getByRole('button', { name: /commented on your post, Where is this/ }).click();
-  await expect(creatorPage.getByRole('heading', { name: 'Comments' })).toBeVisible();
+  await getTab(authorPage, 'Notifications, 3 unread').click();
+  await expect(authorPage.getByText(`${viewer.displayName} loved your post`)).toBeVisible();
+  await expect(getTab(authorPage, 'Notifications')).toBeVisible();
+  await authorPage.getByRole('button', { name: /commented on your post, Where is this/ }).click();
+  await expect(authorPage.getByRole('heading', { name: 'Comments' })).toBeVisible();
 });
 
 test('a notification that arrives on the open tab is listed without a refresh', async ({
@@ -41,17 +49,29 @@ test('a notification that arrives on the open tab is listed without a refresh', 
 });
 
 test('a tapped push opens its target', async ({ openApp }) => {
-  const { creator, viewer, post } = await createFollowerWithPost();
-  const page = await openApp(creator);
-  await expect.poll(() => listUserDevices(creator)).toHaveLength(1);
+  const { author, viewer, post } = await createFollowedPost();
+  const page = await openApp(author);
+  await expect.poll(() => listUserDevices(author)).toHaveLength(1);
   await fixtures.createComment(viewer, post.id, 'Pushed to you');
 
-  await page.evaluate(async () => {
-    const { push } = globalThis.fondlyDev.adapters;
-    push.openMessage((await push.listMessages()).at(-1));
-  });
+  await openLatestPush(page);
 
   await expect(page.getByText('Pushed to you')).toBeVisible();
+});
+
+test('a tapped push does not move a typed comment to another post', async ({ openApp }) => {
+  const { author, viewer, post } = await createFollowedPost();
+  const otherPost = await fixtures.createPublishedPost();
+  const page = await openApp(author, { route: 'Comments', params: { postId: otherPost.id } });
+  const commentField = page.getByRole('textbox', { name: 'Comment' }).last();
+  await commentField.fill('Meant for the other post');
+  await expect.poll(() => listUserDevices(author)).toHaveLength(1);
+  await fixtures.createComment(viewer, post.id, 'Pushed to you');
+
+  await openLatestPush(page);
+
+  await expect(page.getByText('Pushed to you')).toBeVisible();
+  await expect(commentField).toBeEmpty();
 });
 
 test('signing out unregisters the device', async ({ openApp }) => {

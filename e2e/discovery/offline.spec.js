@@ -1,6 +1,5 @@
 import { expect, fixtures, navigate, signInAs, test } from '../support/app.js';
 import {
-  createFollowerWithPost,
   dropNextResponse,
   expectCredits,
   getButton,
@@ -8,6 +7,7 @@ import {
   readStorage,
   restartOffline,
 } from '../support/conversation.js';
+import { createFollowedPost, waitUntilStored } from '../support/discovery.js';
 
 const CAPTION = 'Saved for the tunnel';
 const PENDING_COMMENT_STATUS = 'Pending. Posts when you’re back online.';
@@ -16,11 +16,11 @@ const listComments = (post) => fixtures.listDocuments(`posts/${post.id}/comments
 
 /** Opens Home and waits until its feed and the wallet are persisted. */
 async function openCachedFeed(openApp) {
-  const scene = await createFollowerWithPost({ credits: 5, caption: CAPTION });
-  const page = await openApp(scene.viewer);
-  await expect.poll(() => readStorage(page)).toContain(CAPTION);
-  await expect.poll(() => readStorage(page)).toContain('credits');
-  return { ...scene, page };
+  const arrangement = await createFollowedPost({ credits: 5, caption: CAPTION });
+  const page = await openApp(arrangement.viewer);
+  await waitUntilStored(page, CAPTION);
+  await waitUntilStored(page, 'credits');
+  return { ...arrangement, page };
 }
 
 test('a cold start without a network shows the cached feed, and no signed link was stored', async ({
@@ -56,11 +56,11 @@ test('an offline love and comment survive a restart and are sent once', async ({
 });
 
 test('a queued love that is refused returns its credit with a message', async ({ openApp }) => {
-  const { page, creator, post } = await openCachedFeed(openApp);
+  const { page, author, post } = await openCachedFeed(openApp);
   await page.context().setOffline(true);
   await getButton(page, 'Love, 0 loves').click();
   await expectCredits(page, 4);
-  await fixtures.call(creator, 'deletePost', { postId: post.id });
+  await fixtures.call(author, 'deletePost', { postId: post.id });
 
   await page.context().setOffline(false);
 
@@ -82,7 +82,7 @@ test('a love whose response is lost is debited once', async ({ openApp }) => {
 });
 
 test('a comment whose response is lost is posted once', async ({ openApp }) => {
-  const { viewer, post } = await createFollowerWithPost();
+  const { viewer, post } = await createFollowedPost();
   const page = await openApp(viewer, { route: 'Comments', params: { postId: post.id } });
   await dropNextResponse(page, 'createComment');
   const repeatedResponse = page.waitForResponse(/createComment/);
@@ -95,11 +95,11 @@ test('a comment whose response is lost is posted once', async ({ openApp }) => {
 });
 
 test('the next account on a device inherits no cache, search or queue', async ({ openApp }) => {
-  const { page, viewer, creator } = await openCachedFeed(openApp);
+  const { page, viewer, author } = await openCachedFeed(openApp);
   const nextUser = await fixtures.createUser({ credits: 9 });
   await page.getByRole('tab', { name: 'Explore' }).click();
-  await page.getByLabel('Search', { exact: true }).fill(creator.handle);
-  await page.getByText(`@${creator.handle}`, { exact: true }).click();
+  await page.getByLabel('Search', { exact: true }).fill(author.handle);
+  await page.getByText(`@${author.handle}`, { exact: true }).click();
   await navigate(page, 'Tabs', { screen: 'Home' });
   await page.context().setOffline(true);
   await getButton(page, 'Love, 0 loves').last().click();
@@ -111,7 +111,7 @@ test('the next account on a device inherits no cache, search or queue', async ({
     .getByRole('button', { name: /sign out/i })
     .click();
   await getButton(page, 'Continue with email').waitFor();
-  expect(await readStorage(page)).not.toMatch(new RegExp(`${viewer.id}|${creator.handle}`));
+  expect(await readStorage(page)).not.toMatch(new RegExp(`${viewer.id}|${author.handle}`));
   await page.context().setOffline(false);
   await signInAs(page, nextUser);
 

@@ -1,13 +1,4 @@
-import { expect, fixtures, getCallableUrl } from './app.js';
-
-/** Creates a viewer whose Following feed holds one post. */
-export async function createFollowerWithPost({ credits = 5, ...postOptions } = {}) {
-  const creator = await fixtures.createUser({ subPriceCents: 499 });
-  const viewer = await fixtures.createUser({ credits });
-  await fixtures.followUser(viewer, creator.id);
-  const post = await fixtures.createPublishedPost({ author: creator, ...postOptions });
-  return { creator, viewer, post };
-}
+import { expect, getCallableUrl } from './app.js';
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });

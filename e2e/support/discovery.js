@@ -2,9 +2,9 @@ import { fixtures, getCallableUrl } from './app.js';
 import { createUniqueHandle } from './signUp.js';
 
 /** Returns a new viewer who follows the new author of one post. */
-export async function createFollowedPost(postOptions) {
+export async function createFollowedPost({ credits = 5, ...postOptions } = {}) {
   const author = await fixtures.createUser({ subPriceCents: 499 });
-  const viewer = await fixtures.createUser({ credits: 5 });
+  const viewer = await fixtures.createUser({ credits });
   const caption = `Caption ${createUniqueHandle()}`;
   const post = await fixtures.createPublishedPost({ author, caption, ...postOptions });
   await fixtures.followUser(viewer, author.id);

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getAdapters } from '../../adapters/registry';
 import { registerPushDevice } from '../../services/pushService';
@@ -32,10 +33,19 @@ export function usePushEffects() {
     () =>
       getAdapters().push.onMessage((data) => {
         if (data?.recipientId !== userId) return;
-        const { route, params } = data.target ?? NOTIFICATIONS_TAB;
         dismissOverlays();
-        navigation.navigate(route, params, { pop: route === NOTIFICATIONS_TAB.route });
+        openTarget(navigation, data.target ?? NOTIFICATIONS_TAB);
       }),
     [navigation, userId],
   );
+}
+
+/** `navigate` would give an open screen of that name new params, and its typed text another subject. */
+function openTarget(navigation, { route, params }) {
+  const currentRoute = navigation.getCurrentRoute();
+  if (route === NOTIFICATIONS_TAB.route) {
+    navigation.navigate(route, params, { pop: true });
+  } else if (hashKey([route, params]) !== hashKey([currentRoute?.name, currentRoute?.params])) {
+    navigation.dispatch(StackActions.push(route, params));
+  }
 }

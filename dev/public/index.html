@@ -32,6 +32,14 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: #fff !important;
       }
+      /*
+       * A phone keeps a covered screen laid out. Under the browser navigator's `display: none`,
+       * FlashList measures every post as 0 px and mounts more until React aborts the update loop.
+       */
+      [aria-hidden='true'][style*='display: none']:has(article, img[src*='/posts/']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

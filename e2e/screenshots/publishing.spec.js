@@ -16,6 +16,10 @@ const getPhotoPath = (name) => `dev/seed/photos/${name}.jpg`;
 
 test.afterAll(removeTemporaryFiles);
 
+function waitUntilHidden(page, text) {
+  return page.getByText(text).waitFor({ state: 'hidden' });
+}
+
 async function saveDraftFromEditStep(page) {
   await clickButton(page, 'Back');
   await page.getByText('Save draft').click();
@@ -87,6 +91,7 @@ test('composing video and audio', async ({ openApp }) => {
   );
   await clickButton(page, 'Publish');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await waitUntilHidden(page, 'Your post didn’t go through.');
   await takeScreenshots(page, 'publishing/failed');
   await clickButton(page, 'Keep browsing');
 
@@ -98,10 +103,12 @@ test('composing video and audio', async ({ openApp }) => {
   );
   await page.getByRole('switch', { name: 'Exclusive' }).click();
   await page.getByRole('switch', { name: 'Post later' }).click();
+  await page.setViewportSize({ width: 360, height: 640 });
   await clickButton(page, 'Minute later');
   await takeScreenshots(page, 'publishing/schedule');
   await clickButton(page, 'Schedule');
   await page.getByRole('heading', { name: 'Scheduled' }).waitFor();
+  await waitUntilHidden(page, 'Your post is scheduled.');
   await takeScreenshots(page, 'publishing/drafts');
   await clickButton(page, /^Launch day/);
   await takeScreenshots(page, 'publishing/edit-scheduled');
@@ -122,6 +129,7 @@ test('drafts without the server', async ({ openApp }) => {
   await saveDraftFromEditStep(page);
   await page.context().setOffline(true);
   await navigate(page, 'Drafts');
+  await waitUntilHidden(page, 'Saved to your drafts.');
   await takeScreenshots(page, 'publishing/drafts-offline');
 });
 

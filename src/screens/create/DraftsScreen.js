@@ -1,11 +1,13 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { StyleSheet } from 'react-native';
 import { EmptyView } from '../../components/EmptyView';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
-import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
 import { usePendingPosts } from '../../hooks/publishing/usePendingPosts';
+import { spacing } from '../../theme';
 import { PendingPostCard } from './PendingPostCard';
 
 const SECTION_TITLES = {
@@ -15,11 +17,16 @@ const SECTION_TITLES = {
   scheduled: 'Scheduled',
 };
 
+const SKELETON_CARD_COUNT = 3;
+
 const getSectionName = ({ state }) => (state in SECTION_TITLES ? state : 'active');
 
 export function DraftsScreen({ navigation }) {
   const { pendingPosts, serverQuery } = usePendingPosts();
   const isLocalOnly = serverQuery.isPaused && !serverQuery.data && pendingPosts.length > 0;
+  const skeleton = Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+    <Skeleton key={index} height={82} radius="card" style={styles.skeleton} />
+  ));
 
   return (
     <ScreenLayout title="Drafts" isScrollable>
@@ -40,7 +47,7 @@ export function DraftsScreen({ navigation }) {
       {isLocalOnly ? (
         <Notice message="Scheduled posts appear when you’re back online." />
       ) : (
-        <QueryView query={serverQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+        <QueryView query={serverQuery} skeleton={skeleton}>
           {() =>
             pendingPosts.length === 0 && (
               <EmptyView
@@ -57,3 +64,5 @@ export function DraftsScreen({ navigation }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { marginBottom: spacing.sm } });

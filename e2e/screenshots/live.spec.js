@@ -136,3 +136,32 @@ test('session states', async ({ openApp }) => {
   await homePage.getByLabel('Noor Haddad is live').waitFor();
   await takeScreenshots(homePage, 'live/story-bar');
 });
+
+test('leaving a session', async ({ openApp }) => {
+  const viewer = await fixtures.createUser();
+  const page = await openApp(viewer);
+  const captureState = async (text, name) => {
+    await page.getByText(text).waitFor();
+    await takeScreenshots(page, `live/${name}`);
+  };
+  const host = { id: 'yuki_brews' };
+  const { id: sessionId } = await fixtures.startSession({ host, title: 'Dialling in a new bean' });
+  const setCapacity = (capacity) => fixtures.updateDocument(`sessions/${sessionId}`, { capacity });
+
+  await setCapacity(0);
+  await navigate(page, 'Session', { sessionId });
+  await captureState('This room is full', 'full');
+  await setCapacity(1);
+  await getButton(page, 'Try again').click();
+  await captureState('Connecting…', 'connecting');
+  await page.context().setOffline(true);
+  await captureState('Reconnecting…', 'reconnecting');
+  await page.context().setOffline(false);
+  await fixtures.call(host, 'moderateMember', { sessionId, userId: viewer.id, action: 'block' });
+  await captureState('The host has blocked you', 'blocked');
+
+  await fixtures.call(host, 'endSession', { sessionId });
+  const latePage = await openApp({ id: 'sam' }, { route: 'Session', params: { sessionId } });
+  await latePage.getByText('This stream has ended').waitFor();
+  await takeScreenshots(latePage, 'live/ended');
+});

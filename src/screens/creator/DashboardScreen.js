@@ -1,7 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Percent from 'lucide-react-native/icons/percent';
-import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { validatePayoutRequest } from '../../../functions/common/payout';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,39 +11,24 @@ import { EarningsChart } from '../../components/creator/EarningsChart';
 import { TopPostRow } from '../../components/creator/TopPostRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { QueryView } from '../../components/QueryView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { useDashboard } from '../../hooks/creator/useEarnings';
-import { showErrorToast } from '../../hooks/overlays';
-import { colors, spacing } from '../../theme';
+import { refreshQuery } from '../../hooks/refreshQuery';
+import { spacing } from '../../theme';
 import { formatBasisPoints } from '../../utils/earningsFormat';
 import { DashboardLinks } from './DashboardLinks';
 
 export function DashboardScreen({ navigation }) {
   const dashboardQuery = useDashboard();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshDashboard() {
-    setIsRefreshing(true);
-    const { error, data } = await dashboardQuery.refetch();
-    setIsRefreshing(false);
-    if (error && data) showErrorToast(error);
-  }
 
   return (
     <ScreenLayout title="Creator Dashboard">
       <ScrollView
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing && !dashboardQuery.isPaused}
-            onRefresh={refreshDashboard}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={() => refreshQuery(dashboardQuery)} />}
       >
         <QueryView query={dashboardQuery} skeleton={<CardsSkeleton heights={[150, 350, 64]} />}>
           {({

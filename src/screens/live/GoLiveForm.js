@@ -15,7 +15,7 @@ import { SessionDetailsFields } from './SessionDetailsFields';
 
 const START_LABELS = { video: 'Go live', audio: 'Start room' };
 
-/** `children` fill the space above the fields. */
+/** `children` fill the space above the fields, except while scheduling, which needs no capture. */
 export function GoLiveForm({ type, scheduledSession, capture, children }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -44,7 +44,7 @@ export function GoLiveForm({ type, scheduledSession, capture, children }) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={styles.stage}>{children}</View>
+        <View style={styles.stage}>{details.scheduledAt === null && children}</View>
         <Card>
           {scheduledSession ? (
             <AppText variant="button">{scheduledSession.title}</AppText>

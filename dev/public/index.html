@@ -34,9 +34,9 @@
       }
       /*
        * A phone keeps a covered screen laid out. Under the browser navigator's `display: none`,
-       * FlashList measures every post as 0 px and mounts more until React aborts the update loop.
+       * FlashList measures every row as 0 px and mounts more until React aborts the update loop.
        */
-      [aria-hidden='true'][style*='display: none']:has(article, img[src*='/posts/']) {
+      [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
       }

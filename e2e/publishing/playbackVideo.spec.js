@@ -115,8 +115,12 @@ test('a video that failed to load plays after Retry', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser());
   await page.route('**/*.mp4?*', (route) => route.abort());
   await page.route('**/signMediaKeys', (route) => route.abort());
+  const automaticRenewal = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/signMediaKeys'),
+  );
   await navigate(page, 'PostDetail', { postId: post.id });
   await expect(getButton(page, 'Retry')).toBeVisible();
+  await automaticRenewal;
   await page.unroute('**/*.mp4?*');
   await page.unroute('**/signMediaKeys');
 
@@ -153,4 +157,22 @@ test('screen capture is blocked only while exclusive media is shown', async ({ o
   await navigate(page, 'DataSaver');
 
   await expect.poll(() => isCaptureBlocked(page)).toBe(false);
+});
+
+test('Retry reloads a failed video whose renewed link is identical', async ({ openApp }) => {
+  const post = await fixtures.createPublishedPost({ kind: 'long_video' });
+  const viewer = await fixtures.createUser();
+  const signedLinks = await fixtures.call(viewer, 'signMediaKeys', { keys: post.mediaKeys });
+  const page = await openApp(viewer);
+  await page.route('**/*.mp4?*', (route) => route.abort());
+  await page.route('**/signMediaKeys', (route) => route.fulfill({ json: { result: signedLinks } }));
+  const renewedUrl = signedLinks.links.find(({ key }) => key.endsWith('.mp4')).url;
+  const renewedLoad = page.waitForEvent('requestfailed', (request) => request.url() === renewedUrl);
+  await navigate(page, 'PostDetail', { postId: post.id });
+  await renewedLoad;
+  await page.unroute('**/*.mp4?*');
+
+  await getButton(page, 'Retry').click();
+
+  await waitUntilPlaying(page, post);
 });

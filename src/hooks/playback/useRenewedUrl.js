@@ -33,5 +33,11 @@ export function useRenewedUrl(link, isNeeded) {
     return () => clearInterval(timer);
   }, [renewer, isNeeded]);
 
-  return { ...state, renewer };
+  // A link signed within the same second is identical, so only clearing it replaces a failed player.
+  function retry() {
+    setState({ url: null, error: null });
+    return renewer.renewUrl();
+  }
+
+  return { ...state, renewer, retry };
 }

@@ -23,7 +23,7 @@ export function useVideoPlayback(
   { shouldPlay, isMuted = false, isLooping = false, rate = 1, startSec = 0, onEnd },
 ) {
   const isPlaying = useIsScreenActive() && shouldPlay;
-  const { url, error: linkError, renewer } = useRenewedUrl(link, isPlaying);
+  const { url, error: linkError, renewer, retry } = useRenewedUrl(link, isPlaying);
   const player = useVideoPlayer(url);
   const { status, hasLoaded } = usePlayerStatus(player, renewer.recoverFromError);
   const [positionSec, setPositionSec] = useState(startSec);
@@ -76,7 +76,7 @@ export function useVideoPlayback(
     isLoading,
     error,
     seekTo,
-    retry: renewer.renewUrl,
+    retry,
   };
 }
 

@@ -22,7 +22,19 @@ export async function goLive(page, { type = 'video', title = 'Studio tour', isEx
   if (isExclusive) await getButton(page, 'Exclusive').click();
   await getButton(page, START_LABELS[type]).click();
   await getButton(page, 'End').waitFor();
-  return page.evaluate(() => globalThis.fondlyDev.navigationRef.getCurrentRoute().params.sessionId);
+  const sessionId = await page.evaluate(
+    () => globalThis.fondlyDev.navigationRef.getCurrentRoute().params.sessionId,
+  );
+  await waitForPublication(sessionId);
+  return sessionId;
+}
+
+/** The emulator can miss a write that commits while a listener registers, so viewers join after this one. */
+async function waitForPublication(sessionId) {
+  const listMembers = () => fixtures.listDocuments(`sessions/${sessionId}/members`);
+  await expect
+    .poll(async () => (await listMembers()).some((member) => member.publicationId))
+    .toBe(true);
 }
 
 /** Starts a session and returns once each viewer, created from `viewerOptions`, receives its media. */
@@ -33,8 +45,10 @@ export async function startRoom(openApp, viewerOptions, options = {}) {
     [host, ...viewers].map((user) => openDevice(openApp, user)),
   );
   const sessionId = await goLive(hostPage, options);
-  for (const page of viewerPages) await navigate(page, 'Session', { sessionId });
-  for (const page of viewerPages) await expectMedia(page, options.type);
+  for (const page of viewerPages) {
+    await navigate(page, 'Session', { sessionId });
+    await expectMedia(page, options.type);
+  }
   return { sessionId, host, viewers, hostPage, viewerPages };
 }
 

@@ -1,17 +1,19 @@
 import path from 'node:path';
 import { rootDirectory } from '../../dev/stack/machine.js';
-import { getCallableUrl, navigate } from './app.js';
+import { expect, getCallableUrl, navigate } from './app.js';
+import { DEVICES, emulateDevice } from './devices.js';
 
-const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 430, height: 932 } };
+const CONTROL_ROLES = ['button', 'tab', 'switch', 'checkbox', 'radio', 'slider', 'textbox'];
 
-/** Writes `screenshots/<name>-small.png` and `-large.png`. */
+/** Writes `screenshots/<name>-<device>.png` for each of `DEVICES`, and checks the controls' labels. */
 export async function takeScreenshots(page, name) {
-  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
-    await page.setViewportSize(viewport);
+  for (const [deviceName, device] of Object.entries(DEVICES)) {
+    await emulateDevice(page, device);
     await waitUntilSettled(page);
-    const filePath = path.join(rootDirectory, 'screenshots', `${name}-${sizeName}.png`);
+    const filePath = path.join(rootDirectory, 'screenshots', `${name}-${deviceName}.png`);
     await page.screenshot({ path: filePath, animations: 'disabled' });
   }
+  expect.soft(await findUnlabelledControls(page), `unlabelled controls in ${name}`).toEqual([]);
 }
 
 /** Opens a screen whose data comes from `callable`, and captures its loading, error and offline states. */
@@ -36,6 +38,12 @@ export async function takeStateScreenshots(page, name, { route, params, callable
 
   await page.unroute(getCallableUrl(callable));
   await page.context().setOffline(false);
+}
+
+function findUnlabelledControls(page) {
+  return CONTROL_ROLES.map((role) => page.getByRole(role, { name: /^$/ }))
+    .reduce((union, locator) => union.or(locator))
+    .evaluateAll((elements) => elements.map((element) => element.outerHTML.slice(0, 300)));
 }
 
 function createDeferred() {

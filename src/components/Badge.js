@@ -8,7 +8,7 @@ export function Badge({ label, icon: Icon, tone = 'accent', style }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
       {Icon && <Icon size={12} strokeWidth={2.5} color={colors[content]} />}
-      <AppText variant="caption" weight="bold" color={content} numberOfLines={1}>
+      <AppText variant="badge" color={content} numberOfLines={1}>
         {label}
       </AppText>
     </View>

@@ -53,7 +53,12 @@ function renderFooter(query) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
   separator: { height: spacing.sm },
   footer: { padding: spacing.lg },
 });

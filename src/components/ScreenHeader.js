@@ -9,7 +9,7 @@ export function ScreenHeader({ title, isTab, right }) {
     <View style={styles.header}>
       {!isTab && <BackButton />}
       <AppText
-        variant={isTab ? 'title' : 'heading'}
+        variant={isTab ? 'title' : 'barTitle'}
         align={isTab ? 'left' : 'center'}
         role="heading"
         numberOfLines={1}

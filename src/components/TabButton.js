@@ -22,7 +22,7 @@ export function TabButton({ label, icon: Icon, isSelected, badgeCount = 0, onPre
         />
         {badgeCount > 0 && (
           <View style={styles.badge}>
-            <AppText variant="caption" weight="bold" color="white" allowFontScaling={false}>
+            <AppText variant="badge" color="white">
               {badgeCount > MAX_SHOWN_BADGE_COUNT ? `${MAX_SHOWN_BADGE_COUNT}+` : badgeCount}
             </AppText>
           </View>

@@ -17,7 +17,7 @@ export function TextTabs({ options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={styles.tab}
           >
-            <AppText variant="button" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
+            <AppText variant="barLabel" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
               {option.label}
             </AppText>
             <View style={[styles.underline, isSelected && styles.selected]} />

@@ -58,9 +58,24 @@ export const typography = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
+  // Text in a bar or on a thumbnail, where it has no room to grow.
+  barTitle: { fontFamily: fontFamilies.bold, fontSize: 19, lineHeight: 24 },
+  barLabel: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20 },
+  badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
 };
 
 export const MAX_FONT_SCALE = 2;
+
+/** Limits below `MAX_FONT_SCALE`, by variant. As in the system's own styles, large text grows less. */
+export const maxFontScales = {
+  hero: 1.15,
+  display: 1.3,
+  title: 1.45,
+  heading: 1.75,
+  barTitle: 1.2,
+  barLabel: 1.25,
+  badge: 1.25,
+};
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 };
 

@@ -5,6 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '../../common/time.js';
 import { enforceRateLimit } from '../core/rateLimit.js';
 import { toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
+import { findOrCreateAuthUser } from './authUser.js';
 import { normalizeEmail } from './destination.js';
 import { checkCode, CODE_TTL_MS, computeKeyedHash, generateCode } from './signInCode.js';
 
@@ -101,10 +102,4 @@ function sendCode({ emailSender, smsSender }, channel, to, code) {
   return channel === 'email'
     ? emailSender.send({ to, subject: `${code} is your Fondly code`, text })
     : smsSender.send({ to, text });
-}
-
-async function findOrCreateAuthUser(auth, channel, destination) {
-  const identifier = channel === 'email' ? { email: destination } : { phoneNumber: destination };
-  const { users } = await auth.getUsers([identifier]);
-  return users[0] ?? auth.createUser({ ...identifier, emailVerified: channel === 'email' });
 }

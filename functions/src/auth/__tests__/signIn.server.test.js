@@ -27,6 +27,14 @@ test('an emailed code signs in to the account with that address', async () => {
   expect(decodeJwt(customToken).uid).toBe(user.id);
 });
 
+test('an emailed code does not sign in to an account that holds the address unverified', async () => {
+  const otherUser = await backend.context.auth.createUser({ email: EMAIL.destination });
+
+  const { customToken } = await verifyCode(await requestCode());
+
+  expect(decodeJwt(customToken).uid).not.toBe(otherUser.uid);
+});
+
 test('a texted code creates an account for a new number', async () => {
   const input = { channel: 'phone', destination: '(415) 555-0123', country: 'US' };
 

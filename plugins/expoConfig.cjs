@@ -70,6 +70,8 @@ exports.createExpoConfig = function createExpoConfig(root) {
             'Fondly checks which of your contacts are here. It never stores them.',
         },
       ],
+      // The interface is in English, so a phone set to Arabic or Hebrew must not mirror it.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-notifications', { icon: `${root}/assets/notification-icon.png` }],
       ['@config-plugins/react-native-webrtc', mediaPermissions],
       `${root}/plugins/withLiveRooms.cjs`,

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 
 let iosPlist;
 let androidManifest;
+let androidStrings;
 
 beforeAll(async () => {
   const { stdout } = await promisify(execFile)(
@@ -15,6 +16,7 @@ beforeAll(async () => {
   const { ios, android } = JSON.parse(stdout)._internal.modResults;
   iosPlist = ios.infoPlist;
   androidManifest = android.manifest.manifest;
+  androidStrings = android.strings.resources.string;
 });
 
 test.each(['Camera', 'Microphone', 'PhotoLibrary', 'Contacts'])(
@@ -36,3 +38,10 @@ test.each(['WRITE_CONTACTS', 'SYSTEM_ALERT_WINDOW', 'READ_MEDIA_IMAGES'])(
     });
   },
 );
+
+test('Android does not mirror the layout for a right-to-left system language', () => {
+  expect(androidStrings).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});

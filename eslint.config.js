@@ -4,6 +4,15 @@ import globals from 'globals';
 
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
 
+// Node and Chromium have these, so no test would catch them. Hermes or React Native does not.
+const APIS_MISSING_ON_PHONES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'AbortSignal' },
+  { object: 'crypto' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+];
+
 /** Forbids files under `target` to import from the directories `sources`. */
 function createZone(target, sources) {
   return { target: `./${target}`, from: sources.map((source) => `./${source}`) };
@@ -68,6 +77,16 @@ export default defineConfig([
           name: 'lucide-react-native',
           message: 'Import lucide-react-native/icons/<name>; the barrel adds 2.7 MB.',
         },
+      ],
+    },
+  },
+  {
+    files: ['App.js', 'index.js', 'src/**', 'functions/common/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...APIS_MISSING_ON_PHONES.map((api) => ({ ...api, message: 'It is missing on a phone.' })),
       ],
     },
   },

@@ -29,8 +29,7 @@ async function switchAccount(userId) {
   closeAccountStorage();
   resetAccountStores();
   try {
-    await openAccountStorage(userId);
-    queryClient.clear();
+    await openAccountStorage(userId).finally(() => queryClient.clear());
     if (userId) {
       await loadAccountStores();
       stopQueryPersistence = await startQueryPersistence(userId);

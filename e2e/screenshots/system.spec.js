@@ -1,14 +1,29 @@
 import { navigate, test } from '../support/app.js';
 import { takeScreenshots } from '../support/screenshot.js';
 
-test('listener error banner and crash screen', async ({ openApp }) => {
+test('launch', async ({ openApp }) => {
+  const page = await openApp();
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await page.evaluate(() => globalThis.fondlyDev.adapters.dev.signInAs('sam'));
+  await page.getByLabel('Loading').waitFor();
+  await takeScreenshots(page, 'system/launch');
+
+  await page.context().setOffline(true);
+  await page.getByText('Nothing saved here yet').waitFor();
+  await takeScreenshots(page, 'system/launch-offline');
+});
+
+test('listener error banner', async ({ openApp }) => {
   const page = await openApp({ id: 'sam' });
   await page.getByRole('button', { name: 'Post options' }).first().waitFor();
   await page.evaluate(() =>
     globalThis.fondlyDev.connectionStore.setState({ failedListenerCount: 1 }),
   );
   await takeScreenshots(page, 'system/listener-error');
+});
 
+test('crash', async ({ openApp }) => {
+  const page = await openApp({ id: 'sam' });
   // Without its params this screen throws.
   await navigate(page, 'Hashtag');
   await page.getByText('Something broke').waitFor();

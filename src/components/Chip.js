@@ -25,11 +25,16 @@ export function Chip({ label, icon: Icon, isSelected = false, isDisabled = false
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
-  target: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,

@@ -17,7 +17,7 @@ export function CreditPill({ credits, onPress }) {
     >
       <View style={styles.pill}>
         <Logo size={18} />
-        <AppText variant="barLabel">{balance}</AppText>
+        <AppText variant="barCaption">{balance}</AppText>
         <View style={styles.plus}>
           <Plus size={14} strokeWidth={3} color={colors.white} />
         </View>

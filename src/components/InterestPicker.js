@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { INTERESTS } from '../../functions/common/interests';
 import { MAX_INTEREST_COUNT } from '../../functions/common/limits';
 import { spacing } from '../theme';
+import { INTEREST_ICONS } from '../theme/interestIcons';
 import { capitalizeWord } from '../utils/format';
 import { Chip } from './Chip';
 
@@ -16,6 +17,7 @@ export function InterestPicker({ interests, onChange }) {
           <Chip
             key={interest}
             label={capitalizeWord(interest)}
+            icon={INTEREST_ICONS[interest]}
             isSelected={isSelected}
             isDisabled={isFull && !isSelected}
             onPress={() => onChange(isSelected ? otherInterests : [...interests, interest])}

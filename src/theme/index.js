@@ -61,6 +61,7 @@ export const typography = {
   // Text in a bar or on a thumbnail, where it has no room to grow.
   barTitle: { fontFamily: fontFamilies.bold, fontSize: 19, lineHeight: 24 },
   barLabel: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20 },
+  barCaption: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 18 },
   badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
 };
 
@@ -73,7 +74,8 @@ export const maxFontScales = {
   title: 1.45,
   heading: 1.75,
   barTitle: 1.2,
-  barLabel: 1.25,
+  barLabel: 1.15,
+  barCaption: 1.15,
   badge: 1.25,
 };
 

@@ -25,12 +25,15 @@ const RIGHT_PHOTOS = [
 export function PhotoWall() {
   return (
     <View aria-hidden style={styles.wall}>
-      <PhotoColumn photos={LEFT_PHOTOS} fromY={-40} toY={-130} />
-      <PhotoColumn photos={CENTER_PHOTOS} fromY={-120} toY={-20} />
-      <PhotoColumn photos={RIGHT_PHOTOS} fromY={-10} toY={-110} />
+      <View style={[StyleSheet.absoluteFill, styles.columns]}>
+        <PhotoColumn photos={LEFT_PHOTOS} fromY={-40} toY={-130} />
+        <PhotoColumn photos={CENTER_PHOTOS} fromY={-120} toY={-20} />
+        <PhotoColumn photos={RIGHT_PHOTOS} fromY={-10} toY={-110} />
+      </View>
+      <LinearGradient colors={gradients.scrimTop} style={styles.statusBarScrim} />
       <LinearGradient
         colors={gradients.fadeToBackground}
-        locations={[0.25, 0.92]}
+        locations={[0.4, 0.94]}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -38,15 +41,7 @@ export function PhotoWall() {
 }
 
 const styles = StyleSheet.create({
-  wall: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    bottom: 290,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    overflow: 'hidden',
-  },
+  wall: { flexGrow: 1, minHeight: 200, overflow: 'hidden' },
+  columns: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  statusBarScrim: { height: 96 },
 });

@@ -18,7 +18,7 @@ export function AvatarStep({ layoutProps, profile, onChange, onNext }) {
     <StepLayout
       {...layoutProps}
       question="Add a photo"
-      explanation="People are quicker to follow a face. Until then, your initials stand in."
+      explanation="People are quicker to follow a face. You can also add one later."
       footer={
         <Button
           label={profile.avatar ? 'Continue' : 'Skip for now'}

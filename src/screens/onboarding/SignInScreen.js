@@ -48,7 +48,7 @@ export function SignInScreen({ navigation, route }) {
       stepIndex={0}
       stepCount={2}
       question={CHANNELS[channel].question}
-      explanation="We’ll send you a six-digit code. It’s the same whether you’re new or coming back."
+      explanation="New or coming back, we’ll send you a six-digit code. No password needed."
       footer={
         <Button
           label={codeRequest.error?.reason === 'unreachable' ? 'Retry' : 'Send code'}

@@ -23,15 +23,9 @@ export function WelcomeScreen({ navigation }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
       <PhotoWall />
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[
-          styles.content,
-          { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xl },
-        ]}
-      >
+      <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
         <View style={styles.pitch}>
           <Wordmark />
           <AppText variant="display" role="heading">
@@ -55,18 +49,15 @@ export function WelcomeScreen({ navigation }) {
             onPress={() => continueWith('phone')}
           />
         )}
-      </ScrollView>
-    </View>
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-  },
+  scrollContent: { flexGrow: 1 },
+  // The wordmark overlaps the faded end of the photos.
+  content: { gap: spacing.md, marginTop: -spacing.xxl, paddingHorizontal: spacing.xl },
   pitch: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

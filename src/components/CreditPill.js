@@ -1,41 +1,34 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, radii, spacing } from '../theme';
 import { formatCount } from '../utils/format';
 import { AppText } from './AppText';
 import { Logo } from './Logo';
-import { PressableScale } from './PressableScale';
+import { PillButton } from './PillButton';
 
 /** `credits` is undefined while the wallet loads. */
 export function CreditPill({ credits, onPress }) {
   const balance = credits === undefined ? '–' : formatCount(credits);
   return (
-    <PressableScale
+    <PillButton
       aria-label={`${balance} loves left. Get more`}
       onPress={onPress}
-      style={styles.target}
+      style={styles.pill}
     >
-      <View style={styles.pill}>
-        <Logo size={18} />
-        <AppText variant="barCaption">{balance}</AppText>
-        <View style={styles.plus}>
-          <Plus size={14} strokeWidth={3} color={colors.white} />
-        </View>
+      <Logo size={18} />
+      <AppText variant="barCaption">{balance}</AppText>
+      <View style={styles.plus}>
+        <Plus size={14} strokeWidth={3} color={colors.white} />
       </View>
-    </PressableScale>
+    </PillButton>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
     padding: 5,
     paddingLeft: spacing.sm,
     backgroundColor: colors.surface,
-    borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,
   },

@@ -1,23 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
+import { TitledMessage } from './TitledMessage';
 
 export function EmptyView({ icon, tone, title, message, actionLabel, onAction }) {
   return (
     <View style={styles.view}>
       <IconTile icon={icon} tone={tone} size={64} />
-      <View style={styles.text}>
-        <AppText variant="heading" align="center" role="heading">
-          {title}
-        </AppText>
-        {Boolean(message) && (
-          <AppText color="textMuted" align="center">
-            {message}
-          </AppText>
-        )}
-      </View>
+      <TitledMessage title={title} message={message} />
       {Boolean(actionLabel) && <Button label={actionLabel} isCompact onPress={() => onAction()} />}
     </View>
   );
@@ -32,5 +23,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
-  text: { gap: spacing.xs, maxWidth: 320 },
 });

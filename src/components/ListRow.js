@@ -5,8 +5,18 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
 
-/** A bordered row. With `onPress` and no `trailing` element it shows a chevron. */
-export function ListRow({ icon, tone, leading, title, subtitle, trailing, onPress, ...props }) {
+/** A bordered row, with `children` under its subtitle. With `onPress` and no `trailing` element it shows a chevron. */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  onPress,
+  children,
+  ...props
+}) {
   const Container = onPress ? PressableScale : View;
   const chevron = onPress && <ChevronRight size={sizes.iconMedium} color={colors.textMuted} />;
   return (
@@ -21,6 +31,7 @@ export function ListRow({ icon, tone, leading, title, subtitle, trailing, onPres
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
       {trailing === undefined ? chevron : trailing}
     </Container>

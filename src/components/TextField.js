@@ -16,11 +16,17 @@ export function TextField({
   leading,
   trailing,
   style,
+  onFocus,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const isOverLimit = inputProps.value.length > limit;
   const message = error ?? hint;
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
 
   return (
     <View style={[styles.field, style]}>
@@ -43,7 +49,7 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { TitledMessage } from '../TitledMessage';
 import { ModalLayer } from './ModalLayer';
 
 export function Dialog({
@@ -17,12 +17,7 @@ export function Dialog({
     <ModalLayer onDismiss={() => onAnswer(false)} style={styles.layer}>
       <Card role="alertdialog" style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.text}>
-          <AppText variant="heading" align="center" role="heading">
-            {title}
-          </AppText>
-          <AppText color="textMuted" align="center">
-            {message}
-          </AppText>
+          <TitledMessage title={title} message={message} />
         </ScrollView>
         <Button
           label={confirmLabel}
@@ -38,5 +33,5 @@ export function Dialog({
 const styles = StyleSheet.create({
   layer: { justifyContent: 'center', padding: spacing.xl },
   dialog: { maxHeight: '85%', gap: spacing.sm, padding: spacing.xl, borderRadius: radii.sheet },
-  text: { gap: spacing.sm, paddingBottom: spacing.md },
+  text: { alignItems: 'center', paddingBottom: spacing.md },
 });

@@ -12,16 +12,17 @@ export const LIVE_SECRET_NAMES = ['LIVE_TURN_SECRET', 'LIVE_RELAY_TOKEN'];
  * other, unless LIVE_ICE_POLICY is `all`. With neither that nor a relay, sessions are unavailable.
  */
 export function createLiveAdapters(env, clock) {
-  const relay = env.LIVE_WHIP_URL
-    ? createMediaRelay({
-        whipUrlTemplate: env.LIVE_WHIP_URL,
-        whepUrlTemplate: requireVariable(env, 'LIVE_WHEP_URL'),
-        token: requireVariable(env, 'LIVE_RELAY_TOKEN'),
-      })
-    : null;
+  const relay =
+    env.LIVE_WHIP_URL || env.LIVE_WHEP_URL
+      ? createMediaRelay({
+          whipUrlTemplate: requireVariable(env, 'LIVE_WHIP_URL'),
+          whepUrlTemplate: requireVariable(env, 'LIVE_WHEP_URL'),
+          token: requireVariable(env, 'LIVE_RELAY_TOKEN'),
+        })
+      : null;
   const turn = env.LIVE_TURN_URLS
     ? {
-        urls: env.LIVE_TURN_URLS.split(',').map((url) => url.trim()),
+        urls: parseTurnUrls(env.LIVE_TURN_URLS),
         secret: requireVariable(env, 'LIVE_TURN_SECRET'),
       }
     : null;
@@ -38,6 +39,12 @@ export function createLiveAdapters(env, clock) {
       }),
     },
   };
+}
+
+function parseTurnUrls(text) {
+  const urls = text.split(',').map((url) => url.trim());
+  if (urls.every((url) => /^turns?:./i.test(url))) return urls;
+  throw new Error(`LIVE_TURN_URLS must list turn: or turns: URLs, received ${text}`);
 }
 
 function parseIcePolicy(policy) {

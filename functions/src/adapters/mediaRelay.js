@@ -30,10 +30,7 @@ export function createMediaRelay({ whipUrlTemplate, whepUrlTemplate, token }) {
         body: offerSdp,
       });
       if (!response.ok) throw createRelayError('POST', response);
-      return {
-        answerSdp: await response.text(),
-        resourceUrl: new URL(response.headers.get('location'), url).toString(),
-      };
+      return { answerSdp: await response.text(), resourceUrl: getResourceUrl(response) };
     },
 
     async deleteResource(resourceUrl) {
@@ -42,6 +39,13 @@ export function createMediaRelay({ whipUrlTemplate, whepUrlTemplate, token }) {
       if (!isDeleted) throw createRelayError('DELETE', response);
     },
   };
+}
+
+/** `Location` is relative to the URL that answered, which differs from the request's after a redirect. */
+function getResourceUrl({ headers, url }) {
+  const location = headers.get('location');
+  if (!location) throw new Error('relay POST returned no Location header, which DELETE requires');
+  return new URL(location, url).toString();
 }
 
 function createRelayError(method, { status }) {

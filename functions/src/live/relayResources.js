@@ -4,6 +4,10 @@ import { createRefusal } from '../core/refusal.js';
 import { getMembership } from './sessionAccess.js';
 import { getSessionRefs } from './sessionRefs.js';
 
+// Until a publisher's media flows, WHEP specifies 409 and MediaMTX answers 404.
+const NO_STREAM_STATUSES = [404, 409];
+const BAD_REQUEST_STATUS = 400;
+
 /**
  * Forwards an offer to the relay: WHIP when `publisherId` is the caller, WHEP otherwise. The resource
  * URL stays on the server, because whoever holds it can end the connection.
@@ -79,8 +83,8 @@ async function sendOffer({ liveNetwork }, publisherId, offer) {
   try {
     return await liveNetwork.relay.sendOffer(offer);
   } catch (error) {
-    if (error.status === 404) throw createStreamRefusal(publisherId);
-    if (error.status === 400) {
+    if (NO_STREAM_STATUSES.includes(error.status)) throw createStreamRefusal(publisherId);
+    if (error.status === BAD_REQUEST_STATUS) {
       throw createRefusal('invalid-argument', 'invalid-input', 'the relay refused offerSdp');
     }
     throw error;

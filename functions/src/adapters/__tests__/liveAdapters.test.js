@@ -28,6 +28,8 @@ test.each([
     { LIVE_WHIP_URL: 'https://relay.example', LIVE_WHEP_URL: 'x', LIVE_RELAY_TOKEN: 't' },
     '{stream}',
   ],
+  [{ LIVE_WHEP_URL: 'https://relay.example/{stream}/whep' }, 'LIVE_WHIP_URL'],
+  [{ ...TURN_ENV, LIVE_TURN_URLS: 'a.example:3478' }, 'must list turn: or turns: URLs'],
   [{ LIVE_ICE_POLICY: 'none' }, 'LIVE_ICE_POLICY must be relay or all, received none'],
 ])('incomplete configuration %# fails with its cause', (env, expectedMessage) => {
   expect(() => createLiveNetwork(env)).toThrow(expectedMessage);

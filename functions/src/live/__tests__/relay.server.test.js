@@ -5,7 +5,7 @@ import { fixtures, getRefusalReason } from '../../../../test/support/backend.js'
 import { createSessionWithViewer } from './sessionHelpers.js';
 
 const openResourcePaths = new Set();
-let relayServer, handleOffer, room;
+let relayServer, handleOffer, offerStatus, room;
 
 async function handleRelayRequest(request, response) {
   if (request.method === 'DELETE') {
@@ -16,7 +16,7 @@ async function handleRelayRequest(request, response) {
   await handleOffer();
   const location = `${request.url}/${randomUUID()}`;
   openResourcePaths.add(location);
-  response.writeHead(201, { location }).end('answer');
+  response.writeHead(offerStatus, { location }).end('answer');
 }
 
 function connect(user, publisher) {
@@ -37,11 +37,18 @@ afterAll(() => relayServer.stop());
 beforeEach(async () => {
   openResourcePaths.clear();
   handleOffer = () => {};
+  offerStatus = 201;
   room = await createSessionWithViewer({ type: 'audio' });
 });
 
 test('a viewer receives the answer and never the resource URL', async () => {
   expect(await connect(room.viewer, room.host)).toEqual({ answerSdp: 'answer' });
+});
+
+test.each([404, 409])('status %i means that the stream has not begun', async (status) => {
+  offerStatus = status;
+
+  expect(await getRefusalReason(connect(room.viewer, room.host))).toBe('stream-unavailable');
 });
 
 test('a listener cannot publish', async () => {

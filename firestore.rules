@@ -221,7 +221,8 @@ service cloud.firestore {
       match /members/{userId} {
         // A member's own document stays readable, because it is how the app learns of a removal.
         allow get: if isActiveUser(userId);
-        allow read: if isAdmitted();
+        // Only present members are listed, so nobody can look up whom the host blocked or removed.
+        allow list: if isAdmitted() && resource.data.status == 'present';
         allow update: if isParticipant(userId) && (isHandChange() || isChatRateLimitChange());
       }
 

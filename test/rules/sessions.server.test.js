@@ -7,7 +7,11 @@ const getDocumentAs = (userId, path) => getFirestoreAs(userId).doc(`sessions/s/$
 
 function listReadPermissions(userId) {
   const session = getSessionAs(userId);
-  const collections = ['members', 'messages', 'loveBatches'].map((id) => session.collection(id));
+  const collections = [
+    session.collection('members').where('status', '==', 'present'),
+    session.collection('messages'),
+    session.collection('loveBatches'),
+  ];
   return Promise.all([session, ...collections].map((target) => isAllowed(target.get())));
 }
 
@@ -27,12 +31,19 @@ test('sessions cannot be listed', async () => {
   expect(await isAllowed(getFirestoreAs('host').collection('sessions').get())).toBe(false);
 });
 
+test('a viewer cannot list the members who were blocked', async () => {
+  const query = getSessionAs('viewer').collection('members').where('status', '==', 'blocked');
+
+  expect(await isAllowed(query.get())).toBe(false);
+});
+
 test('not even the host can write the session', async () => {
   expect(await isAllowed(getSessionAs('host').update({ isChatMuted: true }))).toBe(false);
 });
 
 test.each([
   ['removed', 'members/removed', true],
+  ['viewer', 'members/removed', false],
   ['blocked', 'blocks/blocked', true],
   ['viewer', 'blocks/viewer', true],
   ['host', 'blocks/blocked', true],

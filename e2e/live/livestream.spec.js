@@ -1,17 +1,12 @@
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../functions/common/limits.js';
 import { expect, fixtures, navigate, test } from '../support/app.js';
+import { chooseMemberAction, getButton, goLive, openDevice, sendChat, startRoom } from './rooms.js';
 import {
-  chooseMemberAction,
   countLiveCaptureTracks,
   expectMedia,
-  getButton,
-  goLive,
   ignoreServerControls,
-  openDevice,
   pollMediaStat,
-  sendChat,
-  startRoom,
-} from './rooms.js';
+} from './webRtc.js';
 
 const EJECTION_LIMIT_MS = 3000;
 const BLOCKED_MESSAGE = 'The host has blocked you from it.';
@@ -104,6 +99,30 @@ test('a stream resumes when its host returns', async ({ openApp }) => {
   await hostPage.unroute('**/joinSession');
   await expectMedia(viewerPages[0]);
   await expect(viewerPages[0].getByText('The host will be right back')).toBeHidden();
+});
+
+test('viewers who join before the host publishes all receive the stream', async ({ openApp }) => {
+  const { id: sessionId, hostId } = await fixtures.startSession();
+  const viewers = await Promise.all([fixtures.createUser(), fixtures.createUser()]);
+  const pages = await Promise.all(
+    [{ id: hostId }, ...viewers].map((user) => openDevice(openApp, user)),
+  );
+
+  await Promise.all(pages.map((page) => navigate(page, 'Session', { sessionId })));
+
+  await Promise.all(pages.slice(1).map((page) => expectMedia(page)));
+});
+
+test('the host restores a publication that another device overwrote', async ({ openApp }) => {
+  const { host, sessionId } = await startRoom(openApp, [], { type: 'audio' });
+  const memberPath = `sessions/${sessionId}/members/${host.id}`;
+  const getPublicationId = async () => (await fixtures.getDocument(memberPath)).publicationId;
+  await expect.poll(getPublicationId).not.toBeNull();
+  const publicationId = await getPublicationId();
+
+  await fixtures.updateDocument(memberPath, { publicationId: 'other-device' });
+
+  await expect.poll(getPublicationId).toBe(publicationId);
 });
 
 test.describe('chat field', () => {

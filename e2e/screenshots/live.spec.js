@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../../functions/common/time.js';
-import { expectMedia, getButton, goLive, openDevice, sendChat } from '../live/rooms.js';
+import { getButton, goLive, openDevice, sendChat } from '../live/rooms.js';
+import { expectMedia } from '../live/webRtc.js';
 import { fixtures, navigate, test } from '../support/app.js';
 import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
 

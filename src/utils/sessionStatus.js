@@ -27,9 +27,19 @@ export function getMediaStatus({ room, media, isConnected }) {
   if (room.isHost) return media.publication ? 'connected' : 'connecting';
 
   const host = room.speakers.find(({ role }) => role === 'host');
-  if (room.session.isHostAway || host?.isCameraPaused) return 'hostAway';
-  if (!canPublish(host)) return 'connecting';
+  if (!host || host.isCameraPaused) return 'hostAway';
   return media.remoteMediaByUserId[host.id]?.state ?? 'connecting';
+}
+
+/** Returns the publishers whose media is not arriving, and the senders of offers who are not listed. */
+export function listAwaitedUserIds({ members, remoteMediaByUserId, signals = [] }) {
+  const unconnectedIds = members
+    .filter((member) => canPublish(member) && remoteMediaByUserId[member.id]?.state !== 'connected')
+    .map(({ id }) => id);
+  const unlistedIds = signals
+    .filter(({ type, senderId }) => type === 'offer' && !members.some(({ id }) => id === senderId))
+    .map(({ senderId }) => senderId);
+  return [...unconnectedIds, ...unlistedIds];
 }
 
 /** Returns the host's actions for a user. `member` is undefined when they are not listed as present. */

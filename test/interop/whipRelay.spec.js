@@ -1,13 +1,15 @@
 import {
   chooseMemberAction,
-  expectMedia,
   getButton,
+  startRoom,
+  startRoomWithSpeaker,
+} from '../../e2e/live/rooms.js';
+import {
+  expectMedia,
   getMediaStats,
   ignoreServerControls,
   pollMediaStat,
-  promoteListener,
-  startRoom,
-} from '../../e2e/live/rooms.js';
+} from '../../e2e/live/webRtc.js';
 import { expect, fixtures, test } from '../../e2e/support/app.js';
 import { startMediaMtx, configureLiveServer } from './liveServers.js';
 
@@ -33,14 +35,11 @@ test('the host sends one stream for two viewers, and a block cuts one of them', 
 test("the relay drops a muted speaker's stream, even if their app ignores it", async ({
   openApp,
 }) => {
-  const room = await startRoom(openApp, [{ displayName: 'Kofi' }], { type: 'audio' });
-  const [speakerPage] = room.viewerPages;
-  await promoteListener(room.hostPage, speakerPage, 'Kofi');
-  await expectMedia(room.hostPage, 'audio');
+  const { hostPage, speakerPage } = await startRoomWithSpeaker(openApp);
   await ignoreServerControls(speakerPage);
 
-  await chooseMemberAction(room.hostPage, 'Kofi, Speaker', 'Mute microphone');
+  await chooseMemberAction(hostPage, 'Kofi, Speaker', 'Mute microphone');
 
   await pollMediaStat(speakerPage, 'outboundCount').toBe(0);
-  await pollMediaStat(room.hostPage, 'inboundCount').toBe(0);
+  await pollMediaStat(hostPage, 'inboundCount').toBe(0);
 });

@@ -1,5 +1,12 @@
 jest.mock('react-native-webrtc', () => ({
-  RTCPeerConnection: jest.fn(() => ({ addEventListener() {}, close() {} })),
+  RTCPeerConnection: jest.fn(() => ({
+    addEventListener() {},
+    addTransceiver() {},
+    // The offer stays pending, so no connection is ever made.
+    createOffer: () => new Promise(() => {}),
+    getStats: async () => new Map(),
+    close() {},
+  })),
   RTCView: 'RTCView',
   permissions: {
     RESULT: { GRANTED: 'granted' },

@@ -13,6 +13,8 @@ export async function endSession({ db, clock, events }, sessionId, cause) {
   await db.runTransaction(async (transaction) => {
     const session = toRecord(await transaction.get(sessionRef));
     if (!session || session.state === 'ended') return;
+    // The host may have started it since the caller read it as scheduled.
+    if (cause === 'lapsed' && session.state === 'live') return;
     transaction.update(sessionRef, {
       state: 'ended',
       endCause: cause,

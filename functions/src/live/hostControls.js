@@ -1,4 +1,5 @@
 import { CHAT_WINDOW_SIZE } from '../../common/liveSessions.js';
+import { deleteMatches } from '../core/drainQuery.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { ejectMember } from './membership.js';
@@ -6,7 +7,7 @@ import { getDepartureFields, ROLE_ACTIONS } from './memberTransitions.js';
 import { pruneRelayResources } from './relayResources.js';
 import { assertLive, assertPresent, getOwnSession } from './sessionAccess.js';
 import { scheduleRecount } from './sessionCounts.js';
-import { getSessionRefs } from './sessionRefs.js';
+import { getSentSignalsQuery, getSessionRefs } from './sessionRefs.js';
 
 const ACTION_HANDLERS = {
   ...Object.fromEntries(Object.keys(ROLE_ACTIONS).map((action) => [action, applyRoleAction])),
@@ -70,6 +71,7 @@ async function blockMember(context, { session, member }) {
   await Promise.all([
     pruneRelayResources(context, session.id, member.id),
     hideRecentMessages(refs, member.id),
+    deleteMatches(getSentSignalsQuery(refs, member.id)),
     scheduleRecount(context, session.id),
   ]);
 }

@@ -6,7 +6,7 @@ import { createJoinedMember, getDepartureFields } from './memberTransitions.js';
 import { pruneRelayResources } from './relayResources.js';
 import { assertLive, getVisibleSession, isSessionLocked } from './sessionAccess.js';
 import { getViewersQuery, scheduleRecount } from './sessionCounts.js';
-import { getSessionRefs } from './sessionRefs.js';
+import { getSentSignalsQuery, getSessionRefs } from './sessionRefs.js';
 
 /**
  * Admits the caller. The member document that this writes is what firestore.rules checks.
@@ -43,7 +43,7 @@ export async function joinSession(context, caller, { sessionId, joinId }) {
     // Merging keeps `lastMessageAt`, so rejoining does not reset the chat rate limit.
     transaction.set(memberRef, member, { merge: true });
     transaction.set(refs.heartbeats.doc(caller.id), { seenAt: joinedAt });
-    if (isHost) transaction.update(refs.session, { isHostAway: false, hiddenWordDigests });
+    if (isHost) transaction.update(refs.session, { hiddenWordDigests });
   });
   await scheduleRecount(context, sessionId);
 
@@ -68,10 +68,11 @@ export async function ejectMember(context, { sessionId, userId, status, joinId }
     const memberRef = refs.members.doc(userId);
     const member = toRecord(await transaction.get(memberRef));
     if (!isPresent(member) || (joinId && member.joinId !== joinId)) return false;
+    const sentSignals = await transaction.get(getSentSignalsQuery(refs, userId));
+    for (const { ref } of sentSignals.docs) transaction.delete(ref);
     transaction.update(memberRef, getDepartureFields(member, status));
     // The host's heartbeat stays, because HOST_TIMEOUT_MS is measured from it.
-    if (member.role === 'host') transaction.update(refs.session, { isHostAway: true });
-    else transaction.delete(refs.heartbeats.doc(userId));
+    if (member.role !== 'host') transaction.delete(refs.heartbeats.doc(userId));
     return true;
   });
   await pruneRelayResources(context, sessionId, userId);

@@ -12,7 +12,7 @@ const REMINDER_PAGE_SIZE = 200;
 const NOTICE_TITLES = {
   upcoming: (hostName) => `${hostName} goes live soon`,
   started: (hostName) => `${hostName} is live now`,
-  cancelled: (hostName) => `${hostName}'s room was cancelled`,
+  cancelled: (hostName) => `${hostName}’s room was cancelled`,
 };
 
 export async function setSessionReminder(context, caller, { sessionId, isEnabled }) {
@@ -36,8 +36,8 @@ export async function processScheduledSessions(context) {
       .where('scheduledAt', '<=', new Date(now + REMINDER_LEAD_MS)),
   );
   for (const session of sessions) {
-    if (now >= session.scheduledAt + LAPSE_DELAY_MS)
-      await endSession(context, session.id, 'lapsed');
+    const hasLapsed = now >= session.scheduledAt + LAPSE_DELAY_MS;
+    if (hasLapsed) await endSession(context, session.id, 'lapsed');
     else if (!session.isReminderSent) await announceUpcomingSession(context, session);
   }
 }

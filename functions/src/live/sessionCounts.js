@@ -1,19 +1,14 @@
 import { AggregateField } from 'firebase-admin/firestore';
-import { SECOND_MS } from '../../common/time.js';
+import { enqueueBatchedTask } from '../core/batchedTask.js';
 import { countRecords } from '../core/countRecords.js';
 import { getRecord } from '../core/records.js';
 import { getSessionRefs } from './sessionRefs.js';
 
-const RECOUNT_DELAY_SECONDS = 2;
+const RECOUNT_WINDOW_SECONDS = 2;
 
-/** Joins and loves never write the session document: one task per interval recounts them. */
-export function scheduleRecount({ tasks, clock }, sessionId) {
-  const intervalIndex = Math.floor(clock.now() / (RECOUNT_DELAY_SECONDS * SECOND_MS));
-  return tasks.enqueue(
-    'recountSession',
-    { sessionId },
-    { delaySeconds: RECOUNT_DELAY_SECONDS, deduplicationKey: `${sessionId}:${intervalIndex}` },
-  );
+/** Joins and loves never write the session document: one task per window recounts them. */
+export function scheduleRecount(context, sessionId) {
+  return enqueueBatchedTask(context, 'recountSession', { sessionId }, RECOUNT_WINDOW_SECONDS);
 }
 
 export async function recountSession({ db }, { sessionId }) {

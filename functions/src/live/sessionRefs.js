@@ -18,6 +18,10 @@ export function getSessionRefs(db, sessionId) {
   };
 }
 
+export function getSentSignalsQuery({ signals }, userId) {
+  return signals.where('senderId', '==', userId);
+}
+
 /** @param {('scheduled' | 'live' | 'ended')[]} states */
 export function getHostedSessionsQuery(db, hostId, states) {
   return db.collection('sessions').where('hostId', '==', hostId).where('state', 'in', states);

@@ -23,7 +23,6 @@ export async function createSession(context, caller, { requestId, scheduledAt, .
       viewerCount: 0,
       loveCount: 0,
       isChatMuted: false,
-      isHostAway: false,
       hiddenWordDigests: [],
       isReminderSent: false,
       scheduledAt: scheduledAt ? new Date(scheduledAt) : null,

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { openMediaSession } from '../../services/liveTransport/mediaSession';
 import { listenToSignals } from '../../services/roomService';
 import { useUserId } from '../useAccount';
+import { useMembersReload } from './useMembersReload';
 import { useRoomQuery } from './useRoom';
 
 const NO_SIGNALS = [];
@@ -23,6 +24,7 @@ export function useMediaSession({ room, admission, localStream }) {
     isDirect,
   );
   const signals = isDirect ? signalsQuery.data : NO_SIGNALS;
+  useMembersReload(room, { remoteMediaByUserId, signals });
 
   useEffect(() => {
     const mediaSession = openMediaSession({

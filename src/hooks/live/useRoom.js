@@ -3,21 +3,32 @@ import { listenToMembers, listenToSession, MEMBER_WINDOW_SIZE } from '../../serv
 import { useAccount, useUserId } from '../useAccount';
 import { useLiveQuery } from '../useLiveQuery';
 
-/** Listens to one part of a session. `joinId` in the key keeps an earlier visit's data out. */
-export function useRoomQuery({ sessionId, joinId }, name, listenToPart, isEnabled = true) {
+/**
+ * Listens to one part of a session. `joinId` in the key keeps an earlier visit's data out. The rules
+ * deny a member who has timed out, so the listener stops then and restarts as soon as they rejoin.
+ */
+export function useRoomQuery(
+  { sessionId, joinId, isPresent },
+  name,
+  listenToPart,
+  isEnabled = true,
+) {
   return useLiveQuery({
     queryKey: ['room', joinId, name],
     subscribe: (observer) => listenToPart(sessionId, observer),
-    isEnabled,
+    isEnabled: isEnabled && isPresent,
   });
 }
 
-/** Returns a query for the session and its present members, without users hidden by a block. */
-export function useRoom({ sessionId, joinId }) {
+/**
+ * Returns a query for the session and its present members, without users hidden by a block.
+ * @param {{ sessionId: string, joinId: string, isPresent: boolean }} visit
+ */
+export function useRoom(visit) {
   const userId = useUserId();
   const { hiddenUserIds } = useAccount();
-  const sessionQuery = useRoomQuery({ sessionId, joinId }, 'session', listenToSession);
-  const membersQuery = useRoomQuery({ sessionId, joinId }, 'members', listenToMembers);
+  const sessionQuery = useRoomQuery(visit, 'session', listenToSession);
+  const membersQuery = useRoomQuery(visit, 'members', listenToMembers);
   const members = useMemo(
     () => membersQuery.data?.filter(({ id }) => !hiddenUserIds.includes(id)),
     [membersQuery.data, hiddenUserIds],
@@ -30,8 +41,7 @@ export function useRoom({ sessionId, joinId }) {
   const viewers = [...filterByRole('speaker'), ...filterByRole('listener')];
   const isListComplete = membersQuery.data.length < MEMBER_WINDOW_SIZE;
   const room = {
-    sessionId,
-    joinId,
+    ...visit,
     session,
     members,
     viewers,
@@ -39,6 +49,7 @@ export function useRoom({ sessionId, joinId }) {
     listeners: filterByRole('listener'),
     viewerCount: isListComplete ? viewers.length : session.viewerCount,
     isHost: session.hostId === userId,
+    reloadMembers: membersQuery.refetch,
   };
   return { ...membersQuery, data: room };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { canPublish, isPresent } from '../../../functions/common/liveSessions';
+import { canPublish } from '../../../functions/common/liveSessions';
 import { reportError } from '../../adapters/crashReporting';
 import { getAdapters } from '../../adapters/registry';
 import { createPublicationAnnouncer } from '../../stores/publicationAnnouncer';
@@ -23,7 +23,8 @@ export function useRoomMedia({ room, member, admission, initialFacingMode }) {
 
   const localStream = canPublish(member) ? stream : null;
   const media = useMediaSession({ room, admission, localStream });
-  const publicationId = media.publication?.state === 'connected' ? media.publication.id : null;
+  const isPublishing = localStream !== null && media.publication?.state === 'connected';
+  const publicationId = isPublishing ? media.publication.id : null;
   usePublicationAnnouncement(room.sessionId, member, { publicationId, isMuted, isCameraPaused });
   useAudioSession(session.title, stream !== null);
 
@@ -32,19 +33,24 @@ export function useRoomMedia({ room, member, admission, initialFacingMode }) {
     isMuted,
     toggleMute: () => setIsMuted(!isMuted),
     hostStream: room.isHost ? stream : media.remoteMediaByUserId[session.hostId]?.stream,
-    status: getMediaStatus({ room, media, isConnected: isOnline && isPresent(member) }),
+    status: getMediaStatus({ room, media, isConnected: isOnline && room.isPresent }),
     listSpeakingUserIds: media.listSpeakingUserIds,
   };
 }
 
-/** Joining again resets the member document, so a new `joinedAt` repeats the announcement. */
-function usePublicationAnnouncement(sessionId, { joinedAt }, publication) {
+/**
+ * Keeps the member document in agreement with `publication`. Joining again resets that document, and a
+ * late request from the user's other device can overwrite it.
+ */
+function usePublicationAnnouncement(sessionId, member, publication) {
   const { publicationId, isMuted, isCameraPaused } = publication;
+  const isStored = Object.entries(publication).every(([name, value]) => member[name] === value);
   const [announcer] = useState(createPublicationAnnouncer);
   useEffect(() => {
-    if (publicationId) announcer.announce({ sessionId, publicationId, isMuted, isCameraPaused });
+    if (!publicationId || isStored) return undefined;
+    announcer.announce({ sessionId, publicationId, isMuted, isCameraPaused });
     return announcer.cancel;
-  }, [announcer, sessionId, joinedAt, publicationId, isMuted, isCameraPaused]);
+  }, [announcer, sessionId, member.joinedAt, isStored, publicationId, isMuted, isCameraPaused]);
 }
 
 function useAudioSession(title, usesMicrophone) {

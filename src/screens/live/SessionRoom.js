@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
+import { isPresent } from '../../../functions/common/liveSessions';
 import { useRoom } from '../../hooks/live/useRoom';
 import { updateCachedSession } from '../../hooks/live/useSession';
 import { CaptureBlock } from '../post/CaptureBlock';
@@ -7,8 +8,8 @@ import { AudioRoom } from './AudioRoom';
 import { LiveRoom } from './LiveRoom';
 import { SessionPlaceholder } from './SessionPlaceholder';
 
-export function SessionRoom({ card, joinId, ...roomProps }) {
-  const roomQuery = useRoom({ sessionId: card.id, joinId });
+export function SessionRoom({ card, joinId, member, ...roomProps }) {
+  const roomQuery = useRoom({ sessionId: card.id, joinId, isPresent: isPresent(member) });
   const room = roomQuery.data;
   const hasEnded = room?.session.state === 'ended';
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -21,7 +22,7 @@ export function SessionRoom({ card, joinId, ...roomProps }) {
   return (
     <>
       <CaptureBlock post={card} />
-      <Room card={card} room={room} {...roomProps} />
+      <Room card={card} room={room} member={member} {...roomProps} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useRoom } from '../../hooks/live/useRoom';
 import { ViewerList } from './ViewerList';
 
 export function SessionViewersSheet({ route, navigation }) {
-  const roomQuery = useRoom(route.params);
+  const roomQuery = useRoom({ ...route.params, isPresent: true });
   const session = roomQuery.data?.session;
   // The listeners fail when the user is ejected, which the screen beneath explains.
   const isOver = roomQuery.isError || session?.state === 'ended';

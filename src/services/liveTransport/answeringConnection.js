@@ -13,6 +13,7 @@ export function openAnsweringConnection({ iceConfig, stream, offerSdp, sendAnswe
 
   async function answerOffer() {
     await peer.setRemoteDescription({ type: 'offer', sdp: offerSdp });
+    if (isClosed) return;
     addSendOnlyTracks(peer, stream);
     const answerSdp = await applyLocalDescription(peer, await peer.createAnswer(), iceConfig);
     if (!isClosed) await sendAnswer(answerSdp);

@@ -2,39 +2,46 @@ import { randomUUID } from 'expo-crypto';
 import { sendSignal } from '../roomService';
 import { openAnsweringConnection } from './answeringConnection';
 import { createConnectionSet } from './connectionSet';
+import { openLoopbackConnection } from './loopbackConnection';
 
 /** Connects members to each other. Offers and answers travel as Firestore documents. */
-export function createDirectTransport({ sessionId, userId, iceConfig, onPublicationChange }) {
+export function createDirectTransport({ sessionId, userId, type, iceConfig, onPublicationChange }) {
   const pendingOffersByPublisherId = new Map();
   let publication = null;
-
-  function sendOwnSignal(type, recipientId, { connectionId, publicationId }, sdp) {
-    const signal = { type, senderId: userId, recipientId, connectionId, publicationId, sdp };
-    return sendSignal(sessionId, signal);
-  }
 
   const senders = createConnectionSet(({ offer }) =>
     openAnsweringConnection({
       iceConfig,
       stream: publication.stream,
       offerSdp: offer.sdp,
-      sendAnswer: (sdp) => sendOwnSignal('answer', offer.senderId, offer, sdp),
+      sendAnswer: (sdp) =>
+        sendSignal(sessionId, {
+          type: 'answer',
+          senderId: userId,
+          recipientId: offer.senderId,
+          connectionId: offer.connectionId,
+          publicationId: offer.publicationId,
+          sdp,
+        }),
     }),
   );
+
+  const loopbacks = createConnectionSet(({ stream }) => openLoopbackConnection(stream));
 
   function setLocalStream(stream) {
     if (stream === (publication?.stream ?? null)) return;
     publication = stream && { stream, id: randomUUID() };
+    if (type === 'audio') loopbacks.setTargets(stream ? [{ key: stream.id, stream }] : []);
     onPublicationChange(publication && { id: publication.id, state: 'connected' });
   }
 
   /** A member who is no longer present loses their connection here, on the sending side. */
   function answerOffers(signals, members) {
     const offers = signals.filter(
-      ({ type, publicationId, senderId }) =>
-        type === 'offer' &&
-        publicationId === publication?.id &&
-        members.some((member) => member.id === senderId),
+      (signal) =>
+        signal.type === 'offer' &&
+        signal.publicationId === publication?.id &&
+        members.some(({ id }) => id === signal.senderId),
     );
     senders.setTargets(
       offers.map((offer) => ({ key: `${offer.senderId}:${offer.connectionId}`, offer })),
@@ -42,23 +49,27 @@ export function createDirectTransport({ sessionId, userId, iceConfig, onPublicat
   }
 
   function resolveAnswers(signals) {
-    for (const { type, senderId, connectionId, sdp } of signals) {
-      const pendingOffer = pendingOffersByPublisherId.get(senderId);
-      if (type === 'answer' && pendingOffer?.connectionId === connectionId) {
-        pendingOffer.resolve(sdp);
-      }
+    for (const answer of signals.filter((signal) => signal.type === 'answer')) {
+      const pendingOffer = pendingOffersByPublisherId.get(answer.senderId);
+      if (pendingOffer?.connectionId === answer.connectionId) pendingOffer.resolve(answer.sdp);
     }
   }
 
   return {
-    listSenders: senders.listConnections,
-    exchangeOffer({ id: publisherId, publicationId }, offerSdp) {
+    getLocalConnection: () => loopbacks.listConnections()[0],
+    exchangeOffer({ id: recipientId, publicationId }, sdp) {
       const connectionId = randomUUID();
+      const offer = {
+        type: 'offer',
+        senderId: userId,
+        recipientId,
+        connectionId,
+        publicationId,
+        sdp,
+      };
       return new Promise((resolve, reject) => {
-        pendingOffersByPublisherId.set(publisherId, { connectionId, resolve });
-        sendOwnSignal('offer', publisherId, { connectionId, publicationId }, offerSdp).catch(
-          reject,
-        );
+        pendingOffersByPublisherId.set(recipientId, { connectionId, resolve });
+        sendSignal(sessionId, offer).catch(reject);
       });
     },
     update({ localStream, members, signals }) {

@@ -12,8 +12,8 @@ const SPEAKING_AUDIO_LEVEL = 0.02;
  * @param {(publication: ?{ id: string, state: string }) => void} options.onPublicationChange
  * @param {(publisherId: string, media: ?object) => void} options.onRemoteMediaChange
  */
-export function openMediaSession({ type, transportName, onRemoteMediaChange, ...options }) {
-  const { userId, iceConfig } = options;
+export function openMediaSession({ transportName, onRemoteMediaChange, ...options }) {
+  const { userId, type, iceConfig } = options;
   const transport = TRANSPORT_FACTORIES[transportName](options);
   const receivers = createConnectionSet((publisher) =>
     openReceiver({
@@ -40,9 +40,9 @@ export function openMediaSession({ type, transportName, onRemoteMediaChange, ...
   }
 
   async function listSpeakingUserIds() {
-    const [sender] = transport.listSenders();
-    const sources = [...receivers.listConnections()];
-    if (sender) sources.push({ ...sender, publisherId: userId });
+    const localConnection = transport.getLocalConnection();
+    const sources = receivers.listConnections();
+    if (localConnection) sources.push({ ...localConnection, publisherId: userId });
     const levels = await Promise.all(sources.map((source) => source.getAudioLevel()));
     return sources
       .filter((_source, index) => levels[index] >= SPEAKING_AUDIO_LEVEL)

@@ -2,7 +2,7 @@ import { reportError } from '../../adapters/crashReporting';
 import { getRetryDelayMs } from '../../utils/backoff';
 import { applyLocalDescription, createPeerConnection, getAudioLevel } from './peerConnection';
 
-const CONNECT_TIMEOUT_MS = 15_000;
+export const CONNECT_TIMEOUT_MS = 15_000;
 const DISCONNECTED_TIMEOUT_MS = 3000;
 const MAX_RETRY_DELAY_MS = 8000;
 
@@ -17,11 +17,12 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
   let currentPeer = null;
   let restartTimer;
   let failureCount = 0;
+  let hasConnected = false;
 
   function restartAfter(delayMs) {
     clearTimeout(restartTimer);
     restartTimer = setTimeout(() => {
-      onChange('reconnecting');
+      if (hasConnected) onChange('reconnecting');
       connect();
     }, delayMs);
   }
@@ -35,6 +36,7 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
     if (state === 'connected') {
       clearTimeout(restartTimer);
       failureCount = 0;
+      hasConnected = true;
       onChange('connected', remoteStream);
     } else if (state === 'disconnected') {
       onChange('reconnecting');

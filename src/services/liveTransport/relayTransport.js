@@ -32,7 +32,7 @@ export function createRelayTransport({ sessionId, userId, iceConfig, onPublicati
   });
 
   return {
-    listSenders: senders.listConnections,
+    getLocalConnection: () => senders.listConnections()[0],
     exchangeOffer,
     update({ localStream: stream }) {
       senders.setTargets(stream ? [{ key: stream.id, stream }] : []);

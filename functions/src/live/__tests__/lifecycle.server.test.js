@@ -115,36 +115,37 @@ describe('ending', () => {
 });
 
 describe('heartbeats', () => {
-  async function checkAfter(durationMs) {
+  async function checkPresenceAfter(durationMs) {
     clock.advance(durationMs);
     await fixtures.runSchedule('checkLiveSessions');
   }
 
   test('a host silent for 89 s is away, and can return', async () => {
-    const { host, sessionId, getSession } = await createSessionWithViewer();
+    const { host, sessionId, getMember } = await createSessionWithViewer();
 
-    await checkAfter(89 * SECOND_MS);
-    expect(await getSession()).toMatchObject({ state: 'live', isHostAway: true });
+    await checkPresenceAfter(89 * SECOND_MS);
+    expect((await getMember(host)).status).toBe('left');
 
     await fixtures.joinSession(host, sessionId);
-    expect(await getSession()).toMatchObject({ state: 'live', isHostAway: false });
+    expect((await getMember(host)).status).toBe('present');
   });
 
   test('a session ends when its host has been silent for 90 s', async () => {
     const { getSession } = await createSessionWithViewer();
 
-    await checkAfter(90 * SECOND_MS);
+    await checkPresenceAfter(90 * SECOND_MS);
 
     expect(await getSession()).toMatchObject({ state: 'ended', endCause: 'host-timeout' });
   });
 
   test('a silent viewer is no longer counted', async () => {
-    const { host, sessionId, getSession } = await createSessionWithViewer();
+    const { host, sessionId, getSession, getMember } = await createSessionWithViewer();
     clock.advance(20 * SECOND_MS);
     await fixtures.sendHeartbeat(host, sessionId);
 
-    await checkAfter(10 * SECOND_MS);
+    await checkPresenceAfter(10 * SECOND_MS);
 
-    expect(await getSession()).toMatchObject({ viewerCount: 0, isHostAway: false });
+    expect((await getSession()).viewerCount).toBe(0);
+    expect((await getMember(host)).status).toBe('present');
   });
 });

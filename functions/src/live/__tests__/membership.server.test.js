@@ -69,6 +69,15 @@ describe('host controls', () => {
     expect(await listDocuments('messages')).toMatchObject([{ text: 'spam', isHidden: true }]);
   });
 
+  test.each(['block', 'remove'])("%s deletes the viewer's signals", async (action) => {
+    const { viewer, sessionId, moderate, listDocuments } = await createSessionWithViewer();
+    await fixtures.updateDocument(`sessions/${sessionId}/signals/offer`, { senderId: viewer.id });
+
+    await moderate(action);
+
+    expect(await listDocuments('signals')).toEqual([]);
+  });
+
   test('a removed viewer can rejoin, with their chat still muted', async () => {
     const { viewer, sessionId, moderate, getMember } = await createSessionWithViewer();
     await moderate('muteChat');

@@ -1,12 +1,19 @@
-import { callAs, clock, fixtures, getRefusalReason } from '../../../../test/support/backend.js';
+import {
+  backend,
+  callAs,
+  clock,
+  fixtures,
+  getRefusalReason,
+} from '../../../../test/support/backend.js';
 import { HOUR_MS, MINUTE_MS } from '../../../common/time.js';
+import { endSession } from '../endSession.js';
 
 let host, viewer, sessionId;
 
 const listNotifications = (user) => fixtures.listDocuments(`users/${user.id}/notifications`);
 const listNoticeTitles = async (user) => (await listNotifications(user)).map(({ title }) => title);
 
-async function processAfter(durationMs) {
+async function runScheduleAfter(durationMs) {
   clock.advance(durationMs);
   await fixtures.runSchedule('processScheduledSessions');
 }
@@ -25,11 +32,11 @@ test('a scheduled session cannot be joined', async () => {
 });
 
 test('the viewer and the host are reminded once, 10 minutes before the start', async () => {
-  await processAfter(49 * MINUTE_MS);
+  await runScheduleAfter(49 * MINUTE_MS);
   expect(await listNoticeTitles(viewer)).toEqual([]);
 
-  await processAfter(MINUTE_MS);
-  await processAfter(MINUTE_MS);
+  await runScheduleAfter(MINUTE_MS);
+  await runScheduleAfter(MINUTE_MS);
 
   expect(await listNoticeTitles(viewer)).toEqual(['Maya goes live soon']);
   expect(await listNoticeTitles(host)).toEqual(['Your room starts soon']);
@@ -38,7 +45,7 @@ test('the viewer and the host are reminded once, 10 minutes before the start', a
 test('a reminder that was turned off is not sent', async () => {
   await callAs(viewer, 'setSessionReminder', { sessionId, isEnabled: false });
 
-  await processAfter(50 * MINUTE_MS);
+  await runScheduleAfter(50 * MINUTE_MS);
 
   expect(await listNoticeTitles(viewer)).toEqual([]);
 });
@@ -60,12 +67,20 @@ test('a follower with a reminder is notified of the start once', async () => {
 test('a cancellation is announced', async () => {
   await fixtures.call(host, 'endSession', { sessionId });
 
-  expect(await listNoticeTitles(viewer)).toEqual(["Maya's room was cancelled"]);
+  expect(await listNoticeTitles(viewer)).toEqual(['Maya’s room was cancelled']);
 });
 
 test('a session that is not started within an hour lapses', async () => {
-  await processAfter(2 * HOUR_MS);
+  await runScheduleAfter(2 * HOUR_MS);
 
   expect(await callAs(viewer, 'getSession', { sessionId })).toMatchObject({ endCause: 'lapsed' });
   expect(await getRefusalReason(callAs(host, 'startSession', { sessionId }))).toBe('session-ended');
+});
+
+test('a session that starts while it is being lapsed stays live', async () => {
+  await callAs(host, 'startSession', { sessionId });
+
+  await endSession(backend.context, sessionId, 'lapsed');
+
+  expect(await callAs(viewer, 'getSession', { sessionId })).toMatchObject({ state: 'live' });
 });

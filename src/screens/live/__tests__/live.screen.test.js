@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { mediaDevices, permissions } from 'react-native-webrtc';
+import { mediaDevices, permissions, RTCPeerConnection } from 'react-native-webrtc';
 import { DAY_MS } from '../../../../functions/common/time';
 import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
+import * as roomService from '../../../services/roomService';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const getCapturedStream = () => mediaDevices.getUserMedia.mock.results.at(-1).value;
@@ -213,4 +214,19 @@ test('a full room says so', async () => {
   await renderSession(session);
 
   expect(await screen.findByText('This room is full')).toBeOnTheScreen();
+});
+
+test('a viewer connects although their listener missed the publication', async () => {
+  const session = await fixtures.startSession();
+  const hostPath = `sessions/${session.id}/members/${session.hostId}`;
+  const staleHost = await fixtures.getDocument(hostPath);
+  await fixtures.updateDocument(hostPath, { publicationId: 'publication' });
+  jest.spyOn(roomService, 'listenToMembers').mockImplementationOnce((_sessionId, { onData }) => {
+    onData([staleHost]);
+    return () => {};
+  });
+
+  await renderSession(session);
+
+  await waitFor(() => expect(RTCPeerConnection).toHaveBeenCalled());
 });

@@ -18,8 +18,8 @@ export function createSharedClock(offsetFilePath) {
 }
 
 /** Stands still until it is moved. */
-export function createManualClock() {
-  let currentTime = Date.now();
+export function createManualClock(startTime) {
+  let currentTime = startTime;
   return {
     now: () => currentTime,
     advance(durationMs) {
@@ -29,7 +29,7 @@ export function createManualClock() {
       currentTime = timestamp;
     },
     reset() {
-      currentTime = Date.now();
+      currentTime = startTime;
     },
   };
 }

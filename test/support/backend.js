@@ -1,15 +1,19 @@
 // Importing this module gives the test file its own project on the emulators, emptied after each test.
 import { randomUUID } from 'node:crypto';
 import { bindFixtures } from '../../dev/fixtures/bindFixtures.js';
+import { clearProject } from '../../dev/stack/clearProject.js';
 import { createManualClock } from '../../dev/stack/clocks.js';
 import { startDevServices } from '../../dev/stack/devServices.js';
 import { LOOPBACK } from '../../dev/stack/machine.js';
 import '../indexes/serverQueryGuard.js';
 
+// Far from the end of an hour, a day and a month, so that no result depends on when the test runs.
+const START_TIME = Date.UTC(2026, 5, 15, 12);
+
 const projectId = `demo-${randomUUID().slice(0, 8)}`;
 let services;
 
-export const clock = createManualClock();
+export const clock = createManualClock(START_TIME);
 export const backend = {};
 export const fixtures = {};
 
@@ -46,16 +50,7 @@ afterEach(async () => {
   backend.context.tasks.clear();
   backend.inbox.length = 0;
   backend.pushMessages.length = 0;
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-  const projectPath = `emulator/v1/projects/${projectId}`;
-  const request = { method: 'DELETE', headers: { authorization: 'Bearer owner' } };
-  await Promise.all([
-    fetch(
-      `http://${FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
-      request,
-    ),
-    fetch(`http://${FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`, request),
-  ]);
+  await clearProject(projectId);
 });
 
 afterAll(() => services.stop());

@@ -1,5 +1,5 @@
-import { Firestore, Query } from 'firebase-admin/firestore';
-import { callAs } from './backend.js';
+import { backend, callAs } from './backend.js';
+import { countBilledReads } from './billedReads.js';
 
 export const getIds = (items) => items.map((item) => item.id);
 
@@ -15,21 +15,6 @@ export async function listAllIds(viewer, name, input) {
   return [...getIds(items), ...(await listAllIds(viewer, name, { ...input, cursor: nextCursor }))];
 }
 
-/**
- * Returns the document reads that Firestore bills for `request`. An empty query costs one, and
- * `DocumentReference.get` is counted through `getAll`, which it calls.
- */
 export async function countReads(request) {
-  const [queries, batches] = [
-    jest.spyOn(Query.prototype, 'get'),
-    jest.spyOn(Firestore.prototype, 'getAll'),
-  ];
-  await request();
-  const getResults = (spy) => Promise.all(spy.mock.results.map(({ value }) => value));
-  const readCounts = [
-    ...(await getResults(queries)).map((snapshot) => Math.max(1, snapshot.size)),
-    ...(await getResults(batches)).map((snapshots) => snapshots.length),
-  ];
-  for (const spy of [queries, batches]) spy.mockRestore();
-  return readCounts.reduce((total, count) => total + count, 0);
+  return (await countBilledReads(backend.db, request)).readCount;
 }

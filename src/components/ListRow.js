@@ -23,7 +23,7 @@ export function ListRow({
     <Container style={styles.row} {...(onPress && { onPress })} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <AppText weight="bold" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={2}>
+        <AppText weight="bold" color={tone === 'danger' ? 'danger' : 'text'} align="left">
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -1,11 +1,10 @@
 import path from 'node:path';
 import { rootDirectory } from '../../dev/stack/machine.js';
+import { findSmallTouchTargets, findUnlabelledControls } from './accessibility.js';
 import { expect, getCallableUrl, navigate } from './app.js';
 import { DEVICES, emulateDevice } from './devices.js';
 
-const CONTROL_ROLES = ['button', 'tab', 'switch', 'checkbox', 'radio', 'slider', 'textbox'];
-
-/** Writes `screenshots/<name>-<device>.png` for each of `DEVICES`, and checks the controls' labels. */
+/** Writes `screenshots/<name>-<device>.png` for each of `DEVICES`, and checks the controls. */
 export async function takeScreenshots(page, name) {
   for (const [deviceName, device] of Object.entries(DEVICES)) {
     await emulateDevice(page, device);
@@ -14,6 +13,7 @@ export async function takeScreenshots(page, name) {
     await page.screenshot({ path: filePath, animations: 'disabled' });
   }
   expect.soft(await findUnlabelledControls(page), `unlabelled controls in ${name}`).toEqual([]);
+  expect.soft(await findSmallTouchTargets(page), `small touch targets in ${name}`).toEqual([]);
 }
 
 /** Opens a screen whose data comes from `callable`, and captures its loading, error and offline states. */
@@ -38,12 +38,6 @@ export async function takeStateScreenshots(page, name, { route, params, callable
 
   await page.unroute(getCallableUrl(callable));
   await page.context().setOffline(false);
-}
-
-function findUnlabelledControls(page) {
-  return CONTROL_ROLES.map((role) => page.getByRole(role, { name: /^$/ }))
-    .reduce((union, locator) => union.or(locator))
-    .evaluateAll((elements) => elements.map((element) => element.outerHTML.slice(0, 300)));
 }
 
 function createDeferred() {

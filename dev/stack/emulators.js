@@ -51,21 +51,22 @@ export function startEmulators({ bindAddress, hasFunctions, environment }) {
   child.stdout.pipe(log);
   child.stderr.pipe(log);
 
-  async function stop() {
+  async function stopEmulators() {
     child.kill('SIGINT');
     await exited;
     rmSync(configPath, { force: true });
   }
 
-  return { stop, ready: waitUntilReady(child, exited) };
+  return { stop: stopEmulators, ready: waitUntilReady(child, exited) };
 }
 
 function waitUntilReady(child, exited) {
   return new Promise((resolve, reject) => {
-    const fail = () => reject(new Error(`The emulators failed to start: see ${emulatorLogPath}.`));
-    exited.then(fail);
+    const rejectStart = () =>
+      reject(new Error(`The emulators failed to start: see ${emulatorLogPath}.`));
+    exited.then(rejectStart);
     child.stdout.on('data', (chunk) => {
-      if (chunk.includes(LOAD_FAILURE_MESSAGE)) fail();
+      if (chunk.includes(LOAD_FAILURE_MESSAGE)) rejectStart();
       if (chunk.includes(READY_MESSAGE)) resolve();
     });
   });

@@ -8,20 +8,20 @@ export function addCleanupStep(step) {
 
 /** Runs `main`, then the cleanup steps, and exits with the code that `main` returns. */
 export async function runMain(main) {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exit(130));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitProcess(130));
   process.on('uncaughtException', (error) => {
     console.error(error);
-    exit(1);
+    exitProcess(1);
   });
   try {
-    await exit(await main());
+    await exitProcess(await main());
   } catch (error) {
     console.error(error.message);
-    await exit(1);
+    await exitProcess(1);
   }
 }
 
-function exit(exitCode) {
+function exitProcess(exitCode) {
   cleanup ??= (async () => {
     for (const step of cleanupSteps) await step();
     process.exit(exitCode);

@@ -26,9 +26,9 @@ export function formatDuration(totalSeconds) {
   const wholeSeconds = Math.floor(totalSeconds);
   const hours = Math.floor(wholeSeconds / 3600);
   const minutes = Math.floor(wholeSeconds / 60) % 60;
-  const pad = (value) => String(value).padStart(2, '0');
-  const leadingPart = hours > 0 ? `${hours}:${pad(minutes)}` : minutes;
-  return `${leadingPart}:${pad(wholeSeconds % 60)}`;
+  const padNumber = (value) => String(value).padStart(2, '0');
+  const leadingPart = hours > 0 ? `${hours}:${padNumber(minutes)}` : minutes;
+  return `${leadingPart}:${padNumber(wholeSeconds % 60)}`;
 }
 
 export function formatDate(timestamp) {

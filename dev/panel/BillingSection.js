@@ -24,6 +24,7 @@ const ACTION_LABELS = {
   cancel: 'Turn off renewal',
   resume: 'Turn on renewal',
   expire: 'Expire',
+  refundHalf: 'Refund half',
   refund: 'Refund',
   endOutage: 'End outage',
 };

@@ -24,10 +24,10 @@ export function createFakeStore({ clock }) {
 
   /** Like a real store, lists unfinished orders and subscriptions that still hold their product. */
   function listTransactions(storeAccountId) {
-    const isHeld = ({ subscription }) =>
+    const holdsProduct = ({ subscription }) =>
       subscription && (subscription.state !== 'expired' || subscription.isRecoverable);
     return listOrders((order) => order.storeAccountId === storeAccountId)
-      .filter((order) => !order.isFinished || isHeld(order))
+      .filter((order) => !order.isFinished || holdsProduct(order))
       .map(toTransaction);
   }
 

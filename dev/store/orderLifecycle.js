@@ -7,7 +7,7 @@ const GRACE_PERIOD_MS = 16 * DAY_MS;
 export function createCharge(order, periodStart) {
   const { storeTxnId, intentId, productId, charges } = order;
   const id = `${storeTxnId}.${charges.length}`;
-  charges.push({ id, intentId, productId, quantity: 1, isRefunded: false });
+  charges.push({ id, intentId, productId, quantity: 1, refundedFraction: 0 });
   if (order.kind === 'subscription')
     setState(order, 'active', { periodEnd: periodStart + PERIOD_MS });
 }
@@ -33,8 +33,11 @@ export const ORDER_ACTIONS = {
   resume: (order) => setState(order, 'active'),
   expire: (order, now) => setState(order, 'expired', { periodEnd: now }),
   refund(order, now) {
-    order.charges.at(-1).isRefunded = true;
+    order.charges.at(-1).refundedFraction = 1;
     if (order.subscription) ORDER_ACTIONS.expire(order, now);
+  },
+  refundHalf(order) {
+    order.charges.at(-1).refundedFraction = 0.5;
   },
   endOutage(order) {
     order.isUnreachable = false;
@@ -45,13 +48,15 @@ export const ORDER_ACTIONS = {
 export function listAvailableActions({ isUnreachable, charges, subscription }) {
   if (isUnreachable) return ['endOutage'];
   if (charges.length === 0) return ['approve'];
-  if (charges.at(-1).isRefunded) return [];
-  if (!subscription) return ['refund'];
+  const { refundedFraction } = charges.at(-1);
+  if (refundedFraction === 1) return [];
+  const refundActions = refundedFraction === 0 ? ['refundHalf', 'refund'] : ['refund'];
+  if (!subscription) return refundActions;
   const actionsByState = {
-    active: ['renew', 'failRenewal', 'cancel', 'refund'],
-    cancelled: ['resume', 'expire', 'refund'],
-    grace: ['renew', 'hold', 'refund'],
-    expired: subscription.isRecoverable ? ['renew', 'expire'] : ['refund'],
+    active: ['renew', 'failRenewal', 'cancel', ...refundActions],
+    cancelled: ['resume', 'expire', ...refundActions],
+    grace: ['renew', 'hold', ...refundActions],
+    expired: subscription.isRecoverable ? ['renew', 'expire'] : refundActions,
   };
   return actionsByState[subscription.state];
 }

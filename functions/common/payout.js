@@ -10,17 +10,18 @@ const BANK_CODE_PATTERN = /^[A-Z\d]{5,11}$/;
 
 /** Returns a destination as typed, without the spacing and letter case that carry no meaning. */
 export function normalizeDestination({ method, holderName, account, bankCode }) {
-  const compact = (text) => text.normalize('NFKC').replace(/[\s\p{Cf}.\u2010-\u2015-]/gu, '');
+  const removeSeparators = (text) =>
+    text.normalize('NFKC').replace(/[\s\p{Cf}.\u2010-\u2015-]/gu, '');
   const isBank = method === 'bank';
   return {
     method,
     holderName: holderName.trim().replace(/\s+/g, ' '),
     account: isBank
-      ? compact(account)
+      ? removeSeparators(account)
           .toUpperCase()
           .replace(/^IBAN:?/, '')
       : account.normalize('NFKC').trim().toLowerCase(),
-    bankCode: (isBank && compact(bankCode ?? '').toUpperCase()) || null,
+    bankCode: (isBank && removeSeparators(bankCode ?? '').toUpperCase()) || null,
   };
 }
 

@@ -21,6 +21,11 @@ export function parseProductId(productId) {
   return match && { kind: 'subscription', slot: Number(match[1]), priceCents: Number(match[2]) };
 }
 
+/** Returns the name under which the stores list a subscription product. */
+export function getStoreListingName(productId) {
+  return `Subscription ${parseProductId(productId).slot}`;
+}
+
 /** Returns the lowest slot, counted from 1, that none of `ownedProductIds` uses, or null. */
 export function findFreeSlot(ownedProductIds, slotCount) {
   const usedSlots = new Set(ownedProductIds.map((productId) => parseProductId(productId)?.slot));

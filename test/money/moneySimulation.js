@@ -33,7 +33,7 @@ export async function createSimulation() {
 
   // Every notification ever sent stays here, so that any of them can arrive late or twice.
   const notifications = [];
-  const deliver = (reference) => checkWithStore(backend.context, reference);
+  const deliverNotification = (reference) => checkWithStore(backend.context, reference);
   const listOrders = async () =>
     (await Promise.all(viewers.map(({ id }) => fixtures.listStoreOrders(id)))).flat();
 
@@ -54,21 +54,22 @@ export async function createSimulation() {
       const credits = selectItem([100, 500, 2000], packIndex);
       await reportPayment(viewer, 'love_pack', await fixtures.payForLovePack(viewer, credits));
     },
-    async subscribe(viewerIndex, creatorIndex) {
+    async buySubscription(viewerIndex, creatorIndex) {
       const viewer = selectItem(viewers, viewerIndex);
       const { id } = selectItem(creators, creatorIndex);
       await reportPayment(viewer, 'subscription', await fixtures.payForSubscription(viewer, id));
     },
-    love: (viewerIndex, postIndex) =>
+    lovePost: (viewerIndex, postIndex) =>
       callAs(selectItem(viewers, viewerIndex), 'lovePost', {
         postId: selectItem(posts, postIndex).id,
       }),
-    renew: (orderIndex) => changeOrder(orderIndex, (names) => names.includes('renew') && 'renew'),
+    renewOrder: (orderIndex) =>
+      changeOrder(orderIndex, (names) => names.includes('renew') && 'renew'),
     applyAnyAction: (orderIndex, actionIndex) =>
       changeOrder(orderIndex, (names) => selectItem(names, actionIndex)),
     async deliverNotifications(...indexes) {
       if (notifications.length === 0) return;
-      for (const index of indexes) await deliver(selectItem(notifications, index));
+      for (const index of indexes) await deliverNotification(selectItem(notifications, index));
     },
     requestPayout: (creatorIndex) => fixtures.requestPayout(selectItem(creators, creatorIndex)),
     async reviewPayout(creatorIndex, decisionIndex) {
@@ -96,7 +97,8 @@ export async function createSimulation() {
     /** Delivers the notifications newest first, once for each order. */
     async deliverAllNotifications() {
       const references = new Map(notifications.map((item) => [item.storeTxnId, item]));
-      for (const reference of [...references.values()].reverse()) await deliver(reference);
+      for (const reference of [...references.values()].reverse())
+        await deliverNotification(reference);
     },
   };
 }

@@ -5,9 +5,9 @@ import { createSimulation } from './moneySimulation.js';
 
 const STEP_WEIGHTS = {
   buyPack: 2,
-  subscribe: 3,
-  love: 4,
-  renew: 3,
+  buySubscription: 3,
+  lovePost: 4,
+  renewOrder: 3,
   applyAnyAction: 4,
   deliverNotifications: 4,
   requestPayout: 2,
@@ -36,14 +36,14 @@ async function listMatches(collectionPath, field, value) {
 async function expectCreditsToReconcile(viewer, orders) {
   const packs = orders.filter(({ kind, userId }) => kind === 'love_pack' && userId === viewer.id);
   const getCredits = ({ productId }) => parseProductId(productId).credits;
-  const refundedPacks = packs.filter(({ charges }) => charges[0].isRefunded);
+  const getRefundedCredits = (pack) => getCredits(pack) * pack.charges[0].refundedFraction;
   const heldCredits = await fixtures.getCredits(viewer.id);
   const spentCredits = sumBy(
     await listMatches('loves', 'fromUserId', viewer.id),
     (love) => love.count,
   );
 
-  expect(heldCredits + spentCredits + sumBy(refundedPacks, getCredits)).toBe(
+  expect(heldCredits + spentCredits + sumBy(packs, getRefundedCredits)).toBe(
     sumBy(packs, getCredits),
   );
 }
@@ -54,16 +54,17 @@ async function expectBalanceToReconcile(creator, orders) {
     const { kind, priceCents } = parseProductId(productId);
     return kind === 'subscription' && priceCents === creator.subPriceCents;
   });
-  const keptCharges = creatorOrders
-    .flatMap(({ charges }) => charges)
-    .filter((charge) => !charge.isRefunded);
+  const keptPeriodCount = sumBy(
+    creatorOrders.flatMap(({ charges }) => charges),
+    ({ refundedFraction }) => 1 - refundedFraction,
+  );
   const loves = await listMatches('loves', 'toUserId', creator.id);
   const earnedCents = sumBy(await listMatches('earnings', 'creatorId', creator.id), getAmount);
   const payouts = await listMatches('payouts', 'creatorId', creator.id);
   const unrejectedPayouts = payouts.filter(({ state }) => state !== 'rejected');
 
   expect(earnedCents).toBe(
-    keptCharges.length * NET_CENTS_BY_PRICE[creator.subPriceCents] + loves.length,
+    keptPeriodCount * NET_CENTS_BY_PRICE[creator.subPriceCents] + loves.length,
   );
   expect(await fixtures.getBalance(creator.id)).toBe(
     earnedCents - sumBy(unrejectedPayouts, getAmount),
@@ -94,9 +95,21 @@ test('credits and balances reconcile after any sequence of money operations', as
 
   // The seed has to reach the rare paths, or the property holds without having tested them.
   const purchases = await fixtures.listDocuments('purchases');
-  const refundedKinds = purchases.filter(({ refundedAt }) => refundedAt).map(({ kind }) => kind);
+  const refundTypes = purchases
+    .filter(({ refundedCents }) => refundedCents > 0)
+    .map(
+      ({ kind, amountCents, refundedCents }) =>
+        `${refundedCents < amountCents ? 'partial' : 'full'} ${kind}`,
+    );
   const payoutStates = (await fixtures.listDocuments('payouts')).map(({ state }) => state);
-  expect([...refundedKinds, ...payoutStates]).toEqual(
-    expect.arrayContaining(['love_pack', 'subscription', 'paid', 'rejected']),
+  expect([...refundTypes, ...payoutStates]).toEqual(
+    expect.arrayContaining([
+      'full love_pack',
+      'partial love_pack',
+      'full subscription',
+      'partial subscription',
+      'paid',
+      'rejected',
+    ]),
   );
 });

@@ -41,26 +41,31 @@ function addPeriod(intent, fields) {
   });
 }
 
-const verify = ({ productId, transactionId }) =>
+const verifyTransaction = ({ productId, transactionId }) =>
   callAs(viewer, 'verifyPurchase', { store: 'app_store', productId, storeTxnId: transactionId });
 
-async function notify(transaction, token) {
+async function sendNotification(transaction, token) {
   const data = { bundleId: BUNDLE_ID, signedTransactionInfo: await signPayload(transaction) };
   const signedPayload = await signPayload({ notificationType: 'DID_RENEW', data });
   return postNotification('appStoreNotifications', { signedPayload }, token);
 }
 
-function notifyOfRefund(transaction, isRefunded) {
+function sendRefundNotification(transaction, isRefunded) {
   clock.advance(MINUTE_MS);
   transaction.revocationDate = isRefunded ? clock.now() : undefined;
-  return notify(transaction);
+  return sendNotification(transaction);
+}
+
+function revokePartially(transaction, revocationPercentage) {
+  const revocation = { revocationDate: clock.now(), revocationType: 'REFUND_PRORATED' };
+  return Object.assign(transaction, revocation, { revocationPercentage });
 }
 
 describe('a pack', () => {
   const buyPack = async (fields) => addTransaction(await createPackIntent(viewer), fields);
 
   test('is credited once for each unit of its quantity', async () => {
-    await verify(await buyPack({ quantity: 2 }));
+    await verifyTransaction(await buyPack({ quantity: 2 }));
 
     expect(await fixtures.getCredits(viewer.id)).toBe(200);
   });
@@ -71,19 +76,19 @@ describe('a pack', () => {
     ['of another product', { productId: 'loves_2000' }, 'product-mismatch'],
     ['from the sandbox', { environment: 'Sandbox' }, 'sandbox-not-allowed'],
   ])('%s grants nothing', async (_description, fields, expectedReason) => {
-    expect(await getRefusalReason(verify(await buyPack(fields)))).toBe(expectedReason);
+    expect(await getRefusalReason(verifyTransaction(await buyPack(fields)))).toBe(expectedReason);
     expect(await fixtures.getCredits(viewer.id)).toBe(0);
   });
 
   test('that neither environment knows is refused', async () => {
-    const report = verify({ productId: 'loves_100', transactionId: '999' });
+    const report = verifyTransaction({ productId: 'loves_100', transactionId: '999' });
 
     expect(await getRefusalReason(report)).toBe('purchase-not-found');
   });
 
   test.each([401, 429, 500])('reported while the API answers %i is retried', async (status) => {
     outage.status = status;
-    expect(await verify(await buyPack())).toEqual({ status: 'unverified' });
+    expect(await verifyTransaction(await buyPack())).toEqual({ status: 'unverified' });
     outage.status = null;
 
     clock.advance(MINUTE_MS);
@@ -94,34 +99,69 @@ describe('a pack', () => {
 
   test('is not refunded by a notification that the API does not confirm', async () => {
     const transaction = await buyPack();
-    await verify(transaction);
+    await verifyTransaction(transaction);
 
-    await notify({ ...transaction, revocationDate: clock.now() });
+    await sendNotification({ ...transaction, revocationDate: clock.now() });
 
     expect(await fixtures.getCredits(viewer.id)).toBe(100);
   });
 
   test('regains its credits once when its refund is reversed', async () => {
     const transaction = await buyPack();
-    await notifyOfRefund(transaction, true);
+    await sendRefundNotification(transaction, true);
 
-    await notifyOfRefund(transaction, false);
-    await notifyOfRefund(transaction, false);
+    await sendRefundNotification(transaction, false);
+    await sendRefundNotification(transaction, false);
 
     expect(await fixtures.getCredits(viewer.id)).toBe(100);
   });
 
   test('loses its credits when the API reports a revocationDate', async () => {
     const transaction = await buyPack();
-    await verify(transaction);
+    await verifyTransaction(transaction);
     transaction.revocationDate = clock.now();
 
-    expect(await notify(transaction)).toBe(200);
+    expect(await sendNotification(transaction)).toBe(200);
     expect(await fixtures.getCredits(viewer.id)).toBe(0);
   });
 
+  test('loses the revocationPercentage of its credits once', async () => {
+    const transaction = await buyPack({ quantity: 3 });
+    await verifyTransaction(transaction);
+    revokePartially(transaction, 33_333);
+
+    await sendNotification(transaction);
+    await sendNotification(transaction);
+
+    expect(await fixtures.getCredits(viewer.id)).toBe(200);
+  });
+
+  test('regains only the refunded credits when a prorated refund is reversed', async () => {
+    const transaction = await buyPack();
+    await sendNotification(revokePartially(transaction, 40_000));
+
+    await sendRefundNotification(transaction, false);
+
+    expect(await fixtures.getCredits(viewer.id)).toBe(100);
+  });
+
+  test('from the sandbox is credited to a tester before the first release', async () => {
+    appStore.isReleased = false;
+    await fixtures.updateDocument('config/billing', { sandboxUserIds: [viewer.id] });
+
+    await verifyTransaction(await buyPack({ environment: 'Sandbox' }));
+
+    expect(await fixtures.getCredits(viewer.id)).toBe(100);
+  });
+
+  test('stays unverified while only the production API answers 401', async () => {
+    appStore.isReleased = false;
+
+    expect(await verifyTransaction(await buyPack())).toEqual({ status: 'unverified' });
+  });
+
   test('is not looked up for a notification with the wrong token', async () => {
-    expect(await notify(await buyPack(), 'wrong-token')).toBe(401);
+    expect(await sendNotification(await buyPack(), 'wrong-token')).toBe(401);
     expect(await fixtures.getCredits(viewer.id)).toBe(0);
   });
 });
@@ -132,7 +172,7 @@ describe('a subscription', () => {
     creator = await fixtures.createUser({ subPriceCents: 499 });
     intent = await createSubscriptionIntent(viewer, creator);
     firstPeriod = addPeriod(intent);
-    await verify(firstPeriod);
+    await verifyTransaction(firstPeriod);
   });
 
   const getSubscription = ({ id }) => fixtures.getDocument(`subscriptions/${viewer.id}_${id}`);
@@ -147,32 +187,45 @@ describe('a subscription', () => {
   ])('with status %i and renewal info %j becomes %j', async (status, renewalInfo, expected) => {
     Object.assign(appStore, { status, renewalInfo });
 
-    await notify(firstPeriod);
+    await sendNotification(firstPeriod);
 
     expect(await getSubscription(creator)).toMatchObject(expected);
   });
 
   test('earns once per period when a restore changes the transaction id', async () => {
-    await notify(addPeriod(intent));
+    await sendNotification(addPeriod(intent));
 
-    await verify(addPeriod(intent, { webOrderLineItemId: '3000001' }));
+    await verifyTransaction(addPeriod(intent, { webOrderLineItemId: '3000001' }));
 
     expect(await fixtures.listDocuments('earnings')).toHaveLength(2);
   });
 
   test('stays active when an earlier period is refunded', async () => {
-    await notify(addPeriod(intent));
+    await sendNotification(addPeriod(intent));
     firstPeriod.revocationDate = clock.now();
 
-    await notify(firstPeriod);
+    await sendNotification(firstPeriod);
 
     expect(await getSubscription(creator)).toMatchObject({ state: 'active' });
     expect(await fixtures.listDocuments('earnings')).toHaveLength(3);
   });
 
+  test('books the revocationPercentage of each amount of a prorated refund', async () => {
+    await sendNotification(revokePartially(firstPeriod, 40_000));
+
+    expect(await fixtures.listDocuments('earnings')).toContainEqual(
+      expect.objectContaining({
+        grossCents: -200,
+        storeFeeCents: -60,
+        platformFeeCents: -21,
+        amountCents: -119,
+      }),
+    );
+  });
+
   test('books each refund and each reversal of one period', async () => {
     for (const isRefunded of [true, false, true, false])
-      await notifyOfRefund(firstPeriod, isRefunded);
+      await sendRefundNotification(firstPeriod, isRefunded);
 
     expect(await fixtures.getBalance(creator.id)).toBe(296);
     expect(await fixtures.listDocuments('earnings')).toHaveLength(5);
@@ -181,7 +234,7 @@ describe('a subscription', () => {
   test('whose slot and originalTransactionId are reused pays each creator once', async () => {
     const secondCreator = await fixtures.createUser({ subPriceCents: 499 });
 
-    await verify(addPeriod(await createSubscriptionIntent(viewer, secondCreator)));
+    await verifyTransaction(addPeriod(await createSubscriptionIntent(viewer, secondCreator)));
 
     const earnings = await fixtures.listDocuments('earnings');
     expect(earnings.map(({ creatorId }) => creatorId).sort()).toEqual(

@@ -21,7 +21,7 @@ export function signPayload(payload) {
 
 /**
  * Serves the App Store Server API under `/Production` and `/Sandbox` from `state`:
- * `{ transactions: JWSTransactionDecodedPayload[], status, renewalInfo }`.
+ * `{ transactions: JWSTransactionDecodedPayload[], status, renewalInfo, isReleased }`.
  */
 export function createMockAppStore(state, clock) {
   const router = Router();
@@ -36,6 +36,10 @@ export function createMockAppStore(state, clock) {
     if (payload.bid === BUNDLE_ID) next();
     else response.status(401).end();
   });
+
+  router.use('/Production', (_request, response, next) =>
+    state.isReleased ? next() : response.status(401).end(),
+  );
 
   router.get('/:environment/inApps/v1/transactions/:id', async ({ params }, response) => {
     const transaction = state.transactions.find(

@@ -65,7 +65,12 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-  Object.assign(appStore, { transactions: [], status: 1, renewalInfo: { autoRenewStatus: 1 } });
+  Object.assign(appStore, {
+    transactions: [],
+    status: 1,
+    renewalInfo: { autoRenewStatus: 1 },
+    isReleased: true,
+  });
   Object.assign(play, { resourcesByPath: {}, postedPaths: [], isAcknowledgementFailing: false });
   outage.status = null;
 });

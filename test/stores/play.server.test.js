@@ -17,10 +17,10 @@ beforeEach(async () => {
   viewer = await fixtures.createUser();
 });
 
-const verify = (productId) =>
+const verifyProduct = (productId) =>
   callAs(viewer, 'verifyPurchase', { store: 'play', productId, storeTxnId: purchaseToken });
 
-function notify(notification) {
+function sendNotification(notification) {
   const json = JSON.stringify({ version: '1.0', packageName: PACKAGE_NAME, ...notification });
   const message = { data: Buffer.from(json).toString('base64'), messageId: '136969346945' };
   return postNotification('playNotifications', { message });
@@ -28,6 +28,20 @@ function notify(notification) {
 
 function markRefunded(orderId, token = purchaseToken) {
   play.resourcesByPath[`orders/${orderId}`] = { orderId, purchaseToken: token, state: 'REFUNDED' };
+}
+
+/** Stores an order of 10 euros with one refund event for each `[units, state]`. */
+function markPartiallyRefunded(orderId, refunds) {
+  const partialRefundEvents = refunds.map(([units, state = 'PROCESSED_SUCCESSFULLY']) => ({
+    state,
+    refundDetails: { total: { currencyCode: 'EUR', units } },
+  }));
+  play.resourcesByPath[`orders/${orderId}`] = {
+    purchaseToken,
+    state: 'PARTIALLY_REFUNDED',
+    total: { currencyCode: 'EUR', units: '10' },
+    orderHistory: { partialRefundEvents },
+  };
 }
 
 describe('a pack', () => {
@@ -47,7 +61,7 @@ describe('a pack', () => {
   test('is credited and then acknowledged', async () => {
     await buyPack();
 
-    await verify('loves_100');
+    await verifyProduct('loves_100');
 
     expect(await fixtures.getCredits(viewer.id)).toBe(100);
     expect(play.postedPaths).toEqual([acknowledgementPath]);
@@ -56,8 +70,8 @@ describe('a pack', () => {
   test('without an orderId is credited once across a notification and a report', async () => {
     await buyPack({ orderId: undefined });
 
-    await notify({ oneTimeProductNotification: { notificationType: 1, purchaseToken } });
-    await verify('loves_100');
+    await sendNotification({ oneTimeProductNotification: { notificationType: 1, purchaseToken } });
+    await verifyProduct('loves_100');
 
     expect(await fixtures.getCredits(viewer.id)).toBe(100);
   });
@@ -65,7 +79,7 @@ describe('a pack', () => {
   test('whose acknowledgement fails is granted, and acknowledged by a retry', async () => {
     await buyPack();
     play.isAcknowledgementFailing = true;
-    expect(await verify('loves_100')).toEqual({ status: 'granted' });
+    expect(await verifyProduct('loves_100')).toEqual({ status: 'granted' });
     play.isAcknowledgementFailing = false;
 
     clock.advance(MINUTE_MS);
@@ -77,7 +91,7 @@ describe('a pack', () => {
   test('that is PENDING grants nothing', async () => {
     await buyPack({ purchaseStateContext: { purchaseState: 'PENDING' } });
 
-    expect(await verify('loves_100')).toEqual({ status: 'pending' });
+    expect(await verifyProduct('loves_100')).toEqual({ status: 'pending' });
     expect(await fixtures.getCredits(viewer.id)).toBe(0);
   });
 
@@ -91,20 +105,20 @@ describe('a pack', () => {
   ])('that was %s is neither granted nor acknowledged', async (_description, fields, reason) => {
     await buyPack(fields);
 
-    expect(await getRefusalReason(verify('loves_100'))).toBe(reason);
+    expect(await getRefusalReason(verifyProduct('loves_100'))).toBe(reason);
     expect(play.postedPaths).toEqual([]);
   });
 
   test('with an unknown token is refused', async () => {
-    expect(await getRefusalReason(verify('loves_100'))).toBe('purchase-not-found');
+    expect(await getRefusalReason(verifyProduct('loves_100'))).toBe('purchase-not-found');
   });
 
   test('voided during an outage loses its credits after it', async () => {
     await buyPack();
-    await verify('loves_100');
+    await verifyProduct('loves_100');
     markRefunded(ORDER_ID);
     outage.status = 503;
-    await notify({ voidedPurchaseNotification: { purchaseToken, productType: 2 } });
+    await sendNotification({ voidedPurchaseNotification: { purchaseToken, productType: 2 } });
     outage.status = null;
 
     clock.advance(MINUTE_MS);
@@ -113,10 +127,32 @@ describe('a pack', () => {
     expect(await fixtures.getCredits(viewer.id)).toBe(0);
   });
 
+  test('loses the credits of the units that are no longer refundable', async () => {
+    const productOfferDetails = { quantity: 3, refundableQuantity: 2 };
+    await buyPack({ productLineItem: [{ productId: 'loves_100', productOfferDetails }] });
+
+    await sendNotification({
+      voidedPurchaseNotification: { purchaseToken, productType: 2, refundType: 2 },
+    });
+
+    expect(await fixtures.getCredits(viewer.id)).toBe(200);
+  });
+
+  test('loses the share of its credits that processed partial refunds sum to', async () => {
+    await buyPack();
+    await verifyProduct('loves_100');
+    markPartiallyRefunded(ORDER_ID, [['1'], ['2'], ['4', 'PENDING']]);
+    clock.advance(2 * DAY_MS);
+
+    await fixtures.runSchedule('reconcileRefunds');
+
+    expect(await fixtures.getCredits(viewer.id)).toBe(70);
+  });
+
   test('is not looked up for a notification about another package', async () => {
     await buyPack();
 
-    await notify({
+    await sendNotification({
       packageName: 'com.example.other',
       oneTimeProductNotification: { purchaseToken },
     });
@@ -138,12 +174,13 @@ describe('a subscription', () => {
       acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
     };
     play.resourcesByPath[`purchases/subscriptionsv2/tokens/${purchaseToken}`] = resource;
-    await verify(productId);
+    await verifyProduct(productId);
   });
 
-  const notifyOfChange = () => notify({ subscriptionNotification: { purchaseToken } });
-  const notifyOfVoid = (orderId) =>
-    notify({ voidedPurchaseNotification: { purchaseToken, orderId, productType: 1 } });
+  const sendChangeNotification = () =>
+    sendNotification({ subscriptionNotification: { purchaseToken } });
+  const sendVoidNotification = (orderId) =>
+    sendNotification({ voidedPurchaseNotification: { purchaseToken, orderId, productType: 1 } });
   const getSubscription = () => fixtures.getDocument(`subscriptions/${viewer.id}_${creator.id}`);
   const getEarnedCents = async () =>
     (await fixtures.listDocuments('earnings')).reduce((sum, item) => sum + item.amountCents, 0);
@@ -163,7 +200,7 @@ describe('a subscription', () => {
   ])('that is %s is stored in the matching state', async (stateName, expected) => {
     resource.subscriptionState = `SUBSCRIPTION_STATE_${stateName}`;
 
-    await notifyOfChange();
+    await sendChangeNotification();
 
     expect(await getSubscription()).toMatchObject(expected);
   });
@@ -171,8 +208,8 @@ describe('a subscription', () => {
   test('earns once per renewal order', async () => {
     resource.lineItems[0].latestSuccessfulOrderId = `${ORDER_ID}..0`;
 
-    await notifyOfChange();
-    await notifyOfChange();
+    await sendChangeNotification();
+    await sendChangeNotification();
 
     expect(await getEarnedCents()).toBe(592);
   });
@@ -180,7 +217,7 @@ describe('a subscription', () => {
   test('ends when its current order is refunded, though Play still calls it active', async () => {
     markRefunded(ORDER_ID);
 
-    await notifyOfVoid(ORDER_ID);
+    await sendVoidNotification(ORDER_ID);
 
     expect(await getSubscription()).toMatchObject({ state: 'expired', isRecoverable: true });
     expect(await getEarnedCents()).toBe(0);
@@ -188,10 +225,10 @@ describe('a subscription', () => {
 
   test('stays active and loses one earning when an earlier order is refunded', async () => {
     resource.lineItems[0].latestSuccessfulOrderId = `${ORDER_ID}..0`;
-    await notifyOfChange();
+    await sendChangeNotification();
     markRefunded(ORDER_ID);
 
-    await notifyOfVoid(ORDER_ID);
+    await sendVoidNotification(ORDER_ID);
 
     expect(await getSubscription()).toMatchObject({ state: 'active' });
     expect(await getEarnedCents()).toBe(296);
@@ -199,7 +236,7 @@ describe('a subscription', () => {
 
   test('loses the earning of an earlier order whose refund was never notified', async () => {
     resource.lineItems[0].latestSuccessfulOrderId = `${ORDER_ID}..0`;
-    await notifyOfChange();
+    await sendChangeNotification();
     markRefunded(ORDER_ID);
     clock.advance(2 * DAY_MS);
 
@@ -208,10 +245,33 @@ describe('a subscription', () => {
     expect(await getEarnedCents()).toBe(296);
   });
 
+  test('stays active and loses part of its earning once after a partial refund', async () => {
+    markPartiallyRefunded(ORDER_ID, [['5']]);
+
+    await sendChangeNotification();
+    await sendChangeNotification();
+
+    expect(await getSubscription()).toMatchObject({ state: 'active' });
+    expect(await getEarnedCents()).toBe(148);
+  });
+
+  test('loses the earning of an order that is refunded after its token has expired', async () => {
+    const subscriptionDetails = { servicePeriodEndTime: resource.lineItems[0].expiryTime };
+    const lineItems = [{ productId: 'subscription_1_499', subscriptionDetails }];
+    play.resourcesByPath = {
+      [`orders/${ORDER_ID}`]: { purchaseToken, state: 'REFUNDED', lineItems },
+    };
+    clock.advance(100 * DAY_MS);
+
+    await fixtures.runSchedule('reconcileRefunds');
+
+    expect(await getEarnedCents()).toBe(0);
+  });
+
   test('ignores a voided order of another purchase', async () => {
     markRefunded('GPA.0000', 'another-token');
 
-    await notifyOfVoid('GPA.0000');
+    await sendVoidNotification('GPA.0000');
 
     expect(await fixtures.listDocuments('purchases')).toHaveLength(1);
   });

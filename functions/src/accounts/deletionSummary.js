@@ -1,6 +1,7 @@
-import { getSubscriptionStatus } from '../../common/subscriptionStatus.js';
-import { getRecord, getRecordsById, queryRecords } from '../core/records.js';
+import { mayRenew } from '../billing/subscriptionWriter.js';
+import { getRecord, queryRecords } from '../core/records.js';
 import { getBalance } from '../earnings/balance.js';
+import { getUserSummaries } from '../profiles/userSummary.js';
 
 /** Returns what the caller gives up by deleting their account, and what the store would still charge. */
 export async function getDeletionSummary(context, caller) {
@@ -9,7 +10,7 @@ export async function getDeletionSummary(context, caller) {
     getBalance(context, caller.id),
     getRecord(db.doc(`loveWallets/${caller.id}`)),
     getRecord(db.doc(`users/${caller.id}`)),
-    listRenewingSubscriptions(context, caller.id),
+    listRenewingSubscriptions(context, caller),
   ]);
   return {
     balanceCents,
@@ -20,21 +21,15 @@ export async function getDeletionSummary(context, caller) {
   };
 }
 
-/** Includes blocked and deleted creators, because the store keeps renewing those subscriptions too. */
-async function listRenewingSubscriptions({ db, clock }, subscriberId) {
-  const query = db.collection('subscriptions').where('subscriberId', '==', subscriberId);
-  const subscriptions = (await queryRecords(query)).filter(
-    (subscription) =>
-      subscription.state !== 'cancelled' &&
-      getSubscriptionStatus(subscription, clock.now()) !== 'ended',
-  );
-  const creators = await getRecordsById(
-    db.collection('users'),
-    subscriptions.map(({ creatorId }) => creatorId),
-  );
-  return subscriptions.map(({ creatorId, priceCents }) => ({
-    creatorId,
-    creatorName: creators.find(({ id }) => id === creatorId).displayName,
+/** `creatorName` is null for a blocked or deleted creator, whose subscription the store still renews. */
+async function listRenewingSubscriptions(context, caller) {
+  const query = context.db.collection('subscriptions').where('subscriberId', '==', caller.id);
+  const subscriptions = (await queryRecords(query)).filter(mayRenew);
+  const creatorIds = subscriptions.map(({ creatorId }) => creatorId);
+  const creators = await getUserSummaries(context, caller, creatorIds);
+  return subscriptions.map(({ creatorId, storeProductId, priceCents }) => ({
+    creatorName: creators.find(({ id }) => id === creatorId)?.displayName ?? null,
+    storeProductId,
     priceCents,
   }));
 }

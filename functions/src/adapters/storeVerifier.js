@@ -9,6 +9,7 @@ import { createPlayVerifier } from './stores/playVerifier.js';
  * @property {'love_pack' | 'subscription'} kind
  * @property {string} storeTxnId An App Store transaction id or a Play purchase token.
  * @property {string} [orderId] A Play order that may have been refunded.
+ * @property {string} [intentId] The intent that `orderId` was recorded with. Never from a request.
  *
  * @typedef {object} StorePurchase One pack, or one subscription with its payments.
  * @property {string} storeTxnId The id that stays the same across renewals and restores.
@@ -16,7 +17,7 @@ import { createPlayVerifier } from './stores/playVerifier.js';
  * @property {boolean} isSandbox
  * @property {number} observedAt When the store was asked; orders two answers about one purchase.
  * @property {{ id: string, intentId: ?string, productId: string, quantity: number,
- *   isRefunded: boolean }[]} charges Oldest first.
+ *   refundedFraction: number }[]} charges Oldest first. `refundedFraction` is from 0 to 1.
  * @property {?{ state: 'active' | 'grace' | 'cancelled' | 'expired', periodEnd: number,
  *   graceEnd: ?number, isRecoverable: boolean }} subscription
  */

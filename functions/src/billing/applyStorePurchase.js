@@ -3,7 +3,7 @@ import { parseProductId } from '../../common/storeProducts.js';
 import { getPublicConfig } from '../core/publicConfig.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { writePackCharge, writeSubscriptionCharge } from './chargeWriter.js';
-import { resolveIsRefunded } from './refundState.js';
+import { isFullyRefunded, resolveRefundedCents } from './refundState.js';
 import { createStoreKey } from './storeKey.js';
 import { getSubscriptionRef, writeSubscription } from './subscriptionWriter.js';
 
@@ -15,7 +15,7 @@ const intentIdSchema = z.uuid();
  * @param {?import('../adapters/storeVerifier.js').StorePurchase} purchase
  */
 export async function applyStorePurchase(context, store, purchase) {
-  let result = reject('purchase-not-found');
+  let result = createRejection('purchase-not-found');
   const charges = purchase?.charges ?? [];
   // A reused slot can continue an earlier purchase's history, for another creator or user.
   for (const intentId of new Set(charges.map((charge) => charge.intentId))) {
@@ -33,46 +33,55 @@ export async function applyStorePurchase(context, store, purchase) {
 
 async function applyIntentCharges(context, intentId, purchase) {
   const { db } = context;
-  if (!intentIdSchema.safeParse(intentId).success) return reject('purchase-not-found');
+  if (!intentIdSchema.safeParse(intentId).success) return createRejection('purchase-not-found');
   const intentRef = db.doc(`purchaseIntents/${intentId}`);
   const [intent, billingConfig, config] = await Promise.all([
     getRecord(intentRef),
     getRecord(db.doc('config/billing')),
     getPublicConfig(context),
   ]);
-  if (!intent) return reject('purchase-not-found');
+  if (!intent) return createRejection('purchase-not-found');
   if (purchase.charges.some(({ productId }) => productId !== intent.productId)) {
-    return reject('product-mismatch');
+    return createRejection('product-mismatch');
   }
   const isTester = billingConfig?.sandboxUserIds?.includes(intent.userId) ?? false;
-  if (purchase.isSandbox && !isTester) return reject('sandbox-not-allowed');
+  if (purchase.isSandbox && !isTester) return createRejection('sandbox-not-allowed');
 
   const sale = { intent, product: parseProductId(intent.productId), isSandbox: isTester, config };
   const applyCharges = intent.creatorId ? applySubscriptionCharges : applyPackCharges;
   const isGranted = await db.runTransaction(async (transaction) => {
-    const charges = await readCharges(db, transaction, purchase);
-    const hasValue = await applyCharges(context, transaction, sale, { ...purchase, charges });
+    const charges = await readCharges(db, transaction, purchase, sale.product);
+    const isActive = await applyCharges(context, transaction, sale, { ...purchase, charges });
     if (intent.expiresAt) transaction.update(intentRef, { expiresAt: null });
-    return hasValue;
+    return isActive;
   });
   return { status: isGranted ? 'granted' : 'ended', userId: intent.userId };
 }
 
-/** Adds to each charge its `purchases` document: `ref`, and `record` when it is already stored. */
-async function readCharges(db, transaction, { store, storeTxnId, observedAt, charges }) {
+/**
+ * Adds to each charge its `amountCents` and `refundedCents` at the US price, and its `purchases`
+ * document: `ref`, and `record` when it is already stored.
+ */
+async function readCharges(
+  db,
+  transaction,
+  { store, storeTxnId, observedAt, charges },
+  { priceCents },
+) {
   const refs = charges.map(({ id }) => db.doc(`purchases/${createStoreKey(store, id)}`));
   const snapshots = await transaction.getAll(...refs);
   return charges.map((charge, index) => {
     const record = toRecord(snapshots[index]);
-    const storeCharge = { ...charge, store, storeTxnId, observedAt, ref: refs[index], record };
-    return { ...storeCharge, isRefunded: resolveIsRefunded(storeCharge) };
+    const amountCents = record?.amountCents ?? priceCents * charge.quantity;
+    const storeCharge = { ...charge, store, storeTxnId, observedAt, amountCents, record };
+    return { ...storeCharge, ref: refs[index], refundedCents: resolveRefundedCents(storeCharge) };
   });
 }
 
 async function applyPackCharges(context, transaction, sale, { charges: [charge] }) {
   const account = await transaction.get(context.db.doc(`privateUserData/${sale.intent.userId}`));
   writePackCharge(context, transaction, { ...sale, hasWallet: !account.get('deletedAt') }, charge);
-  return !charge.isRefunded;
+  return !isFullyRefunded(charge);
 }
 
 async function applySubscriptionCharges(context, transaction, sale, purchase) {
@@ -97,6 +106,6 @@ async function applySubscriptionCharges(context, transaction, sale, purchase) {
   return writeSubscription(context, transaction, subscriptionSale, { purchase, previous });
 }
 
-function reject(reason) {
+function createRejection(reason) {
   return { status: 'rejected', reason };
 }

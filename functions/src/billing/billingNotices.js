@@ -1,4 +1,4 @@
-import { parseProductId } from '../../common/storeProducts.js';
+import { getStoreListingName } from '../../common/storeProducts.js';
 
 const SUBSCRIPTIONS_TARGET = { route: 'Subscriptions', params: {} };
 
@@ -6,20 +6,15 @@ export function addBillingNotice({ events }, writer, recipientId, notice) {
   events.add(writer, 'noticeRequested', { recipientId, type: 'billing', ...notice });
 }
 
-export function describePackRefund(credits) {
-  return {
-    title: 'Your love pack was refunded',
-    body: `${credits.toLocaleString('en-US')} loves were taken out of your wallet.`,
-    target: { route: 'Wallet', params: {} },
-  };
-}
-
-export function describePackRefundReversal(credits) {
-  return {
-    title: 'The store cancelled your refund',
-    body: `${credits.toLocaleString('en-US')} loves are back in your wallet.`,
-    target: { route: 'Wallet', params: {} },
-  };
+/** @param {number} creditDelta Positive when the store has reversed a refund. */
+export function describePackRefund(creditDelta) {
+  const count = Math.abs(creditDelta);
+  const loves = `${count.toLocaleString('en-US')} ${count === 1 ? 'love' : 'loves'}`;
+  const text =
+    creditDelta < 0
+      ? { title: 'You got a refund for a love pack', body: `We took ${loves} out of your wallet.` }
+      : { title: 'The store cancelled your refund', body: `We put ${loves} back in your wallet.` };
+  return { ...text, target: { route: 'Wallet', params: {} } };
 }
 
 export function describeFailedRenewal({ state }) {
@@ -35,19 +30,19 @@ export function describeFailedRenewal({ state }) {
 export function describeRevocation({ storeProductId }) {
   return {
     title: 'A subscription is no longer available',
-    body: `Your access has ended. ${describeCancellation(parseProductId(storeProductId))}`,
+    body: `Your access has ended. ${describeCancellation(storeProductId)}`,
     target: SUBSCRIPTIONS_TARGET,
   };
 }
 
-export function describeRevokedRenewal(product) {
+export function describeRevokedRenewal(productId) {
   return {
     title: 'You’re still paying for a subscription you can’t use',
-    body: `${describeCancellation(product)} You can ask the store for a refund.`,
+    body: `${describeCancellation(productId)} You can ask the store for a refund.`,
     target: SUBSCRIPTIONS_TARGET,
   };
 }
 
-function describeCancellation({ slot }) {
-  return `To stop being charged, cancel “Subscription ${slot}” in your store’s subscription settings.`;
+function describeCancellation(productId) {
+  return `To stop being charged, cancel “${getStoreListingName(productId)}” in your store’s subscription settings.`;
 }

@@ -1,21 +1,15 @@
-// Each function records a charge once, and each refund or reversal of a refund once. A charge that is
+// Each function records a charge once, and each change of its refunded amount once. A charge that is
 // first seen after its refund gets both entries, so the order of notifications is irrelevant.
 import { FieldValue } from 'firebase-admin/firestore';
 import { splitSubscriptionPrice } from '../../common/revenueShare.js';
 import { addEarning } from '../earnings/ledger.js';
-import {
-  addBillingNotice,
-  describePackRefund,
-  describePackRefundReversal,
-  describeRevokedRenewal,
-} from './billingNotices.js';
+import { addBillingNotice, describePackRefund, describeRevokedRenewal } from './billingNotices.js';
+import { getRefundDelta } from './refundState.js';
 import { getNextRefundCheckTime } from './storeCheckTiming.js';
-
-const EARNING_AMOUNT_FIELDS = ['grossCents', 'storeFeeCents', 'platformFeeCents', 'amountCents'];
 
 export function writePackCharge(context, transaction, sale, charge) {
   const { intent, product, isSandbox, hasWallet } = sale;
-  const credits = product.credits * charge.quantity;
+  const credits = charge.record?.credits ?? product.credits * charge.quantity;
   const addCredits = (count) =>
     transaction.update(context.db.doc(`loveWallets/${intent.userId}`), {
       credits: FieldValue.increment(count),
@@ -26,23 +20,18 @@ export function writePackCharge(context, transaction, sale, charge) {
     createPurchase(context, transaction, sale, charge, { credits });
     if (hasWallet) addCredits(credits);
   }
-  if (isNewRefund(charge)) {
-    markRefunded(context, transaction, charge);
-    if (!hasWallet) return;
-    addCredits(-credits);
-    addBillingNotice(context, transaction, intent.userId, describePackRefund(credits));
-  }
-  if (isRefundReversal(charge)) {
-    markRefundReversed(transaction, charge);
-    if (!hasWallet) return;
-    addCredits(credits);
-    addBillingNotice(context, transaction, intent.userId, describePackRefundReversal(credits));
-  }
+  if (!hasRefundChanged(charge)) return;
+
+  writeRefundState(context, transaction, charge);
+  const creditDelta = getRefundDelta(credits, charge);
+  if (!hasWallet || creditDelta === 0) return;
+  addCredits(creditDelta);
+  addBillingNotice(context, transaction, intent.userId, describePackRefund(creditDelta));
 }
 
 export function writeSubscriptionCharge(context, transaction, sale, charge) {
-  const { intent, product, isRevoked, subscriberAccount } = sale;
-  // A refund negates the stored amounts, because the rates may have changed since the charge.
+  const { intent, isRevoked, subscriberAccount } = sale;
+  // A refund uses the stored amounts, because the rates may have changed since the charge.
   const earning = charge.record ? charge.record.earning : createEarningAmounts(sale);
   const addChargeEarning = (idPrefix, amounts) =>
     addEarning(context, transaction, {
@@ -59,18 +48,19 @@ export function writeSubscriptionCharge(context, transaction, sale, charge) {
     createPurchase(context, transaction, sale, charge, { earning });
     if (earning) addChargeEarning('subscription', earning);
     if (isRevoked && !subscriberAccount.deletedAt) {
-      addBillingNotice(context, transaction, intent.userId, describeRevokedRenewal(product));
+      addBillingNotice(
+        context,
+        transaction,
+        intent.userId,
+        describeRevokedRenewal(intent.productId),
+      );
     }
   }
-  const reversalCount = charge.record?.reversalCount ?? 0;
-  if (isNewRefund(charge)) {
-    markRefunded(context, transaction, charge);
-    if (earning) addChargeEarning(`refund${reversalCount}`, negateAmounts(earning));
-  }
-  if (isRefundReversal(charge)) {
-    markRefundReversed(transaction, charge);
-    if (earning) addChargeEarning(`reversal${reversalCount}`, earning);
-  }
+  if (!hasRefundChanged(charge)) return;
+
+  writeRefundState(context, transaction, charge);
+  const changeIndex = charge.record?.refundChangeCount ?? 0;
+  if (earning) addChargeEarning(`refund${changeIndex}`, createRefundAmounts(earning, charge));
 }
 
 function createEarningAmounts({ product, config, isRevoked, isSandbox }) {
@@ -78,10 +68,13 @@ function createEarningAmounts({ product, config, isRevoked, isSandbox }) {
   return { ...splitSubscriptionPrice(product.priceCents, config), isPayable: !isSandbox };
 }
 
-function negateAmounts(earning) {
-  // `0 - amount`, because `-amount` would store a zero as the double -0.
-  const negatedEntries = EARNING_AMOUNT_FIELDS.map((field) => [field, 0 - earning[field]]);
-  return { ...earning, ...Object.fromEntries(negatedEntries) };
+/** The platform's fee is the remainder, so that the parts of the entry sum to its gross amount. */
+function createRefundAmounts(earning, charge) {
+  const grossCents = getRefundDelta(earning.grossCents, charge);
+  const storeFeeCents = getRefundDelta(earning.storeFeeCents, charge);
+  const amountCents = getRefundDelta(earning.amountCents, charge);
+  const platformFeeCents = grossCents - storeFeeCents - amountCents;
+  return { ...earning, grossCents, storeFeeCents, platformFeeCents, amountCents };
 }
 
 function createPurchase({ clock }, transaction, { intent, product, isSandbox }, charge, fields) {
@@ -92,7 +85,7 @@ function createPurchase({ clock }, transaction, { intent, product, isSandbox }, 
     store: charge.store,
     storeProductId: intent.productId,
     storeTxnId: charge.id,
-    amountCents: product.priceCents * charge.quantity,
+    amountCents: charge.amountCents,
     creatorId: intent.creatorId,
     credits: null,
     earning: null,
@@ -103,32 +96,26 @@ function createPurchase({ clock }, transaction, { intent, product, isSandbox }, 
       kind: product.kind,
       storeTxnId: charge.storeTxnId,
       orderId: charge.id,
+      intentId: intent.id,
     },
     refundCheckAt: new Date(getNextRefundCheckTime(now, now)),
+    refundedCents: 0,
     refundedAt: null,
+    refundObservedAt: null,
+    refundChangeCount: 0,
     createdAt: new Date(now),
   });
 }
 
-function isNewRefund({ isRefunded, record }) {
-  return isRefunded && !record?.refundedAt;
+function hasRefundChanged({ refundedCents, record }) {
+  return refundedCents !== (record?.refundedCents ?? 0);
 }
 
-function isRefundReversal({ isRefunded, record }) {
-  return !isRefunded && Boolean(record?.refundedAt);
-}
-
-function markRefunded({ clock }, transaction, { ref, observedAt }) {
+function writeRefundState({ clock }, transaction, { ref, refundedCents, observedAt }) {
   transaction.update(ref, {
-    refundedAt: new Date(clock.now()),
+    refundedCents,
+    refundedAt: refundedCents > 0 ? new Date(clock.now()) : null,
     refundObservedAt: new Date(observedAt),
-  });
-}
-
-function markRefundReversed(transaction, { ref, observedAt }) {
-  transaction.update(ref, {
-    refundedAt: null,
-    refundObservedAt: new Date(observedAt),
-    reversalCount: FieldValue.increment(1),
+    refundChangeCount: FieldValue.increment(1),
   });
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../common/time.js';
 import { getRecord, queryRecords } from '../core/records.js';
 
-/** Returns the list price of the packs bought in the caller's calendar month, and their limit. */
+/** Returns the unrefunded US price of the packs of the caller's calendar month, and their limit. */
 export async function getSpending({ db, clock }, caller, { utcOffsetMinutes }) {
   const [preferences, purchases] = await Promise.all([
     getRecord(db.doc(`users/${caller.id}/preferences/spending`)),
@@ -14,8 +14,8 @@ export async function getSpending({ db, clock }, caller, { utcOffsetMinutes }) {
     ),
   ]);
   const spentCents = purchases
-    .filter(({ kind, refundedAt }) => kind === 'love_pack' && !refundedAt)
-    .reduce((total, { amountCents }) => total + amountCents, 0);
+    .filter(({ kind }) => kind === 'love_pack')
+    .reduce((total, { amountCents, refundedCents }) => total + amountCents - refundedCents, 0);
   return { spentCents, monthlyLimitCents: preferences?.monthlyLimitCents ?? null };
 }
 

@@ -2,7 +2,7 @@ import { checkWithStore } from './storeCheckService.js';
 
 /**
  * A notification only names a purchase to check, so nothing in its body is trusted. The `token` in
- * the registered URL keeps strangers from spending the store API's quota.
+ * the registered URL keeps unauthenticated callers from using the store API's quota.
  */
 export function createNotificationWebhook(store) {
   return {

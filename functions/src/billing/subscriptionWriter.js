@@ -1,6 +1,7 @@
 import { getEntitlementEnd } from '../../common/entitlement.js';
 import { incrementFoldedCount } from '../counts/foldedCounts.js';
 import { addBillingNotice, describeFailedRenewal } from './billingNotices.js';
+import { isFullyRefunded } from './refundState.js';
 import { createStoreKey } from './storeKey.js';
 
 const ENDED_FIELDS = { state: 'expired', graceEnd: null, isRecoverable: false };
@@ -67,7 +68,8 @@ function createSubscription({ intent, product, isRevoked }, purchase, previous, 
 
 function getLifecycleFields({ subscription, charges, isSuperseded }, knownPeriodEnd) {
   if (isSuperseded) return { ...ENDED_FIELDS, periodEnd: knownPeriodEnd };
-  if (!charges.at(-1).isRefunded) return subscription;
+  // After a partial refund, the store's state says whether the rest of the period was revoked.
+  if (!isFullyRefunded(charges.at(-1))) return subscription;
   // Play can refund a period without ending the subscription, which then renews as usual.
   return { ...subscription, ...ENDED_FIELDS, isRecoverable: mayRenew(subscription) };
 }

@@ -6,12 +6,13 @@ export async function listPurchases(context, caller, { cursor }) {
   const { records, nextCursor } = await queryPage(query, { cursor });
   const findCreator = await loadUsers(context, caller, records, 'creatorId');
   const items = records.map(
-    ({ id, kind, credits, amountCents, creatorId, refundedAt, createdAt }) => ({
+    ({ id, kind, credits, amountCents, creatorId, refundedCents, refundedAt, createdAt }) => ({
       id,
       kind,
       credits,
       amountCents,
       creator: findCreator(creatorId),
+      refundedCents,
       refundedAt,
       createdAt,
     }),

@@ -1,16 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { getEntitlementEnd } from '../../common/entitlement.js';
+import { getSubscriptionStatus } from '../../common/subscriptionStatus.js';
+import { getSubscriptionRef } from '../billing/subscriptionWriter.js';
 import { drainQuery } from '../core/drainQuery.js';
 import { queryPage } from '../core/pagination.js';
 import { getRecord, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { getUserSummaries } from '../profiles/userSummary.js';
 
-/** Returns the subscriptions between the caller and `userId` whose access a block would end. */
+/** Returns the subscriptions between the caller and `userId` that grant access or can renew. */
 export async function getBlockImpact({ db, clock }, caller, { userId }) {
   const isSubscribed = async (subscriberId, creatorId) => {
-    const subscription = await getRecord(db.doc(`subscriptions/${subscriberId}_${creatorId}`));
-    return clock.now() < getEntitlementEnd(subscription);
+    const subscription = await getRecord(getSubscriptionRef(db, subscriberId, creatorId));
+    return getSubscriptionStatus(subscription, clock.now()) !== 'ended';
   };
   const [isCallerSubscribed, isUserSubscribed] = await Promise.all([
     isSubscribed(caller.id, userId),

@@ -4,7 +4,7 @@ import { addToPostTotals } from './postEarnings.js';
 /**
  * Appends one earning and increments its totals in the caller's commit, without reading anything.
  * `id` derives from the source document, so a repeated request fails the commit instead of paying
- * twice. A refund is a new entry with negated amounts.
+ * twice. A refund is a new entry with negative amounts.
  * @param writer A WriteBatch or a Transaction.
  * @param {{ id: string, creatorId: string, source: 'love' | 'subscription', sourcePath: string,
  *   fromUserId: string, postId?: string, liveSessionId?: string, grossCents: number,

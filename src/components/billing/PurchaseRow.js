@@ -6,27 +6,36 @@ import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 
 export function PurchaseRow({ purchase }) {
-  const { kind, credits, creator, amountCents, createdAt, refundedAt } = purchase;
+  const { kind, credits, creator, amountCents, refundedCents } = purchase;
   const content =
     kind === 'love_pack'
       ? { icon: Coins, tone: 'credit', title: `${formatInteger(credits)} loves` }
       : { icon: Star, tone: 'accent', title: creator?.displayName ?? 'Unavailable account' };
-  const kindLabel = kind === 'love_pack' ? 'Love pack' : 'Subscription';
+  const isFullyRefunded = refundedCents === amountCents;
 
   return (
     <ListRow
       {...content}
-      {...(refundedAt && { icon: Undo2, tone: 'neutral' })}
-      subtitle={`${refundedAt ? 'Refunded' : kindLabel} · ${formatDate(refundedAt ?? createdAt)}`}
+      {...(isFullyRefunded && { icon: Undo2, tone: 'neutral' })}
+      subtitle={describePurchase(purchase)}
       trailing={
         <AppText
           weight="bold"
-          color={refundedAt ? 'textMuted' : 'text'}
-          style={refundedAt && { textDecorationLine: 'line-through' }}
+          color={isFullyRefunded ? 'textMuted' : 'text'}
+          style={isFullyRefunded && { textDecorationLine: 'line-through' }}
         >
           {formatCents(amountCents)}
         </AppText>
       }
     />
   );
+}
+
+function describePurchase({ kind, amountCents, refundedCents, createdAt, refundedAt }) {
+  if (!refundedAt) {
+    return `${kind === 'love_pack' ? 'Love pack' : 'Subscription'} · ${formatDate(createdAt)}`;
+  }
+  const refundText =
+    refundedCents === amountCents ? 'Refunded' : `${formatCents(refundedCents)} refunded`;
+  return `${refundText} · ${formatDate(refundedAt)}`;
 }

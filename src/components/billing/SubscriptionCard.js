@@ -1,5 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { parseProductId } from '../../../functions/common/storeProducts';
+import { getStoreListingName } from '../../../functions/common/storeProducts';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
@@ -23,7 +23,7 @@ export function SubscriptionCard({
     status,
   );
   // The store lists every subscription under its slot, so this tells the user which one to pick.
-  const storeName = `In the store it’s “Subscription ${parseProductId(storeProductId).slot}”.`;
+  const storeName = `In the store it’s “${getStoreListingName(storeProductId)}”.`;
   const isStoreNameShown = status !== 'ended' && status !== 'revoked';
 
   return (

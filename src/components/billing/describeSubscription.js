@@ -1,4 +1,4 @@
-import { parseProductId } from '../../../functions/common/storeProducts';
+import { getStoreListingName } from '../../../functions/common/storeProducts';
 import { formatDate } from '../../utils/format';
 
 const MANAGE_LABEL = 'Manage in the store';
@@ -45,7 +45,7 @@ export function describeSubscription(subscription, status) {
       return {
         label: 'No access',
         tone: 'danger',
-        message: `Your access has ended. To avoid further charges, make sure “Subscription ${parseProductId(storeProductId).slot}” is cancelled in the store.`,
+        message: `Your access has ended. To avoid further charges, make sure “${getStoreListingName(storeProductId)}” is cancelled in the store.`,
         actionLabel: MANAGE_LABEL,
         isUrgent: true,
       };

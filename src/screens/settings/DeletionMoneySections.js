@@ -5,6 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
+import { getStoreListingName } from '../../../functions/common/storeProducts';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -12,18 +13,18 @@ import { Section } from '../../components/Section';
 import { useAccount } from '../../hooks/useAccount';
 import { formatCents, formatQuantity } from '../../utils/format';
 
-/** Shows the money that is at stake in a deletion. A suspended account cannot open the linked screens. */
+/** Shows the amounts and subscriptions that a deletion affects. A suspended account cannot open the linked screens. */
 export function DeletionMoneySections({ summary }) {
   const { balanceCents, reservedCents, credits, subscriberCount, subscriptions } = summary;
   const navigation = useNavigation();
   const isSuspended = Boolean(useAccount().suspendedAt);
-  const hasStake = [balanceCents, reservedCents, credits, subscriberCount].some(
+  const hasLosses = [balanceCents, reservedCents, credits, subscriberCount].some(
     (value) => value > 0,
   );
 
   return (
     <>
-      {hasStake && (
+      {hasLosses && (
         <Section title="Before you go">
           {balanceCents > 0 && (
             <ListRow
@@ -76,13 +77,13 @@ export function DeletionMoneySections({ summary }) {
             tone="credit"
             message="Deleting doesn’t cancel these. Cancel them in your app store, or it keeps charging you."
           />
-          {subscriptions.map(({ creatorId, creatorName, priceCents }) => (
+          {subscriptions.map(({ creatorName, storeProductId, priceCents }, index) => (
             <ListRow
-              key={creatorId}
+              key={index}
               icon={Star}
               tone="credit"
-              title={creatorName}
-              subtitle={`${formatCents(priceCents)} a month`}
+              title={creatorName ?? 'Unavailable account'}
+              subtitle={`${formatCents(priceCents)} a month. In the store it’s “${getStoreListingName(storeProductId)}”.`}
               onPress={isSuspended ? undefined : () => navigation.navigate('Subscriptions')}
             />
           ))}

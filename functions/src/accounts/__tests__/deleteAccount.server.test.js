@@ -39,3 +39,14 @@ test('the summary names credits, balance and the subscriptions to cancel', async
     subscriptions: [{ creatorName: 'Maya', priceCents: 499 }],
   });
 });
+
+test('the summary names only the store product of a creator who has blocked the user', async () => {
+  const user = await fixtures.createUser();
+  const creator = await fixtures.createUser({ subPriceCents: 499 });
+  await fixtures.subscribe(user, creator.id);
+  await fixtures.blockUser(creator, user.id);
+
+  expect((await callAs(user, 'getDeletionSummary')).subscriptions).toEqual([
+    { creatorName: null, storeProductId: 'subscription_1_499', priceCents: 499 },
+  ]);
+});

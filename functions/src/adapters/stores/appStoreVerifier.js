@@ -10,6 +10,7 @@ const TRANSACTION_ID_NOT_FOUND = 4040010;
 const SUBSCRIPTION_TYPE = 'Auto-Renewable Subscription';
 const STATUS = { active: 1, billingRetry: 3, gracePeriod: 4 };
 const AUTO_RENEW_OFF = 0;
+const FULL_REVOCATION_PERCENTAGE = 100_000;
 
 export function createAppStoreVerifier(options) {
   const { bundleId, issuerId, keyId, privateKey, productionUrl, sandboxUrl, clock } = options;
@@ -30,14 +31,25 @@ export function createAppStoreVerifier(options) {
     return requestStoreApi({ name: 'App Store Server API', url, headers, isMissing });
   }
 
-  /** An id does not tell its environment, so production is asked first and the sandbox second. */
+  async function getTransaction(baseUrl, transactionId) {
+    const url = `${baseUrl}/inApps/v1/transactions/${encodeURIComponent(transactionId)}`;
+    const response = await requestApi(url, isUnknownTransaction);
+    return response && { baseUrl, transaction: decodeJwt(response.signedTransactionInfo) };
+  }
+
+  /** An id does not identify its environment, so production is asked first and the sandbox second. */
   async function findTransaction(transactionId) {
-    const path = `/inApps/v1/transactions/${encodeURIComponent(transactionId)}`;
-    for (const baseUrl of [productionUrl, sandboxUrl]) {
-      const response = await requestApi(baseUrl + path, isUnknownTransaction);
-      if (response) return { baseUrl, transaction: decodeJwt(response.signedTransactionInfo) };
+    let productionMatch;
+    try {
+      productionMatch = await getTransaction(productionUrl, transactionId);
+    } catch (error) {
+      // Production answers 401 until the app's first release, which includes its App Review.
+      const sandboxMatch =
+        error.status === 401 && (await getTransaction(sandboxUrl, transactionId));
+      if (sandboxMatch) return sandboxMatch;
+      throw error;
     }
-    return {};
+    return productionMatch ?? (await getTransaction(sandboxUrl, transactionId)) ?? {};
   }
 
   async function getSubscription(baseUrl, { originalTransactionId }) {
@@ -113,10 +125,20 @@ function toCharges(transactions) {
       intentId: transaction.appAccountToken?.toLowerCase() ?? null,
       productId: transaction.productId,
       quantity: transaction.quantity,
-      isRefunded: Boolean(transaction.revocationDate || chargesById.get(id)?.isRefunded),
+      refundedFraction: Math.max(
+        getRefundedFraction(transaction),
+        chargesById.get(id)?.refundedFraction ?? 0,
+      ),
     });
   }
   return [...chargesById.values()];
+}
+
+/** `revocationPercentage` is in thousandths of a percent, and covers the whole `quantity`. */
+function getRefundedFraction({ revocationDate, revocationType, revocationPercentage }) {
+  if (!revocationDate) return 0;
+  if (revocationType !== 'REFUND_PRORATED') return 1;
+  return (revocationPercentage ?? FULL_REVOCATION_PERCENTAGE) / FULL_REVOCATION_PERCENTAGE;
 }
 
 function toSubscription(status, { expiresDate }, { autoRenewStatus, gracePeriodExpiresDate }) {

@@ -7,10 +7,10 @@ export function createPlayVerifier(options) {
   const { packageName, clock } = options;
   const client = createPlayClient(options);
 
-  /** A purchase does not show its refunds, so they are read from its order. */
-  async function isOrderRefunded(orderId, purchaseToken) {
-    const order = await client.get(`orders/${encodeURIComponent(orderId)}`);
-    return order?.purchaseToken === purchaseToken && order.state === 'REFUNDED';
+  /** Resolves with null unless the order belongs to `purchaseToken`. */
+  async function getOrder(orderId, purchaseToken) {
+    const order = orderId && (await client.get(`orders/${encodeURIComponent(orderId)}`));
+    return order?.purchaseToken === purchaseToken ? order : null;
   }
 
   async function getPack({ storeTxnId: token }) {
@@ -19,16 +19,22 @@ export function createPlayVerifier(options) {
 
     const { purchaseState } = resource.purchaseStateContext;
     const [{ productId, productOfferDetails }] = resource.productLineItem;
-    const hasRefund = Boolean(resource.orderId) && (await isOrderRefunded(resource.orderId, token));
+    const { quantity = 1, refundableQuantity } = productOfferDetails ?? {};
+    const refundedFraction = Math.max(
+      getRefundedFraction(await getOrder(resource.orderId, token)),
+      // Covers a refund of some of the units. The order covers a refund of all of them.
+      refundableQuantity ? 1 - refundableQuantity / quantity : 0,
+    );
     // CANCELLED also describes a pending payment that was abandoned, which is not a charge.
-    const wasPaid = purchaseState === 'PURCHASED' || resource.purchaseCompletionTime || hasRefund;
+    const wasPaid =
+      purchaseState === 'PURCHASED' || resource.purchaseCompletionTime || refundedFraction > 0;
     // A promo purchase has no order, so the token identifies the charge.
     const charge = {
       id: token,
       intentId: resource.obfuscatedExternalProfileId ?? null,
       productId,
-      quantity: productOfferDetails?.quantity ?? 1,
-      isRefunded: hasRefund || purchaseState === 'CANCELLED',
+      quantity,
+      refundedFraction: purchaseState === 'CANCELLED' ? 1 : refundedFraction,
     };
     return {
       isPending: purchaseState === 'PENDING',
@@ -39,10 +45,11 @@ export function createPlayVerifier(options) {
     };
   }
 
-  async function getSubscription({ storeTxnId: token, orderId: voidedOrderId }) {
+  async function getSubscription(reference) {
+    const { storeTxnId: token, orderId: voidedOrderId } = reference;
     const path = `purchases/subscriptionsv2/tokens/${encodeURIComponent(token)}`;
     const resource = await client.get(path);
-    if (!resource) return null;
+    if (!resource) return reference.intentId ? getExpiredSubscription(reference) : null;
 
     const [{ productId, expiryTime, latestSuccessfulOrderId: latestOrderId }] = resource.lineItems;
     // A subscription restarted in the Play Store carries the identifiers of the expired one.
@@ -54,7 +61,7 @@ export function createPlayVerifier(options) {
       intentId: identifiers?.obfuscatedExternalProfileId ?? null,
       productId,
       quantity: 1,
-      isRefunded: await isOrderRefunded(id, token),
+      refundedFraction: getRefundedFraction(await getOrder(id, token)),
     });
     const orderIds = new Set([voidedOrderId, latestOrderId].filter(Boolean));
     const charges = await Promise.all([...orderIds].map(toCharge));
@@ -63,8 +70,26 @@ export function createPlayVerifier(options) {
       isSandbox: Boolean(resource.testPurchase),
       needsAcknowledgement: resource.acknowledgementState === UNACKNOWLEDGED,
       // `voidedOrderId` comes from a notification, so it counts only once Play confirms the refund.
-      charges: charges.filter(({ id, isRefunded }) => id === latestOrderId || isRefunded),
+      charges: charges.filter(
+        ({ id, refundedFraction }) => id === latestOrderId || refundedFraction > 0,
+      ),
       subscription: toSubscription(resource.subscriptionState, Date.parse(expiryTime)),
+    };
+  }
+
+  /** A token stops resolving 60 days after its subscription expires. Its orders still do. */
+  async function getExpiredSubscription({ storeTxnId: token, orderId, intentId }) {
+    const order = await getOrder(orderId, token);
+    if (!order) return null;
+
+    const [{ productId, subscriptionDetails }] = order.lineItems;
+    const refundedFraction = getRefundedFraction(order);
+    const periodEnd = Date.parse(subscriptionDetails.servicePeriodEndTime);
+    return {
+      isPending: false,
+      isSandbox: false,
+      charges: [{ id: orderId, intentId, productId, quantity: 1, refundedFraction }],
+      subscription: toSubscription('SUBSCRIPTION_STATE_EXPIRED', periodEnd),
     };
   }
 
@@ -91,6 +116,20 @@ export function createPlayVerifier(options) {
       return notification.packageName === packageName ? toReference(notification) : null;
     },
   };
+}
+
+/** A purchase does not show the amounts of its refunds, so they are read from its order. */
+function getRefundedFraction(order) {
+  if (order?.state === 'REFUNDED') return 1;
+  const refundedAmount = (order?.orderHistory?.partialRefundEvents ?? [])
+    .filter(({ state }) => state === 'PROCESSED_SUCCESSFULLY')
+    .reduce((sum, { refundDetails }) => sum + toAmount(refundDetails.total), 0);
+  return refundedAmount && Math.min(refundedAmount / toAmount(order.total), 1);
+}
+
+/** Converts Google's `Money`, which omits a zero field and holds `units` as a string. */
+function toAmount({ units = 0, nanos = 0 }) {
+  return Number(units) + nanos / 1e9;
 }
 
 function toReference(notification) {

@@ -1,8 +1,8 @@
 const REQUEST_TIMEOUT_MS = 10_000;
 
 /**
- * Resolves with the JSON body. An error for which `isMissing(status, body)` holds resolves with
- * null; any other rejects, so that an outage or a wrong key is never taken for a forged purchase.
+ * Resolves with the JSON body, or with null for an error that satisfies `isMissing(status, body)`.
+ * Any other error rejects with its `status`, so that an outage is never taken for a forged purchase.
  * @param {string} request.name Stands for the URL in errors, because a URL can hold a purchase token.
  */
 export async function requestStoreApi({ name, url, isMissing, ...init }) {
@@ -12,5 +12,6 @@ export async function requestStoreApi({ name, url, isMissing, ...init }) {
   const body = isJson ? JSON.parse(text) : {};
   if (response.ok) return body;
   if (isMissing?.(response.status, body)) return null;
-  throw new Error(`${name} answered with status ${response.status}`);
+  const { status } = response;
+  throw Object.assign(new Error(`${name} answered with status ${status}`), { status });
 }

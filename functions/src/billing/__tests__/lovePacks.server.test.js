@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { callAs, clock, fixtures, getRefusalReason } from '../../../../test/support/backend.js';
 import { DAY_MS, HOUR_MS } from '../../../common/time.js';
 
-const verify = (user, transaction) => callAs(user, 'verifyPurchase', transaction);
+const verifyPurchase = (user, transaction) => callAs(user, 'verifyPurchase', transaction);
 const allowSandbox = (user) =>
   fixtures.updateDocument('config/billing', { sandboxUserIds: [user.id] });
 
@@ -23,7 +23,7 @@ test('a verified pack adds its credits and is listed with its price', async () =
 test('one pack transaction delivered three times at once is credited once', async () => {
   const transaction = await fixtures.payForLovePack(viewer, 100);
 
-  const results = await Promise.all([1, 2, 3].map(() => verify(viewer, transaction)));
+  const results = await Promise.all([1, 2, 3].map(() => verifyPurchase(viewer, transaction)));
 
   expect(results).toEqual(Array(3).fill({ status: 'granted' }));
   expect(await fixtures.getCredits(viewer.id)).toBe(100);
@@ -32,14 +32,14 @@ test('one pack transaction delivered three times at once is credited once', asyn
 test('a forged transaction id grants nothing', async () => {
   const forged = { store: 'app_store', productId: 'loves_2000', storeTxnId: randomUUID() };
 
-  expect(await getRefusalReason(verify(viewer, forged))).toBe('purchase-not-found');
+  expect(await getRefusalReason(verifyPurchase(viewer, forged))).toBe('purchase-not-found');
   expect(await fixtures.getCredits(viewer.id)).toBe(0);
 });
 
 test('the store, not the report, decides which pack was bought', async () => {
   const transaction = await fixtures.payForLovePack(viewer, 100);
 
-  await verify(viewer, { ...transaction, productId: 'loves_2000' });
+  await verifyPurchase(viewer, { ...transaction, productId: 'loves_2000' });
 
   expect(await fixtures.getCredits(viewer.id)).toBe(100);
 });
@@ -48,7 +48,7 @@ test('reporting the transaction of another account credits its buyer only', asyn
   const transaction = await fixtures.payForLovePack(viewer, 100);
   const other = await fixtures.createUser();
 
-  expect(await getRefusalReason(verify(other, transaction))).toBe('purchase-other-account');
+  expect(await getRefusalReason(verifyPurchase(other, transaction))).toBe('purchase-other-account');
   expect(await fixtures.getCredits(other.id)).toBe(0);
   expect(await fixtures.getCredits(viewer.id)).toBe(100);
 });
@@ -78,14 +78,14 @@ test('a pack refunded before its report adds no credits', async () => {
   const transaction = await fixtures.payForLovePack(viewer, 100);
   await fixtures.applyStoreAction(transaction, 'refund');
 
-  expect(await verify(viewer, transaction)).toEqual({ status: 'ended' });
+  expect(await verifyPurchase(viewer, transaction)).toEqual({ status: 'ended' });
   expect(await fixtures.getCredits(viewer.id)).toBe(0);
 });
 
 test('a pending payment is credited only after its approval', async () => {
   await fixtures.setNextPurchaseOutcome(viewer.id, 'pending');
   const transaction = await fixtures.payForLovePack(viewer, 100);
-  expect(await verify(viewer, transaction)).toEqual({ status: 'pending' });
+  expect(await verifyPurchase(viewer, transaction)).toEqual({ status: 'pending' });
   expect(await fixtures.getCredits(viewer.id)).toBe(0);
 
   await fixtures.applyStoreAction(transaction, 'approve');
@@ -96,7 +96,7 @@ test('a pending payment is credited only after its approval', async () => {
 test('a purchase reported during a store outage is credited by a later retry', async () => {
   await fixtures.setNextPurchaseOutcome(viewer.id, 'outage');
   const transaction = await fixtures.payForLovePack(viewer, 100);
-  expect(await verify(viewer, transaction)).toEqual({ status: 'unverified' });
+  expect(await verifyPurchase(viewer, transaction)).toEqual({ status: 'unverified' });
   clock.advance(HOUR_MS);
   await fixtures.runSchedule('reconcilePurchases');
   await fixtures.applyStoreAction(transaction, 'endOutage', { isNotified: false });
@@ -111,7 +111,7 @@ test('a purchase reported during a store outage is credited by a later retry', a
 test('a sandbox purchase from an account off the allowlist grants nothing', async () => {
   const transaction = await fixtures.payForLovePack(viewer, 100, { isSandbox: true });
 
-  expect(await getRefusalReason(verify(viewer, transaction))).toBe('sandbox-not-allowed');
+  expect(await getRefusalReason(verifyPurchase(viewer, transaction))).toBe('sandbox-not-allowed');
   expect(await fixtures.getCredits(viewer.id)).toBe(0);
 });
 
@@ -158,7 +158,7 @@ describe('monthly spending limit', () => {
     const transaction = await fixtures.payForLovePack(viewer, 500);
     await setLimit(0);
 
-    await verify(viewer, transaction);
+    await verifyPurchase(viewer, transaction);
 
     expect(await fixtures.getCredits(viewer.id)).toBe(500);
   });
@@ -169,6 +169,12 @@ describe('monthly spending limit', () => {
     await fixtures.buyLovePack(viewer, 100);
 
     expect(await getSpentCents()).toBe(199);
+  });
+
+  test('counts the unrefunded part of a pack', async () => {
+    await fixtures.applyStoreAction(await fixtures.buyLovePack(viewer, 500), 'refundHalf');
+
+    expect(await getSpentCents()).toBe(499);
   });
 
   test('starts each month at midnight in the time zone of the caller', async () => {

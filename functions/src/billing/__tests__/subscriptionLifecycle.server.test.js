@@ -28,7 +28,7 @@ async function listEarnedCents() {
 }
 
 /** Delivers a store notification and leaves the events that it causes undispatched. */
-function notifyOfAction(action) {
+function deliverActionNotification(action) {
   const reference = backend.fakeStore.applyAction(transaction.storeTxnId, action);
   return checkWithStore(backend.context, reference);
 }
@@ -63,7 +63,7 @@ test('a failed renewal keeps access for 16 days of grace', async () => {
 });
 
 test('a failed renewal notifies the subscriber once', async () => {
-  await notifyOfAction('failRenewal');
+  await deliverActionNotification('failRenewal');
   await callAs(viewer, 'verifyPurchase', transaction);
 
   expect(await listNotices()).toMatchObject([{ recipientId: viewer.id, type: 'billing' }]);
@@ -98,6 +98,14 @@ test('a refund ends access and negates the stored earning after a rate change', 
 
   expect(await hasAccess()).toBe(false);
   expect(await listEarnedCents()).toEqual([296, -296]);
+});
+
+test('a partial refund and then a full one take back the earning exactly once', async () => {
+  await applyAction('refundHalf');
+
+  await applyAction('refund');
+
+  expect(await listEarnedCents()).toEqual([296, -148, -148]);
 });
 
 test('the scheduled job records renewals whose notifications never came', async () => {
@@ -155,7 +163,7 @@ describe('after a block', () => {
   });
 
   test('a renewal is recorded, earns nothing and reminds the subscriber', async () => {
-    await notifyOfAction('renew');
+    await deliverActionNotification('renew');
 
     expect(await listNotices()).toHaveLength(2);
     expect(await fixtures.listDocuments('purchases')).toHaveLength(2);

@@ -74,6 +74,14 @@ test('the impact of a block names the direction of a subscription', async () => 
   expect(impact).toEqual({ isCallerSubscribed: false, isUserSubscribed: true });
 });
 
+test('the impact of a block includes a subscription that the store still tries to charge', async () => {
+  await fixtures.applyStoreAction(await fixtures.subscribe(other, blocker.id), 'hold');
+
+  const impact = await callAs(other, 'getBlockImpact', { userId: blocker.id });
+
+  expect(impact).toMatchObject({ isCallerSubscribed: true });
+});
+
 test('deleting an account removes its blocks in both directions', async () => {
   await fixtures.blockUser(blocker, other.id);
   await fixtures.blockUser(other, blocker.id);

@@ -1,6 +1,6 @@
 import { expect, fixtures, navigate, test } from '../support/app.js';
 
-test('deleting an account names what is at stake, signs out and removes its posts', async ({
+test('deleting an account names the losses, signs out and removes its posts', async ({
   openApp,
 }) => {
   const user = await fixtures.createUserWithBalance(750, { credits: 40 });

@@ -5,7 +5,7 @@ import { AppText } from '../AppText';
 import { Logo } from '../Logo';
 import { PressableScale } from '../PressableScale';
 
-/** `coinCount` pictures the size of the pack. */
+/** `coinCount` is the number of icons, which indicates the size of the pack. */
 export function LovePackTile({ credits, price, coinCount, isSelected, isDisabled, onPress }) {
   return (
     <PressableScale

@@ -58,6 +58,6 @@ function usePurchase({ buy, describeSuccess }) {
       }
     },
   });
-  const settledStartTime = useDebouncedValue(mutation.submittedAt, SLOW_PURCHASE_MS);
-  return { ...mutation, isSlow: mutation.isPending && settledStartTime === mutation.submittedAt };
+  const debouncedStartTime = useDebouncedValue(mutation.submittedAt, SLOW_PURCHASE_MS);
+  return { ...mutation, isSlow: mutation.isPending && debouncedStartTime === mutation.submittedAt };
 }

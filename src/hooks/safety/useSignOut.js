@@ -39,7 +39,7 @@ export function useSignOut() {
   return { confirmSignOut, isPending };
 }
 
-/** Leaves an account that was deleted on another device. It has nothing left to send or unregister. */
-export function useLeaveDeletedAccount() {
+/** Signs out of an account that was deleted on another device. It has nothing left to send or unregister. */
+export function useSignOutDeletedAccount() {
   return useMutation({ mutationFn: signOutUser });
 }

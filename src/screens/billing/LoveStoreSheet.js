@@ -2,7 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { exceedsSpendingLimit, LOVE_PACKS } from '../../../functions/common/storeProducts';
-import { BalanceCard } from '../../components/billing/BalanceCard';
+import { CreditBalanceCard } from '../../components/billing/CreditBalanceCard';
 import { LovePackTile } from '../../components/billing/LovePackTile';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -30,7 +30,7 @@ export function LoveStoreSheet({ navigation }) {
 
   return (
     <SheetLayout title="Love Store">
-      <BalanceCard credits={credits} />
+      <CreditBalanceCard credits={credits} />
       <View role="radiogroup" aria-label="Love packs" style={styles.packs}>
         {LOVE_PACKS.map((candidate, index) => (
           <LovePackTile

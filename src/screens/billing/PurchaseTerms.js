@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { openConfiguredLink } from '../../hooks/links';
 
-/** The small print that both stores require on a purchase screen. `children` is one more link. */
+/** The terms that both stores require on a purchase screen. `children` is one more link. */
 export function PurchaseTerms({ text, children }) {
   return (
     <View>

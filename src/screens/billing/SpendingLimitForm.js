@@ -26,13 +26,13 @@ export function SpendingLimitForm({ title, spending }) {
   const savedText = formatAmountInput(spending.monthlyLimitCents);
   const [text, setText] = useState(savedText);
   const [isErrorShown, setIsErrorShown] = useState(false);
-  const save = useSaveSpendingLimit();
+  const saveMutation = useSaveSpendingLimit();
   const allowLeaving = useDiscardConfirmation(text !== savedText);
   const limitCents = parsePriceCents(text);
   const error = getLimitError(limitCents);
 
   function saveLimit(monthlyLimitCents) {
-    save.mutate(monthlyLimitCents, {
+    saveMutation.mutate(monthlyLimitCents, {
       onSuccess() {
         showToast(monthlyLimitCents === null ? 'Limit removed' : 'Limit saved');
         allowLeaving();
@@ -50,7 +50,7 @@ export function SpendingLimitForm({ title, spending }) {
     <ScreenLayout
       title={title}
       isScrollable
-      footer={<Button label="Save limit" isLoading={save.isPending} onPress={submitForm} />}
+      footer={<Button label="Save limit" isLoading={saveMutation.isPending} onPress={submitForm} />}
     >
       <SpendingCard spending={spending} />
       <TextField
@@ -77,7 +77,7 @@ export function SpendingLimitForm({ title, spending }) {
         <Button
           label="Remove limit"
           variant="danger"
-          isDisabled={save.isPending}
+          isDisabled={saveMutation.isPending}
           onPress={() => saveLimit(null)}
         />
       )}

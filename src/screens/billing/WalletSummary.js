@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { BalanceCard } from '../../components/billing/BalanceCard';
+import { CreditBalanceCard } from '../../components/billing/CreditBalanceCard';
 import { SpendingCard } from '../../components/billing/SpendingCard';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -17,7 +17,7 @@ export function WalletSummary() {
 
   return (
     <>
-      <BalanceCard credits={credits} />
+      <CreditBalanceCard credits={credits} />
       <Button label="Get loves" onPress={() => navigation.navigate('LoveStore')} />
       {spending && (
         <SpendingCard

@@ -1,51 +1,26 @@
-import { useState } from 'react';
 import { MAX_REJECTION_REASON_LENGTH } from '../../../functions/common/payout';
-import { Button } from '../../components/Button';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TextField } from '../../components/TextField';
 import { useReviewPayout } from '../../hooks/creator/usePayouts';
-import { showToast } from '../../hooks/overlays';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { ExplanationForm } from '../moderation/ExplanationForm';
 
-export function PayoutRejectionScreen({ navigation, route }) {
+const REASON_FIELD = {
+  label: 'Reason',
+  hint: 'The creator sees this, and the amount returns to their balance.',
+  limit: MAX_REJECTION_REASON_LENGTH,
+  autoFocus: true,
+};
+
+export function PayoutRejectionScreen({ route }) {
   const { payoutId, amountText } = route.params;
   const review = useReviewPayout();
-  const [rejectionReason, setRejectionReason] = useState('');
-  const hasReason = rejectionReason.trim() !== '';
-  const allowLeaving = useDiscardConfirmation(hasReason);
-
-  function rejectPayout() {
-    function onSuccess() {
-      showToast('Payout rejected.');
-      allowLeaving();
-      navigation.goBack();
-    }
-    review.mutate({ payoutId, state: 'rejected', rejectionReason }, { onSuccess });
-  }
 
   return (
-    <ScreenLayout
+    <ExplanationForm
       title="Reject payout"
-      isScrollable
-      footer={
-        <Button
-          label={`Reject ${amountText}`}
-          variant="danger"
-          isDisabled={!hasReason || rejectionReason.length > MAX_REJECTION_REASON_LENGTH}
-          isLoading={review.isPending}
-          onPress={rejectPayout}
-        />
-      }
-    >
-      <TextField
-        label="Reason"
-        hint="The creator sees this, and the amount returns to their balance."
-        multiline
-        autoFocus
-        limit={MAX_REJECTION_REASON_LENGTH}
-        value={rejectionReason}
-        onChangeText={setRejectionReason}
-      />
-    </ScreenLayout>
+      fieldProps={REASON_FIELD}
+      buttonProps={{ label: `Reject ${amountText}`, variant: 'danger' }}
+      mutation={review}
+      createVariables={(rejectionReason) => ({ payoutId, state: 'rejected', rejectionReason })}
+      successMessage="Payout rejected."
+    />
   );
 }

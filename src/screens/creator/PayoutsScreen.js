@@ -24,7 +24,7 @@ export function PayoutsScreen({ navigation, route }) {
   const isFinal = Boolean(route.params?.isFinal);
   const dashboardQuery = useDashboard();
   const payoutsQuery = usePayouts();
-  const refresh = () => Promise.all([dashboardQuery.refetch(), payoutsQuery.refresh()]);
+  const refreshQueries = () => Promise.all([dashboardQuery.refetch(), payoutsQuery.refresh()]);
 
   function renderHeader({ balanceCents, reservedCents, payoutReviewDays }) {
     const request = { amountCents: balanceCents + reservedCents, payoutReviewDays, isFinal };
@@ -53,7 +53,7 @@ export function PayoutsScreen({ navigation, route }) {
       <QueryView query={dashboardQuery} skeleton={<CardsSkeleton heights={[150, 52, 100]} />}>
         {(dashboard) => (
           <PagedList
-            query={{ ...payoutsQuery, refresh }}
+            query={{ ...payoutsQuery, refresh: refreshQueries }}
             ListHeaderComponent={renderHeader(dashboard)}
             renderItem={({ item }) => <PayoutRow payout={item} />}
             skeleton={<CardsSkeleton heights={[100, 100]} />}

@@ -1,53 +1,30 @@
-import { useState } from 'react';
 import { MAX_APPEAL_LENGTH } from '../../../functions/common/moderation';
-import { Button } from '../../components/Button';
 import { GuidelineRow } from '../../components/safety/GuidelineRow';
 import { Quote } from '../../components/safety/Quote';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TextField } from '../../components/TextField';
-import { showToast } from '../../hooks/overlays';
 import { useAppealSanction } from '../../hooks/safety/useSanctions';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { ExplanationForm } from '../moderation/ExplanationForm';
 
-export function AppealScreen({ navigation, route }) {
+const APPEAL_FIELD = {
+  label: 'Why was this a mistake?',
+  hint: 'You can appeal a decision once, so include everything.',
+  limit: MAX_APPEAL_LENGTH,
+};
+
+export function AppealScreen({ route }) {
   const { sanction } = route.params;
-  const [text, setText] = useState('');
   const appeal = useAppealSanction();
-  const hasText = text.trim() !== '';
-  const allowLeaving = useDiscardConfirmation(hasText);
-
-  function submitAppeal() {
-    const onSuccess = () => {
-      showToast('Appeal sent. We’ll tell you the outcome.');
-      allowLeaving();
-      navigation.goBack();
-    };
-    appeal.mutate({ sanctionId: sanction.id, text }, { onSuccess });
-  }
 
   return (
-    <ScreenLayout
+    <ExplanationForm
       title="Appeal"
-      isScrollable
-      footer={
-        <Button
-          label="Send appeal"
-          isDisabled={!hasText || text.length > MAX_APPEAL_LENGTH}
-          isLoading={appeal.isPending}
-          onPress={submitAppeal}
-        />
-      }
+      fieldProps={APPEAL_FIELD}
+      buttonProps={{ label: 'Send appeal' }}
+      mutation={appeal}
+      createVariables={(text) => ({ sanctionId: sanction.id, text })}
+      successMessage="Appeal sent. We’ll tell you the outcome."
     >
-      <TextField
-        label="Why was this a mistake?"
-        hint="You can appeal a decision once, so include everything."
-        multiline
-        limit={MAX_APPEAL_LENGTH}
-        value={text}
-        onChangeText={setText}
-      />
       <GuidelineRow reason={sanction.reason} />
       <Quote label="What was reported" text={sanction.excerpt} />
-    </ScreenLayout>
+    </ExplanationForm>
   );
 }

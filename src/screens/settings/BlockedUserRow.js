@@ -4,7 +4,7 @@ import { confirmAction } from '../../hooks/overlays';
 import { useUnblockUser } from '../../hooks/safety/useBlockedUsers';
 
 export function BlockedUserRow({ user }) {
-  const unblocking = useUnblockUser();
+  const unblockMutation = useUnblockUser();
 
   async function confirmUnblock() {
     const isConfirmed = await confirmAction({
@@ -12,7 +12,7 @@ export function BlockedUserRow({ user }) {
       message: 'You’ll be able to see each other again. Follows don’t come back by themselves.',
       confirmLabel: 'Unblock',
     });
-    if (isConfirmed) unblocking.mutate(user.id);
+    if (isConfirmed) unblockMutation.mutate(user.id);
   }
 
   return (
@@ -24,7 +24,7 @@ export function BlockedUserRow({ user }) {
           aria-label={`Unblock ${user.displayName}`}
           variant="secondary"
           isCompact
-          isLoading={unblocking.isPending}
+          isLoading={unblockMutation.isPending}
           onPress={confirmUnblock}
         />
       }

@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '../../components/EmptyView';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { useLeaveDeletedAccount } from '../../hooks/safety/useSignOut';
+import { useSignOutDeletedAccount } from '../../hooks/safety/useSignOut';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { AccountExitSection } from './AccountExitSection';
@@ -20,7 +20,7 @@ const HELP_ROWS = [
 /** All that a suspended or deleted account can open. */
 export function RestrictedScreen() {
   const { deletedAt } = useAccount();
-  const leaving = useLeaveDeletedAccount();
+  const signOutMutation = useSignOutDeletedAccount();
 
   return (
     <ScreenLayout header={null}>
@@ -31,7 +31,7 @@ export function RestrictedScreen() {
           title="This account has been deleted"
           message="You’re welcome back any time with a new one."
           actionLabel="Continue"
-          onAction={leaving.mutate}
+          onAction={signOutMutation.mutate}
         />
       ) : (
         <SanctionList

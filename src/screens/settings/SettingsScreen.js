@@ -16,7 +16,7 @@ import { ABOUT_ROWS, ACTIVITY_ROWS, MONEY_ROWS, SAFETY_ROWS, STAFF_ROWS } from '
 export function SettingsScreen({ navigation }) {
   const profile = useOwnProfile();
   const isModerator = useIsModerator();
-  const restoration = useRestorePurchases();
+  const restoreMutation = useRestorePurchases();
 
   return (
     <ScreenLayout title="Settings" isScrollable>
@@ -33,9 +33,9 @@ export function SettingsScreen({ navigation }) {
           icon={RotateCcw}
           tone="credit"
           title="Restore purchases"
-          disabled={restoration.isPending}
-          trailing={restoration.isPending && <ActivityIndicator color={colors.accent} />}
-          onPress={() => restoration.mutate()}
+          disabled={restoreMutation.isPending}
+          trailing={restoreMutation.isPending && <ActivityIndicator color={colors.accent} />}
+          onPress={() => restoreMutation.mutate()}
         />
       </SettingsSection>
       <SettingsSection title="Your Fondly" rows={ACTIVITY_ROWS} />

@@ -7,7 +7,7 @@ import { Logo } from '../Logo';
 import { Skeleton } from '../Skeleton';
 
 /** `credits` is undefined while the wallet loads, and negative after a refund of spent credits. */
-export function BalanceCard({ credits }) {
+export function CreditBalanceCard({ credits }) {
   return (
     <LinearGradient colors={gradients.accentCard} style={styles.card}>
       <AppText variant="label" color="textMuted">

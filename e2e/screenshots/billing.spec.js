@@ -1,105 +1,147 @@
 import { getBuyPackButton, getSubscribeButton } from '../billing/purchaseActions.js';
 import { fixtures, navigate, test } from '../support/app.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import { takeStateScreenshots } from '../support/screenshot.js';
+import {
+  createScreenshotSteps,
+  LONG_NAME,
+  RIGHT_TO_LEFT_NAME,
+} from '../support/screenshotSteps.js';
 
-const TEXT_BY_OUTCOME = {
-  cancel: 'Purchase cancelled',
-  refusal: 'The store declined',
-  pending: 'Payment pending',
-};
+const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('billing');
 
-async function captureAfterText(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await takeScreenshots(page, `billing/${name}`);
+const createCreator = (displayName, subPriceCents = 499) =>
+  fixtures.createUser({ displayName, subPriceCents });
+
+async function subscribeAndApplyAction(viewer, creator, action) {
+  await fixtures.applyStoreAction(await fixtures.subscribe(viewer, creator.id), action);
 }
 
-const closeSheet = (page) => page.getByRole('button', { name: 'Close', exact: true }).click();
-
-test('subscribe sheet', async ({ openApp }) => {
-  const viewer = await fixtures.createUser({ displayName: 'Nadia Petrova' });
+test('subscribe sheet before a purchase', async ({ openApp }) => {
+  const viewer = await fixtures.createUser();
   const page = await openApp(viewer);
-  const sheet = { route: 'Subscribe', params: { creatorId: 'maya' } };
   await takeStateScreenshots(page, 'billing/subscribe', {
-    ...sheet,
+    route: 'Subscribe',
+    params: { creatorId: 'maya' },
     callable: 'getSubscriptionOffer',
   });
-  await captureAfterText(page, 'Renews every month', 'subscribe');
+  await captureWhenShown(page, 'Renews every month', 'subscribe');
 
-  for (const [outcome, text] of Object.entries(TEXT_BY_OUTCOME)) {
+  const textByOutcome = { cancel: 'Purchase cancelled', refusal: 'The store declined' };
+  for (const [outcome, text] of Object.entries(textByOutcome)) {
     await fixtures.setNextPurchaseOutcome(viewer.id, outcome);
     await getSubscribeButton(page).click();
-    await captureAfterText(page, text, `subscribe-${outcome}`);
+    await captureWhenShown(page, text, `subscribe-${outcome}`);
   }
-  const [order] = await fixtures.listStoreOrders(viewer.id);
-  await fixtures.applyStoreAction(order, 'approve');
-  await captureAfterText(page, 'Renews on', 'subscribe-active');
-  await fixtures.applyStoreAction(order, 'failRenewal');
-  await captureAfterText(page, 'Payment due', 'subscribe-grace');
+  await navigate(page, 'Subscribe', { creatorId: 'sam' });
+  await captureWhenShown(page, 'No subscription here', 'subscribe-unavailable');
 });
 
-test('love store and wallet', async ({ openApp }) => {
+test('subscribe sheet through the states of a subscription', async ({ openApp }) => {
+  const viewer = await fixtures.createUser();
+  const { id: creatorId } = await createCreator(LONG_NAME, 9900);
+  const page = await openApp(viewer, { route: 'Subscribe', params: { creatorId } });
+  await fixtures.setNextPurchaseOutcome(viewer.id, 'pending');
+  await getSubscribeButton(page).click();
+  await captureWhenShown(page, 'Payment pending', 'subscribe-pending');
+
+  const [order] = await fixtures.listStoreOrders(viewer.id);
+  for (const [action, text, name] of [
+    ['approve', 'Renews on', 'active'],
+    ['failRenewal', 'Payment due', 'grace'],
+    ['hold', 'On hold', 'on-hold'],
+  ]) {
+    await fixtures.applyStoreAction(order, action);
+    await captureWhenShown(page, text, `subscribe-${name}`);
+  }
+});
+
+test('love store', async ({ openApp }) => {
+  const viewer = await fixtures.createUser({ credits: 1_234_567 });
+  const page = await openApp(viewer, { route: 'LoveStore' });
+  await page.getByRole('radio').last().click();
+  await captureWhenShown(page, 'never expires', 'love-store');
+
+  await page.context().setOffline(true);
+  await captureWhenShown(page, 'Reconnect to buy', 'love-store-offline');
+});
+
+for (const [outcome, text] of [
+  ['interrupted', 'Waiting for the store'],
+  ['outage', 'Confirming your payment'],
+]) {
+  test(`love store after the outcome ${outcome}`, async ({ openApp }) => {
+    const viewer = await fixtures.createUser();
+    const page = await openApp(viewer, { route: 'LoveStore' });
+    await fixtures.setNextPurchaseOutcome(viewer.id, outcome);
+    await getBuyPackButton(page).click();
+    await captureWhenShown(page, text, `love-store-${outcome}`);
+  });
+}
+
+test('wallet', async ({ openApp }) => {
   const page = await openApp({ id: 'sam' });
   await takeStateScreenshots(page, 'billing/wallet', {
     route: 'Wallet',
     callable: 'listPurchases',
   });
-  await captureAfterText(page, 'Love pack ·', 'wallet');
+  await captureWhenShown(page, 'Love pack ·', 'wallet');
   await page.getByRole('button', { name: 'Loves sent' }).click();
-  await captureAfterText(page, /Post ·|No loves sent/, 'wallet-loves');
-
-  await page.getByRole('button', { name: 'Get loves' }).click();
-  await captureAfterText(page, 'never expires', 'love-store');
-  await fixtures.setNextPurchaseOutcome('sam', 'interrupted');
-  await getBuyPackButton(page).click();
-  await captureAfterText(page, 'Waiting for the store', 'love-store-slow');
-  await closeSheet(page);
-
-  await page.getByRole('button', { name: 'Set a limit' }).click();
-  await page.getByRole('button', { name: '$5', exact: true }).click();
-  await takeScreenshots(page, 'billing/spending-limit');
-  await page.getByRole('button', { name: 'Save limit' }).click();
-  await page.getByRole('button', { name: 'Get loves' }).click();
-  await page.getByRole('radio').last().click();
-  await captureAfterText(page, 'would go over it', 'love-store-limit');
+  await page.getByText('Post ·').first().waitFor();
+  await captureScrolledTo(page, 'Love packs this month', 'wallet-loves');
 });
 
-test('a new account’s wallet', async ({ openApp }) => {
-  const page = await openApp(await fixtures.createUser());
+test('wallet without purchases, and then with refunds', async ({ openApp }) => {
+  const viewer = await fixtures.createUser();
+  const page = await openApp(viewer, { route: 'Wallet' });
+  await captureWhenShown(page, 'No purchases yet', 'wallet-empty');
+
+  await subscribeAndApplyAction(viewer, await createCreator(RIGHT_TO_LEFT_NAME), 'refundHalf');
+  const pack = await fixtures.buyLovePack(viewer, 2000);
+  await fixtures.updateDocument(`loveWallets/${viewer.id}`, { credits: 1880 });
+  await fixtures.applyStoreAction(pack, 'refund');
+  await captureWhenShown(page, 'had already been spent', 'wallet-negative');
+  await page.getByText('Refunded ·').first().waitFor();
+  await captureScrolledTo(page, 'Love packs this month', 'wallet-refunds');
+});
+
+test('spending limit', async ({ openApp }) => {
+  const viewer = await fixtures.createUser();
+  await fixtures.buyLovePack(viewer, 500);
+  const page = await openApp(viewer);
   await takeStateScreenshots(page, 'billing/spending-limit', {
     route: 'SpendingLimit',
     callable: 'getSpending',
   });
-  await navigate(page, 'Wallet');
-  await captureAfterText(page, 'No purchases yet', 'wallet-empty');
+  await page.getByRole('button', { name: '$10', exact: true }).click();
+  await captureWhenShown(page, 'Save limit', 'spending-limit');
 
+  await page.getByRole('button', { name: 'Save limit' }).click();
+  await page.getByText('Limit saved').waitFor();
+  await navigate(page, 'Wallet');
+  await page.getByText('Limit saved').waitFor({ state: 'hidden' });
+  await captureWhenShown(page, 'Edit limit', 'wallet-limit');
   await page.getByRole('button', { name: 'Get loves' }).click();
-  await page.getByText('never expires').waitFor();
-  await page.context().setOffline(true);
-  await captureAfterText(page, 'Reconnect to buy', 'love-store-offline');
+  await captureWhenShown(page, 'would go over it', 'love-store-limit');
 });
 
 test('subscriptions', async ({ openApp }) => {
-  const viewer = await fixtures.createUser({ displayName: 'Tomás Ferreira' });
+  const viewer = await fixtures.createUser();
   const page = await openApp(viewer);
   await takeStateScreenshots(page, 'billing/subscriptions', {
     route: 'Subscriptions',
     callable: 'listSubscriptions',
   });
-  await captureAfterText(page, 'No subscriptions yet', 'subscriptions-empty');
+  await captureWhenShown(page, 'No subscriptions yet', 'subscriptions-empty');
 
-  const displayName = 'Maximiliana Featherstonehaugh-Cholmondeley III';
-  const creator = await fixtures.createUser({ displayName, subPriceCents: 9900 });
-  const actionsByCreatorId = { yuki_brews: 'refund', astro_ines: 'cancel', maya: 'renew' };
-  for (const [id, action] of Object.entries({
-    ...actionsByCreatorId,
-    [creator.id]: 'failRenewal',
-  })) {
-    await fixtures.applyStoreAction(await fixtures.subscribe(viewer, id), action);
-  }
-  await captureAfterText(page, 'Payment due', 'subscriptions');
+  await subscribeAndApplyAction(viewer, await createCreator('Ines Duarte', 299), 'refund');
+  await subscribeAndApplyAction(viewer, await createCreator(RIGHT_TO_LEFT_NAME), 'cancel');
+  await subscribeAndApplyAction(viewer, await createCreator('Nadia Petrova', 999), 'renew');
+  await captureWhenShown(page, 'Renews on', 'subscriptions');
 
-  await fixtures.blockUser(creator, viewer.id);
-  await captureAfterText(page, 'No access', 'subscriptions-revoked');
-  await navigate(page, 'Wallet');
-  await captureAfterText(page, 'Refunded', 'wallet-refund');
+  const blockedCreator = await createCreator('Tomás Ferreira');
+  await fixtures.subscribe(viewer, blockedCreator.id);
+  await fixtures.blockUser(blockedCreator, viewer.id);
+  await subscribeAndApplyAction(viewer, await createCreator('Kenji Mori'), 'hold');
+  await subscribeAndApplyAction(viewer, await createCreator(LONG_NAME, 9900), 'failRenewal');
+  await captureWhenShown(page, 'Payment due', 'subscriptions-urgent');
 });

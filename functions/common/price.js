@@ -19,6 +19,8 @@ const AMOUNT_PATTERNS = [
   /^([1-9]\d{0,2}(?:[. '’]\d{3}){1,2}),(\d{1,2})$/,
 ];
 
+const dollarFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+
 /** Returns integer cents, or null when `text` is not one unambiguous amount of US dollars. */
 export function parsePriceCents(text) {
   const amountText = normalizeText(text).replace(PERIOD_PATTERN, '');
@@ -62,5 +64,5 @@ export function getNearestTiers(priceCents) {
 
 /** Formats integer cents as US dollars, such as `$1,234.50` or `-$0.01`. */
 export function formatCents(cents) {
-  return (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+  return dollarFormat.format(cents / 100);
 }

@@ -14,8 +14,9 @@ export async function listOpenPayouts(context, caller, { cursor }) {
   const { records: payouts, nextCursor } = await queryPage(query, { cursor, direction: 'asc' });
   const creatorIds = payouts.map((payout) => payout.creatorId);
   const payoutIds = payouts.map((payout) => payout.id);
-  const [creators, assessments] = await Promise.all([
+  const [creators, accounts, assessments] = await Promise.all([
     getRecordsById(db.collection('users'), creatorIds),
+    getRecordsById(db.collection('privateUserData'), creatorIds),
     getRecordsById(db.collection('payoutAssessments'), payoutIds),
   ]);
 
@@ -26,6 +27,9 @@ export async function listOpenPayouts(context, caller, { cursor }) {
       return {
         ...payout,
         creator: isCreatorDeleted ? null : await createUserSummary(context, creator),
+        isCreatorSuspended: accounts.some(
+          ({ id, suspendedAt }) => id === payout.creatorId && suspendedAt,
+        ),
         assessment: assessments.find(({ id }) => id === payout.id) ?? null,
         holdReason: getHoldReason({ payout, caller, isCreatorDeleted, now: clock.now() }),
       };

@@ -34,18 +34,24 @@ export function enqueuePostFold(context, { postId }) {
  * Copies the totals to the post. The transaction serializes folds, so an older sum cannot replace a
  * newer one. The shards are read outside it, because locking them would block loves.
  */
-export function foldPostTotals(context, { postId }) {
+export async function foldPostTotals(context, { postId }) {
   const postRef = context.db.doc(`posts/${postId}`);
-  return context.db.runTransaction(async (transaction) => {
-    if (!(await transaction.get(postRef)).exists) return;
+  const isPostDeleted = await context.db.runTransaction(async (transaction) => {
+    if (!(await transaction.get(postRef)).exists) return true;
     const { loveCount, totalCents } = await getPostEarnings(context, { id: postId });
     transaction.update(postRef, { loveCount, earnedCents: totalCents });
+    return false;
   });
+  // A renewal or refund recreates a shard of its source post, even after that post's deletion.
+  if (isPostDeleted) await deleteShards(context.db, postId);
 }
 
 /** A post that a moderator removed can be restored, so it keeps its totals. */
 export async function deletePostTotals({ db }, { postId, cause }) {
-  if (cause === 'removed') return;
+  if (cause !== 'removed') await deleteShards(db, postId);
+}
+
+async function deleteShards(db, postId) {
   const shardRefs = await getShards(db, postId).listDocuments();
   await Promise.all(shardRefs.map((shardRef) => shardRef.delete()));
 }

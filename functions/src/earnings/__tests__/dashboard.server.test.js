@@ -39,15 +39,15 @@ test('lifetime earnings include days before the chart', async () => {
 
 test('top posts are ordered by earnings and omit those that earned nothing', async () => {
   const author = await fixtures.createUser();
-  const best = await fixtures.createPublishedPost({ author });
-  const second = await fixtures.createPublishedPost({ author });
+  const topPost = await fixtures.createPublishedPost({ author });
+  const secondPost = await fixtures.createPublishedPost({ author });
   await fixtures.createPublishedPost({ author });
-  await fixtures.createEarning(author.id, { postId: second.id, amountCents: 5 });
-  await fixtures.createEarning(author.id, { postId: best.id, amountCents: 9 });
+  await fixtures.createEarning(author.id, { postId: secondPost.id, amountCents: 5 });
+  await fixtures.createEarning(author.id, { postId: topPost.id, amountCents: 9 });
 
   const { topPosts } = await callAs(author, 'getDashboard');
 
-  expect(topPosts.map(({ id }) => id)).toEqual([best.id, second.id]);
+  expect(topPosts.map(({ id }) => id)).toEqual([topPost.id, secondPost.id]);
 });
 
 test('the Dashboard shows the configured share', async () => {

@@ -143,6 +143,16 @@ test('the queue lists the oldest request first', async () => {
   expect(items.map(({ id }) => id)).toEqual([first.payout.id, second.payout.id]);
 });
 
+test('staff see that the creator of an open payout has been suspended', async () => {
+  const { creator } = await createOpenPayout();
+
+  await fixtures.suspendUser(creator.id);
+
+  expect((await callAs(moderator, 'listOpenPayouts')).items).toMatchObject([
+    { isCreatorSuspended: true },
+  ]);
+});
+
 test('staff see the amount from accounts refunded during the review period', async () => {
   const creator = await fixtures.createUserWithBalance(2000);
   await fixtures.createEarning(creator.id, { fromUserId: 'payer', amountCents: 300 });

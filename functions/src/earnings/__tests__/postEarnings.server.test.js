@@ -69,3 +69,12 @@ test('deleting a post removes its totals and keeps the balance', async () => {
   expect(await fixtures.listDocuments(`postTotals/${post.id}/shards`)).toEqual([]);
   expect(await fixtures.getBalance(post.authorId)).toBe(1);
 });
+
+test('a renewal from a deleted post leaves no totals', async () => {
+  const post = await fixtures.createPublishedPost();
+  await fixtures.call({ id: post.authorId }, 'deletePost', { postId: post.id });
+
+  await fixtures.createEarning(post.authorId, { postId: post.id });
+
+  expect(await fixtures.listDocuments(`postTotals/${post.id}/shards`)).toEqual([]);
+});

@@ -83,7 +83,7 @@ test('payouts and the request form', async ({ openApp }) => {
   await captureWhenShown(page, 'PayPal email', 'payout-request');
   await clickButton(page, 'Bank transfer');
   await clickButton(page, /^Request \$/);
-  await captureWhenShown(page, 'Check it for typos', 'payout-request-invalid');
+  await captureWhenShown(page, 'check it for typos', 'payout-request-invalid');
 });
 
 test('a rejected and an open payout', async ({ openApp }) => {

@@ -7,7 +7,7 @@ const MODERATOR = { id: 'robin', role: 'moderator' };
 
 const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
-/** Reports a free seeded post. A report changes nothing that its author or a viewer sees. */
+/** Reports a seeded post. A report changes nothing that its author or a viewer sees. */
 async function reportSeededPost(kind) {
   const posts = await fixtures.listDocuments('posts');
   const post = posts.find((item) => item.kind === kind && item.status === 'published');
@@ -49,7 +49,7 @@ test('queue', async ({ openApp }) => {
 test('appeal review', async ({ openApp }) => {
   const page = await openApp(MODERATOR, { route: 'Moderation' });
   await page.getByRole('tab', { name: 'Appeals' }).click();
-  await captureWhenShown(page, 'Action taken', 'queue-appeals');
+  await captureWhenShown(page, /^Appealed$/, 'queue-appeals');
   await page.getByText('Nobody asked').last().click();
   await captureScrolledTo(page, 'Decisions', 'case-appeal');
 });
@@ -67,7 +67,7 @@ test('case and sanction', async ({ openApp }) => {
 });
 
 for (const kind of ['long_video', 'audio']) {
-  test(`case of a ${kind} post`, async ({ openApp }) => {
+  test(`case of a post of kind ${kind}`, async ({ openApp }) => {
     const page = await openApp(MODERATOR, await reportSeededPost(kind));
     await clickButton(page, 'Show media');
     await captureWhenShown(page, 'Reload media', `case-${kind}`);

@@ -31,7 +31,7 @@ export function LovePackTile({ credits, price, coinCount, isSelected, isDisabled
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.lg,
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   selected: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
-  coins: { flexDirection: 'row', marginBottom: spacing.sm },
+  // Gives the tiles equal widths, unless a long localized price or large text needs more.
+  coins: { minWidth: 80, flexDirection: 'row', justifyContent: 'center', marginBottom: spacing.sm },
 });

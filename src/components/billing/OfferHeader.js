@@ -15,7 +15,7 @@ export function OfferHeader({ creator, price }) {
           <AppText variant="title" color="credit">
             {price}
           </AppText>{' '}
-          a month
+          a&nbsp;month
         </AppText>
       </View>
     </View>

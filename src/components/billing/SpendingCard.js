@@ -36,6 +36,6 @@ export function SpendingCard({ spending: { spentCents, monthlyLimitCents }, acti
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import { StyleSheet, View } from 'react-native';
 import { getStoreListingName } from '../../../functions/common/storeProducts';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
@@ -30,13 +32,18 @@ export function SubscriptionCard({
     <Card>
       <UserRow
         user={creator ?? UNAVAILABLE_CREATOR}
-        subtitle={`${price} a month`}
-        trailing={<Badge label={label} tone={tone} />}
+        subtitle={creator ? undefined : getStoreListingName(storeProductId)}
         onPress={creator && onOpenCreator}
       />
-      <AppText variant="caption" color="textMuted">
-        {message} {isStoreNameShown && storeName}
-      </AppText>
+      <View style={styles.details}>
+        <View style={styles.status}>
+          <AppText weight="bold">{price} a month</AppText>
+          <Badge label={label} tone={tone} />
+        </View>
+        <AppText variant="caption" color="textMuted">
+          {message} {isStoreNameShown && storeName}
+        </AppText>
+      </View>
       {Boolean(actionLabel) && (
         <Button
           label={actionLabel}
@@ -52,3 +59,14 @@ export function SubscriptionCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -12,6 +12,7 @@ export function SubscriptionsSkeleton() {
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <RowsSkeleton rowCount={1} />
+          <Skeleton width="70%" height={36} />
           <Skeleton width="100%" height={sizes.touchTarget} radius="full" />
         </Card>
       ))}

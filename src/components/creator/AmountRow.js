@@ -9,14 +9,10 @@ export function AmountRow({ label, cents, markerColor, isTotal = false }) {
   return (
     <View accessible aria-label={`${label} ${amountText}`} style={styles.row}>
       {markerColor && <View style={[styles.marker, { backgroundColor: colors[markerColor] }]} />}
-      <AppText
-        color={isTotal ? 'text' : 'textMuted'}
-        weight={isTotal && 'bold'}
-        style={styles.label}
-      >
+      <AppText color={isTotal ? 'text' : 'textMuted'} weight={isTotal && 'bold'}>
         {label}
       </AppText>
-      <AppText weight="bold" color={isTotal ? 'earnings' : 'text'}>
+      <AppText weight="bold" color={isTotal ? 'earnings' : 'text'} style={styles.amount}>
         {amountText}
       </AppText>
     </View>
@@ -24,7 +20,7 @@ export function AmountRow({ label, cents, markerColor, isTotal = false }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   marker: { width: 10, height: 10, borderRadius: radii.full },
-  label: { flex: 1 },
+  amount: { marginLeft: 'auto' },
 });

@@ -6,7 +6,8 @@ import { formatCents } from '../../utils/format';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
 
-export function BalanceCard({ balanceCents, reservedCents, children }) {
+/** `isFinal` shows the balance of an account that is about to be deleted, which has no minimum. */
+export function BalanceCard({ balanceCents, reservedCents, isFinal = false, children }) {
   const balanceText = formatCents(balanceCents);
   return (
     <LinearGradient
@@ -27,23 +28,26 @@ export function BalanceCard({ balanceCents, reservedCents, children }) {
       >
         {balanceText}
       </AppText>
-      <ProgressBar
-        fraction={balanceCents / MIN_PAYOUT_CENTS}
-        label="Progress to the payout minimum"
-        color="white"
-        trackColor="glass"
-      />
+      {!isFinal && (
+        <ProgressBar
+          fraction={balanceCents / MIN_PAYOUT_CENTS}
+          label="Progress to the payout minimum"
+          color="white"
+          trackColor="glass"
+        />
+      )}
       <AppText variant="caption" color="white">
-        {describeBalance(balanceCents, reservedCents)}
+        {describeBalance(balanceCents, reservedCents, isFinal)}
       </AppText>
       {children}
     </LinearGradient>
   );
 }
 
-function describeBalance(balanceCents, reservedCents) {
+function describeBalance(balanceCents, reservedCents, isFinal) {
   if (balanceCents < 0) return 'Refunds took your balance below zero. New earnings will cover it.';
-  if (reservedCents > 0) return `Another ${formatCents(reservedCents)} is in review for payout.`;
+  if (reservedCents > 0) return `A payout of ${formatCents(reservedCents)} is in review.`;
+  if (isFinal) return 'There’s no minimum when you’re closing your account.';
   if (balanceCents >= MIN_PAYOUT_CENTS) return 'Ready to pay out.';
   if (balanceCents === 0) return `Payouts start at ${formatCents(MIN_PAYOUT_CENTS)}.`;
   const missingText = formatCents(MIN_PAYOUT_CENTS - balanceCents);

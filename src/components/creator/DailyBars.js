@@ -47,7 +47,7 @@ export function DailyBars({ days, selectedIndex, valueText, onSelect }) {
       }
     >
       <View style={styles.scale}>
-        <AppText variant="caption" color="textMuted" align="right">
+        <AppText variant="badge" weight="semibold" color="textMuted" align="right">
           {formatCents(maxCents)}
         </AppText>
       </View>
@@ -72,14 +72,14 @@ export function DailyBars({ days, selectedIndex, valueText, onSelect }) {
 
 const styles = StyleSheet.create({
   chart: {
-    height: CHART_HEIGHT + 2 * MIN_SEGMENT_HEIGHT,
+    minHeight: CHART_HEIGHT + 2 * MIN_SEGMENT_HEIGHT,
     flexDirection: 'row',
     borderBottomWidth: 1,
     borderColor: colors.border,
     // `locationX` is relative to the touched view, which must be the whole chart.
     pointerEvents: 'none',
   },
-  empty: { alignItems: 'center', justifyContent: 'center' },
+  empty: { flexDirection: 'column', justifyContent: 'center' },
   scale: { borderBottomWidth: 1, borderColor: colors.border, pointerEvents: 'none' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   selected: { backgroundColor: colors.border },

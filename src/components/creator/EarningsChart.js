@@ -48,7 +48,7 @@ export function EarningsChart({ days }) {
       />
       <View style={styles.axis}>
         {[formatDay(rangeDays[0]), 'Days in UTC', formatDay(rangeDays.at(-1))].map((label) => (
-          <AppText key={label} variant="caption" color="textMuted" style={styles.axisLabel}>
+          <AppText key={label} variant="badge" weight="semibold" color="textMuted">
             {label}
           </AppText>
         ))}
@@ -65,5 +65,4 @@ export function EarningsChart({ days }) {
 
 const styles = StyleSheet.create({
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
-  axisLabel: { flexShrink: 1 },
 });

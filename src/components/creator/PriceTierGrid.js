@@ -1,15 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { splitSubscriptionPrice } from '../../../functions/common/revenueShare';
 import { colors, radii, spacing } from '../../theme';
 import { formatCents } from '../../utils/format';
 import { AppText } from '../AppText';
 import { PressableScale } from '../PressableScale';
 
-const MIN_TIER_WIDTH = 96;
-
 /** Offers each of `tiersCents` with what the creator nets from it at `rates`. */
 export function PriceTierGrid({ tiersCents, selectedCents, rates, onSelect }) {
-  const flexBasis = MIN_TIER_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" style={styles.grid}>
       {tiersCents.map((priceCents) => {
@@ -21,10 +18,10 @@ export function PriceTierGrid({ tiersCents, selectedCents, rates, onSelect }) {
             aria-label={`${formatCents(priceCents)}, you get ${netText}`}
             aria-checked={priceCents === selectedCents}
             onPress={() => onSelect(priceCents)}
-            style={[styles.tier, { flexBasis }, priceCents === selectedCents && styles.selected]}
+            style={[styles.tier, priceCents === selectedCents && styles.selected]}
           >
             <AppText variant="heading">{formatCents(priceCents)}</AppText>
-            <AppText variant="caption" color="earnings" align="center">
+            <AppText variant="caption" color="earnings" align="center" style={styles.net}>
               You get {netText}
             </AppText>
           </PressableScale>
@@ -46,5 +43,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  // Gives the tiles equal widths, unless large text needs more.
+  net: { minWidth: 92 },
   selected: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
 });

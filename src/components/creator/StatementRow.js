@@ -8,6 +8,7 @@ import { formatCents, formatDate } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
+import { WrappingRow } from '../WrappingRow';
 
 const ENTRY_TYPES = {
   love: { label: 'Love', icon: Heart, tone: 'accent' },
@@ -22,21 +23,26 @@ export function StatementRow({ entry }) {
   const netColor = isRefund ? 'danger' : 'earnings';
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.summary}>
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.text}>
-          <AppText weight="bold" align="left" numberOfLines={1}>
-            {entry.payer?.displayName ?? 'A Fondly member'}
+      <WrappingRow
+        trailing={
+          <AppText weight="bold" color={entry.isPayable ? netColor : 'textMuted'}>
+            {isRefund ? '' : '+'}
+            {formatCents(entry.amountCents)}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {label} · {formatDate(entry.createdAt)}
-          </AppText>
+        }
+      >
+        <View style={styles.summary}>
+          <IconTile icon={icon} tone={tone} />
+          <View style={styles.text}>
+            <AppText weight="bold" align="left" numberOfLines={1}>
+              {entry.payer?.displayName ?? 'A Fondly member'}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {label} · {formatDate(entry.createdAt)}
+            </AppText>
+          </View>
         </View>
-        <AppText weight="bold" color={entry.isPayable ? netColor : 'textMuted'}>
-          {isRefund ? '' : '+'}
-          {formatCents(entry.amountCents)}
-        </AppText>
-      </View>
+      </WrappingRow>
       <AppText variant="caption" color="textMuted">
         {describeAmounts(entry)}
       </AppText>

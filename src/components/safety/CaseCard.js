@@ -9,14 +9,15 @@ import { PressableScale } from '../PressableScale';
 import { UserRow } from '../UserRow';
 import { Quote } from './Quote';
 
-const CLOSED_BADGES = {
-  actioned: { label: 'Action taken', tone: 'danger' },
-  dismissed: { label: 'Dismissed', tone: 'neutral' },
-};
+function getStatusBadge({ queue, state, reportCount }) {
+  if (queue === 'appealed') return { label: 'Appealed', tone: 'credit' };
+  if (state === 'actioned') return { label: 'Action taken', tone: 'danger' };
+  if (state === 'dismissed') return { label: 'Dismissed', tone: 'earnings' };
+  return { label: formatQuantity(reportCount, 'report') };
+}
 
 export function CaseCard({ moderationCase, now, onPress }) {
-  const { author, text, reasons, reportCount, state, queuedAt } = moderationCase;
-  const badge = CLOSED_BADGES[state] ?? { label: formatQuantity(reportCount, 'report') };
+  const { author, text, reasons, queuedAt } = moderationCase;
 
   return (
     <PressableScale onPress={onPress}>
@@ -25,10 +26,10 @@ export function CaseCard({ moderationCase, now, onPress }) {
           user={author ?? DELETED_USER}
           avatarSize={40}
           subtitle={`${describeTarget(moderationCase)} · ${formatAge(queuedAt, now)}`}
-          trailing={<Badge {...badge} />}
         />
         <Quote text={text} numberOfLines={3} />
-        <View style={styles.reasons}>
+        <View style={styles.badges}>
+          <Badge {...getStatusBadge(moderationCase)} />
           {reasons.map((reason) => (
             <Badge key={reason} tone="neutral" label={GUIDELINES[reason].title} />
           ))}
@@ -39,5 +40,5 @@ export function CaseCard({ moderationCase, now, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

@@ -77,4 +77,6 @@ export function LoveStoreSheet({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ packs: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  packs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

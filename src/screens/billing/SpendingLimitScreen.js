@@ -1,6 +1,6 @@
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { Skeleton } from '../../components/Skeleton';
 import { useSpending } from '../../hooks/billing/useWalletActivity';
 import { SpendingLimitForm } from './SpendingLimitForm';
 
@@ -12,10 +12,7 @@ export function SpendingLimitScreen() {
 
   return (
     <ScreenLayout title={TITLE} isScrollable>
-      <QueryPlaceholder
-        query={query}
-        skeleton={<Skeleton width="100%" height={180} radius="card" />}
-      />
+      <QueryPlaceholder query={query} skeleton={<CardsSkeleton heights={[76, 80, 44]} />} />
     </ScreenLayout>
   );
 }

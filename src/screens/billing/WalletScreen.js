@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PurchaseRow } from '../../components/billing/PurchaseRow';
 import { SentLoveRow } from '../../components/billing/SentLoveRow';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyView } from '../../components/EmptyView';
 import { PagedList } from '../../components/PagedList';
@@ -45,6 +46,7 @@ export function WalletScreen({ navigation }) {
       <PagedList
         query={query}
         renderItem={renderItem}
+        skeleton={<CardsSkeleton heights={[66, 66, 66]} />}
         emptyView={<EmptyView {...EMPTY_STATES[historyType]} />}
         ListHeaderComponent={
           <View style={styles.header}>

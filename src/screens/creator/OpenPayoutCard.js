@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import UserX from 'lucide-react-native/icons/user-x';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PayoutRiskNotice } from '../../components/creator/PayoutRiskNotice';
+import { Notice } from '../../components/Notice';
 import { UserRow } from '../../components/UserRow';
+import { WrappingRow } from '../../components/WrappingRow';
 import { useReviewPayout } from '../../hooks/creator/usePayouts';
 import { confirmAction, showToast } from '../../hooks/overlays';
 import { spacing } from '../../theme';
 import { PAYOUT_METHOD_LABELS } from '../../utils/earningsFormat';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCents, formatDate } from '../../utils/format';
+import { DELETED_USER } from '../../utils/moderationLabels';
 
 export function OpenPayoutCard({ payout }) {
   const { id: payoutId, creator, destination, holdReason } = payout;
@@ -30,12 +34,16 @@ export function OpenPayoutCard({ payout }) {
 
   return (
     <Card role="group" aria-label={`Payout to ${destination.holderName}`}>
-      <UserRow
-        user={creator ?? { displayName: 'Deleted account' }}
-        subtitle={creator ? undefined : 'Final payout'}
-        trailing={<AppText variant="heading">{amountText}</AppText>}
-        onPress={creator && (() => navigation.navigate('Profile', { userId: creator.id }))}
-      />
+      <WrappingRow trailing={<AppText variant="heading">{amountText}</AppText>}>
+        <UserRow
+          user={creator ?? DELETED_USER}
+          subtitle={creator ? undefined : 'Final payout'}
+          onPress={creator && (() => navigation.navigate('Profile', { userId: creator.id }))}
+        />
+      </WrappingRow>
+      {payout.isCreatorSuspended && (
+        <Notice icon={UserX} tone="danger" message="This account is suspended." />
+      )}
       <View>
         <AppText variant="caption" color="textMuted">
           {PAYOUT_METHOD_LABELS[destination.method]}
@@ -48,7 +56,7 @@ export function OpenPayoutCard({ payout }) {
       </View>
       <PayoutRiskNotice assessment={payout.assessment} />
       <AppText variant="caption" color="textMuted">
-        Requested {formatDate(payout.createdAt)}, in review until {formatDate(payout.reviewEndsAt)}.
+        Requested {formatDate(payout.createdAt)}. Payable from {formatDate(payout.reviewEndsAt)}.
         {holdReason && ` ${getErrorMessage({ reason: holdReason })}`}
       </AppText>
       <View style={styles.actions}>
@@ -71,6 +79,6 @@ export function OpenPayoutCard({ payout }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -10,7 +10,7 @@ export function PayoutReviewScreen() {
   const payoutsQuery = useOpenPayouts();
 
   return (
-    <ScreenLayout title="Payout requests">
+    <ScreenLayout title="Payout review">
       <PagedList
         query={payoutsQuery}
         renderItem={({ item }) => <OpenPayoutCard payout={item} />}

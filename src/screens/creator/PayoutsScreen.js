@@ -17,8 +17,6 @@ import { usePayouts } from '../../hooks/creator/usePayouts';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 
-const FINAL_PAYOUT_MESSAGE = 'There’s no minimum when you’re closing your account.';
-
 /** `route.params.isFinal` offers the payout that precedes account deletion. */
 export function PayoutsScreen({ navigation, route }) {
   const isFinal = Boolean(route.params?.isFinal);
@@ -31,12 +29,9 @@ export function PayoutsScreen({ navigation, route }) {
     const reason = validatePayoutRequest({ balanceCents, reservedCents, isFinal });
     return (
       <View style={styles.header}>
-        <BalanceCard balanceCents={balanceCents} reservedCents={reservedCents} />
-        {(reason || isFinal) && (
-          <Notice
-            icon={Info}
-            message={reason ? getErrorMessage({ reason }) : FINAL_PAYOUT_MESSAGE}
-          />
+        <BalanceCard balanceCents={balanceCents} reservedCents={reservedCents} isFinal={isFinal} />
+        {reason === 'payout-already-open' && (
+          <Notice icon={Info} message={getErrorMessage({ reason })} />
         )}
         <Button
           label={isFinal ? 'Request final payout' : 'Request payout'}

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ChipRow } from '../../components/ChipRow';
 import { StatementRow } from '../../components/creator/StatementRow';
 import { EmptyView } from '../../components/EmptyView';
@@ -60,6 +61,7 @@ export function StatementScreen({ navigation }) {
       <PagedList
         key={source}
         query={statementQuery}
+        skeleton={<CardsSkeleton heights={[90, 90, 90, 90]} />}
         renderItem={({ item }) => <StatementRow entry={item} />}
         emptyView={
           <EmptyView

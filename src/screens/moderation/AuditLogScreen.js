@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { GUIDELINES } from '../../../functions/common/moderation';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -51,6 +52,7 @@ export function AuditLogScreen({ navigation }) {
     <ScreenLayout title="Audit log">
       <PagedList
         query={logQuery}
+        skeleton={<CardsSkeleton heights={[66, 66, 66, 66, 66]} />}
         renderItem={renderEntry}
         emptyView={
           <EmptyView

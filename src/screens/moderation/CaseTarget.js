@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -8,6 +9,7 @@ import { Quote } from '../../components/safety/Quote';
 import { Section } from '../../components/Section';
 import { UserRow } from '../../components/UserRow';
 import { useCaseMedia } from '../../hooks/safety/useModeration';
+import { spacing } from '../../theme';
 import { formatQuantity } from '../../utils/format';
 import { DELETED_USER, describeTarget } from '../../utils/moderationLabels';
 import { CaseMedia } from './CaseMedia';
@@ -15,17 +17,23 @@ import { CaseMedia } from './CaseMedia';
 /** Shows the target as it was when it was first reported. Its media loads on request. */
 export function CaseTarget({ moderationCase }) {
   const { id, author, text, contextText, targetType, state, hasMedia } = moderationCase;
+  const { authorSanctionCount, isAuthorSuspended } = moderationCase;
   const media = useCaseMedia();
-  const violations = formatQuantity(moderationCase.authorSanctionCount, 'violation');
 
   return (
     <Section title={`Reported ${describeTarget(moderationCase)}`}>
       <Card>
         <UserRow
           user={author ?? DELETED_USER}
-          subtitle={author ? `@${author.handle} · ${violations}` : 'No longer on Fondly'}
-          trailing={moderationCase.isAuthorSuspended && <Badge label="Suspended" tone="danger" />}
+          subtitle={author ? undefined : 'No longer on Fondly'}
         />
+        <View style={styles.badges}>
+          <Badge
+            label={formatQuantity(authorSanctionCount, 'violation')}
+            tone={authorSanctionCount > 0 ? 'credit' : 'neutral'}
+          />
+          {isAuthorSuspended && <Badge label="Suspended" tone="danger" />}
+        </View>
         {Boolean(text) && <AppText selectable>{text}</AppText>}
         <Quote
           label={targetType === 'comment' ? 'On the post' : 'In the room'}
@@ -52,3 +60,5 @@ export function CaseTarget({ moderationCase }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', gap: spacing.xs } });

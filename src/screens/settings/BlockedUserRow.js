@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button';
 import { UserRow } from '../../components/UserRow';
+import { WrappingRow } from '../../components/WrappingRow';
 import { confirmAction } from '../../hooks/overlays';
 import { useUnblockUser } from '../../hooks/safety/useBlockedUsers';
 
@@ -16,8 +17,7 @@ export function BlockedUserRow({ user }) {
   }
 
   return (
-    <UserRow
-      user={user}
+    <WrappingRow
       trailing={
         <Button
           label="Unblock"
@@ -28,6 +28,8 @@ export function BlockedUserRow({ user }) {
           onPress={confirmUnblock}
         />
       }
-    />
+    >
+      <UserRow user={user} />
+    </WrappingRow>
   );
 }

@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 
 export function CommunityGuidelinesScreen() {
   return (
-    <ScreenLayout title="Community guidelines" isScrollable>
+    <ScreenLayout title="Guidelines" isScrollable>
       <AppText color="textMuted">
         These apply to every post, comment, profile and live room, free or exclusive.
       </AppText>

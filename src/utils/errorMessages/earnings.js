@@ -8,7 +8,7 @@ export const earningsMessages = {
 
   'holder-name-required': 'Enter the name on the account.',
   'paypal-email-invalid': 'Enter the email address of your PayPal account.',
-  'bank-account-invalid': 'That isn’t a valid IBAN or account number. Check it for typos.',
+  'bank-account-invalid': 'Enter your IBAN or account number, and check it for typos.',
   'bank-code-invalid': 'Enter your bank’s routing number, sort code or BIC.',
   'below-minimum-payout': `You can request a payout once your balance reaches ${formatCents(MIN_PAYOUT_CENTS)}.`,
   'payout-already-open': 'You can request another payout once this one has been reviewed.',

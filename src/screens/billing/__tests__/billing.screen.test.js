@@ -84,3 +84,11 @@ test('a spending limit that is not an amount is explained beside its field', asy
 
   expect(screen.getByText('Enter an amount, like 25 or 9.99.')).toBeOnTheScreen();
 });
+
+test('a partly refunded pack is listed with the refunded amount', async () => {
+  await fixtures.applyStoreAction(await fixtures.buyLovePack(viewer, 500), 'refundHalf');
+
+  await renderApp({ user: viewer, route: 'Wallet' });
+
+  expect(await screen.findByText(/^\$5\.00 refunded/)).toBeOnTheScreen();
+});

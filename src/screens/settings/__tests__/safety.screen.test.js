@@ -34,7 +34,7 @@ test('each row of Settings that leads to another area opens its screen', async (
   await renderApp({ user: await fixtures.createUser({ role: 'moderator' }), route: 'Settings' });
   const expectedHeadingByRow = {
     'Edit profile': 'Edit profile',
-    'Payout review': 'Payout requests',
+    'Payout review': 'Payout review',
     'Creator Dashboard': 'Creator Dashboard',
     Wallet: 'Wallet',
     'Manage subscriptions': 'Subscriptions',

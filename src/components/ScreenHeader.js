@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -5,9 +6,15 @@ import { BackButton } from './BackButton';
 
 /** A tab's header has a large title; any other has a back button and a centered title. */
 export function ScreenHeader({ title, isTab, right }) {
+  const [rightWidth, setRightWidth] = useState(sizes.touchTarget);
+
   return (
     <View style={styles.header}>
-      {!isTab && <BackButton />}
+      {!isTab && (
+        <View style={[styles.left, { width: rightWidth }]}>
+          <BackButton />
+        </View>
+      )}
       <AppText
         variant={isTab ? 'title' : 'barTitle'}
         align={isTab ? 'left' : 'center'}
@@ -17,7 +24,12 @@ export function ScreenHeader({ title, isTab, right }) {
       >
         {title}
       </AppText>
-      <View style={styles.right}>{right}</View>
+      <View
+        onLayout={({ nativeEvent }) => setRightWidth(nativeEvent.layout.width)}
+        style={styles.right}
+      >
+        {right}
+      </View>
     </View>
   );
 }
@@ -31,7 +43,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  // As wide as the right side, which centers the title, unless a long title needs the room.
+  left: { minWidth: sizes.touchTarget, flexShrink: 100 },
+  title: { flexGrow: 1, flexShrink: 1 },
   right: {
     minWidth: sizes.touchTarget,
     flexDirection: 'row',

@@ -22,7 +22,7 @@ export function ActionMenu({ title, actions, onClose }) {
     >
       <Card role="menu" style={styles.menu}>
         {Boolean(title) && (
-          <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.title}>
+          <AppText variant="label" color="textMuted" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         )}

@@ -29,8 +29,9 @@ export function createMediaStore({ callFunction, sendPart }) {
           signal,
           onProgress,
         });
-        if (status !== 200)
+        if (status !== 200) {
           throw new Error(`PUT of part ${part.partNumber} failed with status ${status}`);
+        }
         storedBytes += part.sizeBytes;
         onSentBytes(storedBytes);
       }
@@ -43,14 +44,17 @@ export function createMediaStore({ callFunction, sendPart }) {
      * Resolves when the post has left `uploading`.
      *
      * @param {object} request The input of the `startUpload` callable, with an `id` on each file.
+     * @param {() => void} [options.onStart] Reports that the post exists on the server.
      * @param {(fraction: number) => void} [options.onProgress]
      */
-    async upload({ files, ...request }, { onProgress = () => {}, signal } = {}) {
+    async upload({ files, ...request }, { onStart, onProgress = () => {}, signal } = {}) {
       const { status, missingPartNumbers } = await callFunction('startUpload', {
         ...request,
         files: files.map(({ id: _id, ...description }) => description),
       });
       if (status !== 'uploading') return;
+      assertNotAborted(signal);
+      onStart?.();
 
       const attempt = { postId: request.postId, attemptId: request.attemptId };
       const missingParts = files.map((file, fileIndex) => {

@@ -24,10 +24,8 @@ export function uploadDraft({ id: postId, kind, details, files, upload }, option
       altText,
     }),
   );
-  return mediaStore.upload(
-    { postId, attemptId: upload.attemptId, kind, details, files: descriptions },
-    options,
-  );
+  const attempt = { postId, attemptId: upload.attemptId, isResume: upload.hasStarted };
+  return mediaStore.upload({ ...attempt, kind, details, files: descriptions }, options);
 }
 
 export function cancelPost(postId) {

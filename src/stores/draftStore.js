@@ -16,9 +16,10 @@ const DEFAULT_DETAILS = {
 
 /**
  * A draft is `{ id, kind, files, details, cropAspect, upload, updatedAt }`, and its id becomes the
- * post's. `upload` is null while it is edited, then `{ attemptId, phase, failureReason?, failureDetails? }` with
- * `phase` of `queued`, `processing` or `failed`. The draft is kept until the post is published or
- * scheduled, so Retry has its files.
+ * post's. `upload` is null while it is edited, then `{ attemptId, phase }` with a `phase` of `queued`
+ * (plus `hasStarted` once the server has the post), `processing`, or `failed` (plus `failureReason`
+ * and `failureDetails`). The draft is kept until the post is published or scheduled, so Retry has
+ * its files.
  *
  * `withdrawnPostIds` are the posts that the server has yet to be told to cancel.
  */

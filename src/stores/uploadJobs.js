@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { cancelPost, listenToAttempt, uploadDraft } from '../services/publishingService';
 import { getRetryDelayMs } from '../utils/backoff';
-import { completeWithdrawal, removeDraft, updateDraft } from './draftStore';
+import { completeWithdrawal, getDraft, removeDraft, updateDraft } from './draftStore';
 import { showErrorToast, showToast } from './overlayStore';
 import { invalidatePosts } from './postCache';
 import { queryClient } from './queryClient';
@@ -22,16 +22,22 @@ export const useUploadProgressStore = create(() => ({}));
 export async function sendDraft(draft, signal) {
   const { attemptId } = draft.upload;
   const onProgress = (fraction) => setProgress(attemptId, { fraction, isReconnecting: false });
+  const onStart = () => updateDraft(draft.id, { upload: { ...draft.upload, hasStarted: true } });
   try {
-    await retryTransientErrors(() => uploadDraft(draft, { onProgress, signal }), {
-      signal,
-      onRetry: () => setProgress(attemptId, { isReconnecting: true }),
-    });
+    await retryTransientErrors(
+      () => uploadDraft(getDraft(draft.id), { onStart, onProgress, signal }),
+      {
+        signal,
+        onRetry: () => setProgress(attemptId, { isReconnecting: true }),
+      },
+    );
     if (signal.aborted) return;
     setProgress(attemptId, { fraction: 0, isReconnecting: false });
     updateDraft(draft.id, { upload: { attemptId, phase: 'processing' } });
   } catch (error) {
-    if (!signal.aborted) failDraft(draft, error.reason, error.details);
+    if (signal.aborted) return;
+    const reason = error.reason === 'post-not-found' ? 'upload-deleted' : error.reason;
+    failDraft(draft, reason, error.details);
   }
 }
 
@@ -41,9 +47,9 @@ export async function watchProcessing(userId, draft, signal) {
     (observer) => listenToAttempt(userId, attemptId, observer),
     {
       onData([post]) {
+        const fraction = post?.upload?.processingProgress ?? 0;
         if (post?.status === 'failed') failDraft(draft, post.failureReason);
-        else if (post?.upload)
-          setProgress(attemptId, { fraction: post.upload.processingProgress ?? 0 });
+        else if (post?.upload) setProgress(attemptId, { fraction });
         else completeDraft(draft, post);
       },
     },
@@ -82,10 +88,10 @@ function completeDraft(draft, post) {
   if (COMPLETION_MESSAGES[status]) showToast(COMPLETION_MESSAGES[status]);
 }
 
-async function retryTransientErrors(run, { signal, onRetry }) {
+async function retryTransientErrors(sendRequest, { signal, onRetry }) {
   for (let failureCount = 0; ; failureCount += 1) {
     try {
-      return await run();
+      return await sendRequest();
     } catch (error) {
       if (signal.aborted || !TRANSIENT_REASONS.includes(error.reason)) throw error;
       onRetry?.();
@@ -96,10 +102,14 @@ async function retryTransientErrors(run, { signal, onRetry }) {
 
 function waitUnlessAborted(delayMs, signal) {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, delayMs);
-    signal.addEventListener('abort', () => {
+    const timer = setTimeout(() => {
+      signal.removeEventListener('abort', handleAbort);
+      resolve();
+    }, delayMs);
+    function handleAbort() {
       clearTimeout(timer);
       reject(new Error('the job was aborted'));
-    });
+    }
+    signal.addEventListener('abort', handleAbort);
   });
 }

@@ -8,6 +8,7 @@ import { measureDuration, probeMedia } from './probeMedia.js';
 import { computeWaveform } from './waveform.js';
 
 const OUTPUT_NAME = 'media.m4a';
+const AAC_OPTIONS = ['-c:a', 'aac', '-aac_coder', 'fast'];
 const BIT_RATE_PER_CHANNEL = 80_000;
 const SAMPLE_RATE_HZ = 48_000;
 const WAVEFORM_SAMPLE_RATE_HZ = 4000;
@@ -51,16 +52,7 @@ export async function encodeAudio(tools, { source, audio, range, outputPath }) {
   await runFfmpeg(tools, [
     ...['-ss', range.startSec, ...createInputOptions(source), '-t', range.durationSec],
     ...['-map', `0:${audio.index}`, '-af', `aresample=${SAMPLE_RATE_HZ}:async=1:first_pts=0,apad`],
-    ...[
-      '-c:a',
-      'aac',
-      '-aac_coder',
-      'fast',
-      '-ac',
-      channelCount,
-      '-b:a',
-      channelCount * BIT_RATE_PER_CHANNEL,
-    ],
+    ...[...AAC_OPTIONS, '-ac', channelCount, '-b:a', channelCount * BIT_RATE_PER_CHANNEL],
     ...[...MP4_OUTPUT_OPTIONS, outputPath],
   ]);
 }

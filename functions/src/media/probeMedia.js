@@ -31,9 +31,13 @@ export async function measureDuration(tools, source, trackIndex) {
 }
 
 /** A gallery app trims with an edit list, which hides frames but leaves them in the file. */
-export async function hasHiddenFrames(tools, source, trackIndex) {
+export async function hasHiddenFrames(tools, source, video) {
+  const hiddenFrameCount = video.storedFrameCount - video.durationSec * video.frameRate;
+  if (hiddenFrameCount > 0.5) return true;
+
+  // An edit can also skip the first frames without shortening the declared duration.
   const { packets = [] } = await runFfprobe(tools, [
-    ...['-select_streams', trackIndex, '-read_intervals', '%+#1', '-show_entries', 'packet=flags'],
+    ...['-select_streams', video.index, '-read_intervals', '%+#1', '-show_entries', 'packet=flags'],
     ...createInputOptions(source),
   ]);
   return packets.some(({ flags }) => flags.includes('D'));
@@ -53,6 +57,7 @@ function describeVideo(stream, format) {
     hasSquarePixels: pixelAspectRatio === 1,
     isHdr: HDR_TRANSFERS.includes(stream.color_transfer),
     frameRate: parseRatio(stream.avg_frame_rate) || DEFAULT_FRAME_RATE,
+    storedFrameCount: Number(stream.nb_frames ?? 0),
     bitRate: Number(stream.bit_rate ?? format.bit_rate ?? Infinity),
     durationSec: stream.duration ? Number(stream.duration) : null,
   };

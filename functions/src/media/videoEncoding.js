@@ -11,6 +11,17 @@ const TONE_MAP_FILTERS = [
   'tonemap=hable:desat=0',
   'zscale=transfer=bt709:matrix=bt709:range=tv',
 ];
+// Cameras write their own data, GPS positions included, into H.264 SEI units (type 6).
+const REMOVE_SEI_OPTIONS = ['-bsf:v', 'filter_units=remove_types=6'];
+const X264_OPTIONS = ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', 22];
+const CONCAT_OPTIONS = [
+  '-f',
+  'concat',
+  '-safe',
+  0,
+  '-protocol_whitelist',
+  'file,http,https,tcp,tls',
+];
 const BT709_OPTIONS = ['-color_primaries', 'bt709', '-color_trc', 'bt709', '-colorspace', 'bt709'];
 
 /** Copies the tracks into a new container. The rotation tag stays; all other metadata goes. */
@@ -19,7 +30,8 @@ export async function remuxVideo(tools, { source, plan, outputPath }) {
   await runFfmpeg(tools, [
     ...createInputOptions(source),
     ...tracks.flatMap(({ index }) => ['-map', `0:${index}`]),
-    ...['-c', 'copy', '-t', plan.range.durationSec, ...MP4_OUTPUT_OPTIONS, outputPath],
+    ...['-c', 'copy', ...REMOVE_SEI_OPTIONS, '-t', plan.range.durationSec],
+    ...[...MP4_OUTPUT_OPTIONS, outputPath],
   ]);
 }
 
@@ -42,16 +54,7 @@ export async function encodeSegment(tools, { source, plan, segment, outputPath }
   await runFfmpeg(tools, [
     ...['-ss', segment.startSec, ...createInputOptions(source), '-t', segment.durationSec],
     ...['-map', `0:${plan.video.index}`, '-vf', filters.join(',')],
-    ...[
-      '-c:v',
-      'libx264',
-      '-preset',
-      'veryfast',
-      '-crf',
-      22,
-      '-g',
-      frameRate * KEYFRAME_INTERVAL_SEC,
-    ],
+    ...[...X264_OPTIONS, '-g', frameRate * KEYFRAME_INTERVAL_SEC],
     ...['-maxrate', MAX_VIDEO_BIT_RATE, '-bufsize', MAX_VIDEO_BIT_RATE],
     ...(plan.video.isHdr ? BT709_OPTIONS : []),
     ...[...MP4_OUTPUT_OPTIONS, outputPath],
@@ -67,16 +70,7 @@ export async function joinSegments(tools, { segments, listPath, outputPath }) {
 
   const audioSegment = segments.find(({ type }) => type === 'audio');
   await runFfmpeg(tools, [
-    ...[
-      '-f',
-      'concat',
-      '-safe',
-      0,
-      '-protocol_whitelist',
-      'file,http,https,tcp,tls',
-      '-i',
-      listPath,
-    ],
+    ...[...CONCAT_OPTIONS, '-i', listPath],
     ...(audioSegment ? [...createInputOptions(audioSegment.source), '-map', '1:a'] : []),
     ...['-map', '0:v', '-c', 'copy', ...MP4_OUTPUT_OPTIONS, outputPath],
   ]);

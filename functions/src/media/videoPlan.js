@@ -3,11 +3,11 @@ const MAX_SHORT_EDGE_PX = 1080;
 const MAX_FRAME_RATE = 60;
 export const MAX_VIDEO_BIT_RATE = 6_000_000;
 
-// An encoder that aims at the limit lands slightly above it.
+// An encoder whose target is the limit exceeds it slightly.
 const MAX_REMUX_BIT_RATE = MAX_VIDEO_BIT_RATE * 1.08;
 const PLAYABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
 
-/** The longest stretch of video that one task encodes. */
+/** The longest duration that one task encodes. */
 export const SEGMENT_DURATION_SEC = 180;
 const MIN_SEGMENT_DURATION_SEC = 1;
 

@@ -28,9 +28,7 @@ export async function planVideo(tools, kind, { source, trim, coverTimeSec }) {
   const range = resolveRange(kind, sourceDurationSec, trim);
   // A stream copy cuts at keyframes, so it would keep frames from outside a trim.
   const canRemux =
-    !trim &&
-    qualifiesForRemux({ video, audio }) &&
-    !(await hasHiddenFrames(tools, source, video.index));
+    !trim && qualifiesForRemux({ video, audio }) && !(await hasHiddenFrames(tools, source, video));
   return {
     video,
     audio,

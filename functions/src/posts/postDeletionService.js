@@ -1,5 +1,5 @@
 import { queryRecords, toRecord } from '../core/records.js';
-import { deletePostMedia } from '../publishing/deletePostMedia.js';
+import { deletePostMedia } from '../publishing/mediaCleanup.js';
 import { assertOwnPost } from './postAccessService.js';
 
 export const DELETION_PAGE_SIZE = 25;

@@ -3,7 +3,7 @@ import { drainQuery } from '../core/drainQuery.js';
 import { queryRecords, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { createPostNotFoundRefusal } from '../posts/postAccessService.js';
-import { failAttempt } from './uploadAttempt.js';
+import { addAttemptEndedEvent, failAttempt } from './uploadAttempt.js';
 
 const BATCH_SIZE = 200;
 const STALL_REASONS = { uploading: 'upload-stalled', processing: 'processing-failed' };
@@ -47,7 +47,7 @@ export function deleteUnpublishedPosts(context, { userId }) {
   return drainQuery(query, (batch, snapshot) => discardPost(context, batch, toRecord(snapshot)));
 }
 
-function discardPost({ db, events }, writer, { id: postId, attemptId }) {
-  writer.delete(db.doc(`posts/${postId}`));
-  events.add(writer, 'uploadCancelled', { postId, attemptId });
+function discardPost(context, writer, { id: postId, attemptId }) {
+  writer.delete(context.db.doc(`posts/${postId}`));
+  addAttemptEndedEvent(context, writer, { postId, attemptId });
 }

@@ -1,5 +1,5 @@
 import { cancelPost, deleteUnpublishedPosts, failStalledPosts } from './cleanupService.js';
-import { deleteAttemptMedia } from './deletePostMedia.js';
+import { deleteUnusedAttemptFiles } from './mediaCleanup.js';
 import { enqueueProcessingTask, processingTasks } from './processingTasks.js';
 import { publishDuePosts, updateScheduledPost } from './scheduledPosts.js';
 import {
@@ -32,7 +32,7 @@ export const callables = {
 export const eventHandlers = {
   uploadCompleted: (context, attempt) =>
     enqueueProcessingTask(context, 'processUpload', { attempt }),
-  uploadCancelled: deleteAttemptMedia,
+  uploadAttemptEnded: deleteUnusedAttemptFiles,
   accountDeleted: deleteUnpublishedPosts,
 };
 

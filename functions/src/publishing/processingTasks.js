@@ -6,11 +6,10 @@ import { processMedia, withTemporaryDirectory } from '../media/processMedia.js';
 import { encodeSegment } from '../media/videoEncoding.js';
 import { SEGMENT_DURATION_SEC } from '../media/videoPlan.js';
 import { assembleVideo } from '../media/videoProcessor.js';
-import { deleteWorkingFiles } from './deletePostMedia.js';
+import { deleteUnusedAttemptFiles } from './mediaCleanup.js';
 import { getWorkingKey } from './mediaKeys.js';
 import { storeOutput } from './storeOutput.js';
 import {
-  deleteMediaIfAbandoned,
   failAttempt,
   getAttemptPost,
   getStallDeadline,
@@ -18,7 +17,7 @@ import {
   updateAttempt,
 } from './uploadAttempt.js';
 
-// One long video occupies at most this many instances, so other creators' posts are not held up.
+// One long video occupies at most this many instances, so other creators' posts are not delayed.
 const PARALLEL_SEGMENT_COUNT = 4;
 
 export const processingTasks = {
@@ -36,29 +35,32 @@ export function enqueueProcessingTask({ tasks }, name, payload) {
   return tasks.enqueue(name, payload, { deduplicationKey });
 }
 
-/** Gives `run` a temporary directory, and turns a bad file or the last failed try into a failed post. */
-function createTaskHandler(run) {
+/** Runs `runStep` in a temporary directory. A bad file, or an error on the last delivery, fails the post. */
+function createTaskHandler(runStep) {
   return async (context, payload, { retryCount }) => {
     const { attempt } = payload;
     const post = await getAttemptPost(context, attempt);
-    if (!isInStatus(post, attempt, 'processing')) {
-      await deleteWorkingFiles(context, attempt);
-      return;
+    if (isInStatus(post, attempt, 'processing')) {
+      try {
+        await withTemporaryDirectory((directory) =>
+          runStep(context, { ...payload, post, directory }),
+        );
+      } catch (error) {
+        if (!(error instanceof MediaError) && retryCount < MAX_TASK_ATTEMPTS - 1) throw error;
+        await failProcessing(context, attempt, error);
+      }
     }
-    try {
-      await withTemporaryDirectory((directory) => run(context, { ...payload, post, directory }));
-    } catch (error) {
-      const isFileFault = error instanceof MediaError;
-      if (!isFileFault && retryCount < MAX_TASK_ATTEMPTS - 1) throw error;
-      logger[isFileFault ? 'debug' : 'error'](
-        `processing of post ${post.id} failed: ${error.message}`,
-      );
-      const failureReason = isFileFault ? error.reason : 'processing-failed';
-      await failAttempt(context, attempt, { status: 'processing', failureReason });
-      return;
-    }
-    await deleteMediaIfAbandoned(context, attempt);
+    // This delivery, or one that crashed, may have stored files after the attempt's own cleanup.
+    await deleteUnusedAttemptFiles(context, attempt);
   };
+}
+
+function failProcessing(context, attempt, error) {
+  const isFileFault = error instanceof MediaError;
+  const message = `processing of post ${attempt.postId} failed: ${error.message}`;
+  logger[isFileFault ? 'debug' : 'error'](message);
+  const failureReason = isFileFault ? error.reason : 'processing-failed';
+  return failAttempt(context, attempt, { status: 'processing', failureReason });
 }
 
 async function processUpload(context, { attempt, post, directory }) {

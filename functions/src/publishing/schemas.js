@@ -43,6 +43,7 @@ export const attemptInputSchema = z.strictObject({
 export const startUploadInputSchema = attemptInputSchema
   .extend({
     kind: z.enum(Object.keys(POST_KINDS)),
+    isResume: z.boolean().nullish(),
     details: detailsSchema,
     files: z.array(fileSchema).max(POST_KINDS.image.maxFileCount),
   })

@@ -4,22 +4,22 @@ import { getRecord, toRecord } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
 import { createPostNotFoundRefusal } from '../posts/postAccessService.js';
 import { toStoredSummary } from '../profiles/userSummary.js';
-import { deleteAttemptMedia } from './deletePostMedia.js';
 import { getOriginalKey } from './mediaKeys.js';
 import { toDetailFields } from './postDetails.js';
-import { getAttemptPost, getStallDeadline } from './uploadAttempt.js';
+import { addAttemptEndedEvent, getAttemptPost, getStallDeadline } from './uploadAttempt.js';
 import { listMissingPartNumbers } from './uploadService.js';
 
 const REPLACEABLE_STATUSES = ['uploading', 'failed'];
 
 /**
  * Creates the post, or resumes it when `attemptId` is known. A new `attemptId` restarts a post that
- * failed or is still uploading.
+ * failed or is still uploading. With `isResume`, a post that has been deleted is not created again.
  * @returns {Promise<{ status: string, missingPartNumbers: number[][] }>} One list for each file.
  */
 export async function startUpload(context, caller, input) {
   if (!isPostIdOf(caller.id, input.postId)) throw createPostNotFoundRefusal(input.postId);
   const storedPost = await getAttemptPost(context, input);
+  if (input.isResume && !storedPost) throw createPostNotFoundRefusal(input.postId);
   const post = needsNewAttempt(storedPost, input)
     ? await createAttempt(context, caller, input)
     : storedPost;
@@ -32,7 +32,6 @@ export async function startUpload(context, caller, input) {
 
 function needsNewAttempt(post, { attemptId }) {
   if (!post) return true;
-
   return post.attemptId !== attemptId && REPLACEABLE_STATUSES.includes(post.status);
 }
 
@@ -62,15 +61,12 @@ async function createAttempt(context, caller, input) {
   };
 
   const postRef = db.doc(`posts/${input.postId}`);
-  const replacedPost = await db.runTransaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const post = toRecord(await transaction.get(postRef));
-    if (!needsNewAttempt(post, input)) return null;
+    if (!needsNewAttempt(post, input)) return;
     transaction.set(postRef, newPost);
-    return post;
+    if (post) addAttemptEndedEvent(context, transaction, { ...input, attemptId: post.attemptId });
   });
-  if (replacedPost) {
-    await deleteAttemptMedia(context, { postId: input.postId, attemptId: replacedPost.attemptId });
-  }
   return getRecord(postRef);
 }
 

@@ -1,13 +1,12 @@
 import path from 'node:path';
 import { listServedNames } from '../media/processMedia.js';
-import { deleteWorkingFiles } from './deletePostMedia.js';
 import { getServedKey } from './mediaKeys.js';
 import { releasePost } from './releasePost.js';
-import { updateAttempt } from './uploadAttempt.js';
+import { addAttemptEndedEvent, updateAttempt } from './uploadAttempt.js';
 
 const CONTENT_TYPES = { '.jpg': 'image/jpeg', '.mp4': 'video/mp4', '.m4a': 'audio/mp4' };
 
-/** Stores the processor's files from `directory`, releases the post and removes the originals. */
+/** Stores the processor's files from `directory` and releases the post. */
 export async function storeOutput(context, attempt, { output, directory }) {
   const names = listServedNames(output);
   const toKey = (name) => (name ? getServedKey(attempt, name) : null);
@@ -22,8 +21,8 @@ export async function storeOutput(context, attempt, { output, directory }) {
   );
 
   const [{ width, height }] = output.media;
-  await updateAttempt(context, attempt, 'processing', (transaction, _postRef, post) =>
-    releasePost(context, transaction, post, {
+  await updateAttempt(context, attempt, 'processing', async (transaction, _postRef, post) => {
+    await releasePost(context, transaction, post, {
       media: output.media.map(({ fullName, feedName, posterName, ...item }) => ({
         ...item,
         fullKey: toKey(fullName),
@@ -36,7 +35,7 @@ export async function storeOutput(context, attempt, { output, directory }) {
       durationSec: output.durationSec && Math.max(1, Math.round(output.durationSec)),
       upload: null,
       stallsAt: null,
-    }),
-  );
-  await deleteWorkingFiles(context, attempt);
+    });
+    addAttemptEndedEvent(context, transaction, attempt);
+  });
 }

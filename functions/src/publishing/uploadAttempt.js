@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../common/time.js';
 import { getRecord, toRecord } from '../core/records.js';
-import { deleteAttemptMedia } from './deletePostMedia.js';
 
 // An attempt is `{ postId, attemptId }`: one upload of a post's files and their processing. Retry starts another.
 
@@ -29,18 +28,15 @@ export function updateAttempt({ db }, attempt, status, update) {
   });
 }
 
-/** Ends an attempt that is in `status` as `failed`, and removes its files. */
+/** Requests the removal of an attempt's files in the commit that ends it, so a storage failure is retried. */
+export function addAttemptEndedEvent({ events }, writer, { postId, attemptId }) {
+  events.add(writer, 'uploadAttemptEnded', { postId, attemptId });
+}
+
+/** Ends an attempt that is in `status` as `failed`. */
 export async function failAttempt(context, attempt, { status, failureReason }) {
   await updateAttempt(context, attempt, status, (transaction, postRef) => {
     transaction.update(postRef, { status: 'failed', failureReason, upload: null, stallsAt: null });
+    addAttemptEndedEvent(context, transaction, attempt);
   });
-  await deleteMediaIfAbandoned(context, attempt);
-}
-
-/** Removes what a task wrote for an attempt that has failed, or was cancelled or replaced. */
-export async function deleteMediaIfAbandoned(context, attempt) {
-  const post = await getAttemptPost(context, attempt);
-  if (post?.attemptId !== attempt.attemptId || post.status === 'failed') {
-    await deleteAttemptMedia(context, attempt);
-  }
 }

@@ -45,8 +45,8 @@ export async function completeUpload(context, caller, attempt) {
   }
   await Promise.all(
     post.upload.files.map(async ({ key, uploadId }) => {
-      if (!(await objectStorage.has(key)))
-        await objectStorage.completeMultipartUpload(key, uploadId);
+      const isJoined = await objectStorage.has(key);
+      if (!isJoined) await objectStorage.completeMultipartUpload(key, uploadId);
     }),
   );
   await updateAttempt(context, attempt, 'uploading', (transaction, postRef) => {

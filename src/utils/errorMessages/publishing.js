@@ -24,5 +24,6 @@ export const publishingMessages = {
   'too-many-hashtags': `Use at most ${MAX_HASHTAG_COUNT} hashtags.`,
   'too-many-photos': `A post holds up to ${POST_KINDS.image.maxFileCount} photos, so we left the rest out.`,
   'too-short': 'That’s too short to post. Choose a longer part.',
+  'upload-deleted': 'This post was deleted or has expired. Retry posts it again.',
   'upload-stalled': 'The upload was paused for too long. Try again.',
 };

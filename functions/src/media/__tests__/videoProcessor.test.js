@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import {
   generateAudio,
@@ -51,6 +52,17 @@ test('a file that already qualifies is remuxed, not encoded again', async () => 
   const { fullPath } = await processFile('short_video', sourcePath);
 
   expect((await probeFile(fullPath)).video.profile).toBe('Constrained Baseline');
+});
+
+test('a location in the SEI units of a remuxed video is not served', async () => {
+  const seiFilter = `h264_metadata=sei_user_data=${randomUUID()}+GPS48.8577`;
+  const args = ['-i', await generateVideo(), '-c', 'copy', '-bsf:v', seiFilter];
+  const sourcePath = await generateWithFfmpeg('camcorder.mp4', args);
+
+  const { fullPath } = await processFile('short_video', sourcePath);
+
+  expect(await readFile(sourcePath, 'latin1')).toContain('48.8577');
+  expect(await readFile(fullPath, 'latin1')).not.toContain('48.8577');
 });
 
 test('a 10-bit HLG HEVC clip becomes 8-bit BT.709 H.264 with AAC', async () => {
@@ -130,6 +142,22 @@ test('frames that a gallery app hid with an edit list are not served', async () 
 
   expect(await listFrameColors(sourcePath)).toContain('red');
   expect(await listFrameColors(fullPath)).not.toContain('red');
+});
+
+test('frames that an edit list hides at the end are not served', async () => {
+  const codecOptions = ['-c:v', 'libx264', '-sc_threshold', 0];
+  const bytes = await readFile(
+    await generateVideo({ durationSec: 8, turnsBlueAtSec: 4, codecOptions }),
+  );
+  // The first entry of the video track's `elst` box holds its duration in milliseconds.
+  bytes.writeUInt32BE(4000, bytes.indexOf('elst') + 12);
+
+  const { fullPath } = await processFile(
+    'short_video',
+    await writeTemporaryFile('trimmed.mp4', bytes),
+  );
+
+  expect(await listFrameColors(fullPath)).toEqual(Array(40).fill('red'));
 });
 
 test.each([

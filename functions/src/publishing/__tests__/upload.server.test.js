@@ -127,6 +127,16 @@ test('cancelling removes the post and its parts', async () => {
   expect(await fixtures.listMediaKeys(request.postId)).toEqual([]);
 });
 
+test('resuming does not bring back a post that was deleted', async () => {
+  const request = await createPhotoRequest(author);
+  await uploadAndProcess(author, request);
+  await fixtures.call(author, 'deletePost', { postId: request.postId });
+
+  const resumption = startWithoutParts(author, { ...request, isResume: true });
+
+  expect(await getRefusalReason(resumption)).toBe('post-not-found');
+});
+
 test('a published post cannot be cancelled', async () => {
   const { id: postId } = await uploadAndProcess(author, await createPhotoRequest(author));
 

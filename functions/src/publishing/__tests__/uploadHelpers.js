@@ -2,6 +2,7 @@ import { createMediaStore } from '../../../../src/adapters/mediaStore.js';
 import { backend, callAs, fixtures } from '../../../../test/support/backend.js';
 import { generatePhoto, removeTemporaryFiles } from '../../../../test/support/mediaFiles.js';
 import { createUploadRequest, sendPartFromDisk } from '../../../../test/support/nodeUploads.js';
+import { tasks } from '../index.js';
 
 afterAll(removeTemporaryFiles);
 
@@ -28,4 +29,13 @@ export async function uploadAndProcess(author, request) {
 export function startWithoutParts(author, { files, ...request }) {
   const descriptions = files.map(({ id: _id, ...description }) => description);
   return callAs(author, 'startUpload', { ...request, files: descriptions });
+}
+
+/** Delivers the first processing task once, with `contextOverrides` in its context. */
+export function runProcessingTask(
+  { postId, attemptId },
+  { retryCount = 0, ...contextOverrides } = {},
+) {
+  const context = { ...backend.context, ...contextOverrides };
+  return tasks.processUpload.handler(context, { attempt: { postId, attemptId } }, { retryCount });
 }

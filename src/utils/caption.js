@@ -1,19 +1,24 @@
 import { findHashtags } from '../../functions/common/hashtags';
 import { normalizeHandle, validateHandle } from '../../functions/common/handle';
+import { hasRightToLeftText, isolateText } from './isolateText';
 
 // The lookbehind excludes email addresses and URL paths.
 const MENTION_PATTERN = /(?<![\p{L}\p{N}_/@])@[\p{L}\p{N}_]+/gu;
 
-/** Splits a caption into consecutive `{ text, start, tag?, handle? }` segments. */
+/**
+ * Splits a caption into consecutive `{ text, start, tag?, handle? }` segments. Beside right-to-left
+ * text, links are isolated: `@` and `#` have no direction, so `@maya` would show as `maya@`.
+ */
 export function splitCaption(caption) {
   const links = [...findHashtags(caption), ...findMentions(caption)].sort(
     (first, second) => first.start - second.start,
   );
+  const formatLink = hasRightToLeftText(caption) ? isolateText : (text) => text;
   const segments = [];
   let offset = 0;
   for (const { start, end, ...target } of links) {
     segments.push({ text: caption.slice(offset, start), start: offset });
-    segments.push({ text: caption.slice(start, end), start, ...target });
+    segments.push({ text: formatLink(caption.slice(start, end)), start, ...target });
     offset = end;
   }
   segments.push({ text: caption.slice(offset), start: offset });

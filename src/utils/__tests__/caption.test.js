@@ -22,3 +22,9 @@ test('the segments add up to the caption', () => {
 
   expect(texts.join('')).toBe(caption);
 });
+
+test('each link of a right-to-left caption is a bidirectional isolate', () => {
+  const texts = splitCaption('مرحبا @maya #سفر').map(({ text }) => text);
+
+  expect(texts).toEqual(['مرحبا ', '\u2068@maya\u2069', ' ', '\u2068#سفر\u2069']);
+});

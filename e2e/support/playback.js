@@ -61,3 +61,23 @@ export async function chooseMenuItem(page, name) {
 export function isCaptureBlocked(page) {
   return page.evaluate(() => globalThis.fondlyDev.adapters.screenCapture.isBlocked);
 }
+
+/** Taps the scrubber one pixel after `positionSec`. */
+export async function seekTo(page, positionSec) {
+  const slider = page.getByRole('slider', { name: 'Position' });
+  const durationSec = Number(await slider.getAttribute('aria-valuemax'));
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: (width * positionSec) / durationSec + 1, y: height / 2 } });
+}
+
+/** Creates a post whose name, price, counts and caption stress the layout. */
+export async function createLongTextPost({ author, ...options } = {}) {
+  const displayName = 'Wolfeschlegelsteinhausenbergerdorff the Third';
+  const { id } = await fixtures.createPublishedPost({
+    author: author ?? (await fixtures.createUser({ displayName, subPriceCents: 9900 })),
+    caption: 'The last ten steps before the summit, with @maya and far too much wind. #travel',
+    ...options,
+  });
+  await fixtures.updateDocument(`posts/${id}`, { loveCount: 1_234_567, commentCount: 45_678 });
+  return fixtures.getDocument(`posts/${id}`);
+}

@@ -10,7 +10,7 @@ test('without autoplay the feed holds no player, and a tapped video plays', asyn
   const { author, viewer, post } = await createFollowedPost({ kind: 'long_video' });
   const page = await openApp(viewer, { route: 'DataSaver' });
 
-  await page.getByRole('switch', { name: 'Don’t autoplay videos' }).click();
+  await page.getByRole('switch', { name: 'Don’t autoplay' }).click();
   await getButton(page, 'Back').click();
 
   await expect(page.getByText(post.caption)).toBeVisible();

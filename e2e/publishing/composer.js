@@ -1,9 +1,10 @@
 import { expect, fixtures } from '../support/app.js';
+import { getButton } from '../support/playback.js';
 
 const PART_URL_PATTERN = /\/original-\d+\?/;
 
 export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+  return getButton(page, name).click();
 }
 
 /** @param {string} tileName The name on a tile of the Create sheet, such as `Short Video`. */
@@ -43,21 +44,27 @@ export async function getFirstMedia(viewer, post) {
   return (await fixtures.call(viewer, 'getPost', { postId: post.id })).media[0];
 }
 
-/** Leaves the first request for `heldPartNumber` pending, and records the number of every part requested. */
-export async function holdUploadAtPart(page, heldPartNumber) {
+/** Leaves the first request for `suspendedPartNumber` pending, and records the number of every part requested. */
+export async function suspendUploadAtPart(page, suspendedPartNumber) {
   const partNumbers = [];
   await page.route(PART_URL_PATTERN, async (route) => {
     const partNumber = Number(new URL(route.request().url()).searchParams.get('partNumber'));
-    const isHeld = partNumber === heldPartNumber && !partNumbers.includes(partNumber);
+    const isSuspended = partNumber === suspendedPartNumber && !partNumbers.includes(partNumber);
     partNumbers.push(partNumber);
-    if (!isHeld) await route.continue();
+    if (!isSuspended) await route.continue();
   });
   return {
     partNumbers,
-    waitUntilHeld: () => expect.poll(() => partNumbers).toContain(heldPartNumber),
+    waitUntilSuspended: () => expect.poll(() => partNumbers).toContain(suspendedPartNumber),
   };
 }
 
 export function getCurrentRoute(page) {
   return page.evaluate(() => globalThis.fondlyDev.navigationRef.getCurrentRoute());
+}
+
+export async function saveDraftFromEditStep(page) {
+  await clickButton(page, 'Back');
+  await page.getByText('Save draft').click();
+  await page.getByText('Saved to your drafts.').waitFor();
 }

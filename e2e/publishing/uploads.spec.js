@@ -10,7 +10,7 @@ import {
   chooseFiles,
   clickButton,
   composePost,
-  holdUploadAtPart,
+  suspendUploadAtPart,
   listPosts,
   waitForOnlyPost,
 } from './composer.js';
@@ -22,13 +22,13 @@ test.beforeAll(async () => {
 });
 test.afterAll(removeTemporaryFiles);
 
-async function startUploadHeldAtSecondPart(openApp) {
+async function startUploadSuspendedAtSecondPart(openApp) {
   const author = await fixtures.createUser();
   const page = await openApp(author);
-  const { partNumbers, waitUntilHeld } = await holdUploadAtPart(page, 2);
+  const { partNumbers, waitUntilSuspended } = await suspendUploadAtPart(page, 2);
   await composePost(page, 'Short Video', threePartVideoPath, 'Static');
   await clickButton(page, 'Publish');
-  await waitUntilHeld();
+  await waitUntilSuspended();
   return { author, page, partNumbers };
 }
 
@@ -36,7 +36,7 @@ test(
   'an upload interrupted by airplane mode resumes to published',
   { tag: '@acceptance' },
   async ({ openApp }) => {
-    const { author, page, partNumbers } = await startUploadHeldAtSecondPart(openApp);
+    const { author, page, partNumbers } = await startUploadSuspendedAtSecondPart(openApp);
     await page.context().setOffline(true);
     await page.getByText('Continues when you’re back online').last().waitFor();
 
@@ -51,7 +51,7 @@ test(
 test('an app that is killed at 40% resumes from the stored parts as one post', async ({
   openApp,
 }) => {
-  const { author, page, partNumbers } = await startUploadHeldAtSecondPart(openApp);
+  const { author, page, partNumbers } = await startUploadSuspendedAtSecondPart(openApp);
 
   await page.goto('/');
 
@@ -59,10 +59,23 @@ test('an app that is killed at 40% resumes from the stored parts as one post', a
   expect(partNumbers).toEqual([1, 2, 2, 3]);
 });
 
+test('an upload whose post was deleted on another device is not posted on resume', async ({
+  openApp,
+}) => {
+  const { author, page } = await startUploadSuspendedAtSecondPart(openApp);
+  const [{ id: postId }] = await listPosts(author);
+  await fixtures.call(author, 'cancelPost', { postId });
+
+  await page.goto('/');
+
+  await expect(page.getByText('This post was deleted or has expired.')).toBeVisible();
+  expect(await listPosts(author)).toEqual([]);
+});
+
 test('an upload is shown on Home, and cancelling it removes its parts but keeps a draft', async ({
   openApp,
 }) => {
-  const { author, page } = await startUploadHeldAtSecondPart(openApp);
+  const { author, page } = await startUploadSuspendedAtSecondPart(openApp);
   const [{ id: postId }] = await listPosts(author);
   await clickButton(page, 'Keep browsing');
 
@@ -101,6 +114,7 @@ test('a text file named clip.mp4 fails with its reason, and another file is post
 
   await clickButton(page, 'Edit');
   await clickButton(page, 'Remove video');
+  await clickButton(page, 'Remove');
   await chooseFiles(page, await generateVideo());
   await clickButton(page, 'Next');
   await clickButton(page, 'Publish');

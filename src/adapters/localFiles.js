@@ -85,8 +85,9 @@ function waitUntilLoaded(player) {
   return new Promise((resolve, reject) => {
     function checkStatus({ status, error }) {
       if (status === 'readyToPlay') resolve();
-      if (status === 'error')
+      if (status === 'error') {
         reject(new AppError('file-unreadable', `player failed: ${error?.message}`));
+      }
     }
     player.addListener('statusChange', checkStatus);
     checkStatus({ status: player.status });

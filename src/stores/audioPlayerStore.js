@@ -140,7 +140,9 @@ async function resumePosition(loadedSession) {
   const { isPlaying, rate } = getState();
   player.muted = false;
   player.setPlaybackRate(rate, 'high');
+  // iOS restarts a replaced source by itself, even if it was paused while loading.
   if (isPlaying) player.play();
+  else player.pause();
   setState({ isLoading: false });
 }
 

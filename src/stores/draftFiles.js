@@ -45,7 +45,7 @@ export async function recoverDrafts() {
   const assets = await getInterruptedPick();
   const [latestDraft] = drafts
     .filter(({ upload }) => !upload)
-    .sort((a, b) => b.updatedAt - a.updatedAt);
+    .sort((first, second) => second.updatedAt - first.updatedAt);
   if (assets.length > 0 && latestDraft) {
     await addAssets(latestDraft.id, assets);
     showToast('What you picked is saved in your drafts.');

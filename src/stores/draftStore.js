@@ -21,9 +21,9 @@ const DEFAULT_DETAILS = {
  * and `failureDetails`). The draft is kept until the post is published or scheduled, so Retry has
  * its files.
  *
- * `withdrawnPostIds` are the posts that the server has yet to be told to cancel.
+ * `cancelledPostIds` are the posts whose `cancelPost` request is still queued.
  */
-export const useDraftStore = createAccountStore('drafts', { drafts: [], withdrawnPostIds: [] });
+export const useDraftStore = createAccountStore('drafts', { drafts: [], cancelledPostIds: [] });
 
 function createDraftId() {
   return createPostId(useAuthStore.getState().userId, randomUUID());
@@ -79,21 +79,21 @@ export function queueDraft(draftId) {
 }
 
 /** Stops an upload and makes it a draft again. Returns its new id, which the cancellation cannot affect. */
-export function withdrawDraft(draftId) {
+export function revertToDraft(draftId) {
   const id = createDraftId();
   updateDraft(draftId, { id, upload: null });
-  withdrawPost(draftId);
+  queueCancellation(draftId);
   return id;
 }
 
-export function withdrawPost(postId) {
-  useDraftStore.setState(({ withdrawnPostIds }) => ({
-    withdrawnPostIds: [...withdrawnPostIds, postId],
+export function queueCancellation(postId) {
+  useDraftStore.setState(({ cancelledPostIds }) => ({
+    cancelledPostIds: [...cancelledPostIds, postId],
   }));
 }
 
-export function completeWithdrawal(postId) {
-  useDraftStore.setState(({ withdrawnPostIds }) => ({
-    withdrawnPostIds: withdrawnPostIds.filter((id) => id !== postId),
+export function completeCancellation(postId) {
+  useDraftStore.setState(({ cancelledPostIds }) => ({
+    cancelledPostIds: cancelledPostIds.filter((id) => id !== postId),
   }));
 }

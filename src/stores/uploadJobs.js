@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { cancelPost, listenToAttempt, uploadDraft } from '../services/publishingService';
 import { getRetryDelayMs } from '../utils/backoff';
-import { completeWithdrawal, getDraft, removeDraft, updateDraft } from './draftStore';
+import { completeCancellation, getDraft, removeDraft, updateDraft } from './draftStore';
 import { showErrorToast, showToast } from './overlayStore';
 import { invalidatePosts } from './postCache';
 import { queryClient } from './queryClient';
@@ -57,14 +57,14 @@ export async function watchProcessing(userId, draft, signal) {
   signal.addEventListener('abort', stopListener);
 }
 
-export async function sendWithdrawal(postId, signal) {
+export async function sendCancellation(postId, signal) {
   try {
     await retryTransientErrors(() => cancelPost(postId), { signal });
   } catch (error) {
     if (signal.aborted) return;
     showErrorToast(error);
   }
-  completeWithdrawal(postId);
+  completeCancellation(postId);
 }
 
 function setProgress(attemptId, fields) {

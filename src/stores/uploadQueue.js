@@ -1,13 +1,13 @@
 import { useDraftStore } from './draftStore';
-import { sendDraft, sendWithdrawal, watchProcessing } from './uploadJobs';
+import { sendDraft, sendCancellation, watchProcessing } from './uploadJobs';
 
-// The second slot lets a photo pass a long video.
+// With two, a photo need not wait for a long video.
 const MAX_PARALLEL_UPLOAD_COUNT = 2;
 
-/** A post's next job waits for its previous one, so a cancellation cannot overtake a request in flight. */
+/** A post's next job waits for its previous one, so a cancellation is never sent before a pending request ends. */
 const lastJobByPostId = new Map();
 
-/** Runs the jobs that the drafts call for, until the returned function is called. */
+/** Runs the jobs that the drafts require, until the returned function is called. */
 export function startUploadQueue({ userId, canUpload }) {
   const controllersByKey = new Map();
 
@@ -31,7 +31,7 @@ export function startUploadQueue({ userId, canUpload }) {
   };
 }
 
-function listJobs({ drafts, withdrawnPostIds }, { userId, canUpload }) {
+function listJobs({ drafts, cancelledPostIds }, { userId, canUpload }) {
   const selectDrafts = (phase) => drafts.filter(({ upload }) => upload?.phase === phase);
   const createJob = ({ id, upload }, run) => ({
     postId: id,
@@ -45,10 +45,10 @@ function listJobs({ drafts, withdrawnPostIds }, { userId, canUpload }) {
     ...selectDrafts('processing').map((draft) =>
       createJob(draft, (signal) => watchProcessing(userId, draft, signal)),
     ),
-    ...withdrawnPostIds.map((postId) => ({
+    ...cancelledPostIds.map((postId) => ({
       postId,
       key: postId,
-      run: (signal) => sendWithdrawal(postId, signal),
+      run: (signal) => sendCancellation(postId, signal),
     })),
   ];
 }

@@ -16,6 +16,8 @@ const KIND_LABELS = {
   story: 'Story',
 };
 
+export const MEDIA_TYPE_NOUNS = { image: 'photo', video: 'video', audio: 'audio' };
+
 export function getFrameAspectRatio({ aspectRatio }) {
   return clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 }

@@ -4,30 +4,26 @@ import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { formatCount, formatQuantity } from '../../utils/format';
 import { AppText } from '../AppText';
-import { PressableScale } from '../PressableScale';
+import { TouchTarget } from './TouchTarget';
 
 /** `variant` is `inline`, or `overlay` for the stacked form over a video. */
 export function CommentButton({ post, variant = 'inline', onPress }) {
   const Icon = post.areCommentsEnabled ? MessageCircle : MessageCircleOff;
   return (
-    <PressableScale
+    <TouchTarget
       aria-label={formatQuantity(post.commentCount, 'comment')}
       onPress={onPress}
-      style={[styles.button, styles[variant]]}
+      style={styles[variant]}
     >
       <Icon size={variant === 'overlay' ? 30 : sizes.icon} color={colors.text} />
-      <AppText variant="label">{formatCount(post.commentCount)}</AppText>
-    </PressableScale>
+      <AppText variant={variant === 'overlay' ? 'badge' : 'label'}>
+        {formatCount(post.commentCount)}
+      </AppText>
+    </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   inline: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.sm },
   overlay: { gap: 2 },
 });

@@ -4,7 +4,13 @@ import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
 import { clamp } from '../../utils/clamp';
 
 /** Fills its parent with swipeable pages. Only the current page and its neighbors are rendered. */
-export function HorizontalPager({ pageCount, index, onIndexChange, renderPage, isLocked }) {
+export function HorizontalPager({
+  pageCount,
+  index,
+  onIndexChange,
+  renderPage,
+  isScrollEnabled = true,
+}) {
   const [size, handleLayout] = useLayoutSize();
   const scrollRef = useRef(null);
 
@@ -20,7 +26,7 @@ export function HorizontalPager({ pageCount, index, onIndexChange, renderPage, i
           ref={scrollRef}
           horizontal
           pagingEnabled
-          scrollEnabled={!isLocked}
+          scrollEnabled={isScrollEnabled}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={handleScroll}

@@ -8,11 +8,14 @@ import { describeContent } from '../../utils/postDisplay';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
-/** Draws the 32 px preview, which is all that a non-subscriber receives. The blur is decoration. */
-export function LockedMedia({ post, onPress, onSubscribe, style }) {
+/**
+ * Draws the 32 px preview, which is all that a non-subscriber receives. The blur is decoration.
+ * @param {boolean} [props.isFullScreen] Fills the screen, and leaves its lower part to an overlay.
+ */
+export function LockedMedia({ post, onPress, onSubscribe, isFullScreen = false, style }) {
   const { subPriceCents } = post.author;
   return (
-    <View pointerEvents="box-none" style={[styles.frame, style]}>
+    <View pointerEvents="box-none" style={[styles.frame, isFullScreen && styles.fullScreen, style]}>
       <View pointerEvents="none" style={StyleSheet.absoluteFill}>
         <Image source={{ uri: post.preview }} blurRadius={2} style={StyleSheet.absoluteFill} />
         <BlurView intensity={45} tint="dark" style={StyleSheet.absoluteFill} />
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     overflow: 'hidden',
   },
+  fullScreen: { flex: 1, paddingTop: 96, paddingBottom: 232 },
   scrim: { flex: 1, backgroundColor: colors.scrimLight },
   summary: { alignItems: 'center', gap: 2 },
   lock: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { BackButton } from '../BackButton';
 import { ConnectionBanner } from '../ConnectionBanner';
 
@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  right: { minWidth: 44 },
+  right: { minWidth: sizes.touchTarget },
 });

@@ -4,12 +4,19 @@ import { colors, spacing } from '../../theme';
 import { RowsSkeleton } from '../RowsSkeleton';
 import { Skeleton } from '../Skeleton';
 
-/** The loading placeholder of a full-bleed screen. */
-export function MediaSkeleton() {
-  const { height } = useWindowDimensions();
+/** The loading placeholder of a full-bleed screen: an author and a caption, or one centered photo. */
+export function MediaSkeleton({ isPhoto = false }) {
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  if (isPhoto) {
+    return (
+      <View style={[styles.photo, { height }]}>
+        <Skeleton height={width} />
+      </View>
+    );
+  }
   return (
-    <View style={[styles.screen, { height, paddingBottom: insets.bottom + spacing.xxl }]}>
+    <View style={[styles.captioned, { height, paddingBottom: insets.bottom + spacing.xxl }]}>
       <RowsSkeleton rowCount={1} />
       <Skeleton width="80%" height={14} />
       <Skeleton width="50%" height={14} />
@@ -18,7 +25,8 @@ export function MediaSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  screen: {
+  photo: { justifyContent: 'center' },
+  captioned: {
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

@@ -12,11 +12,11 @@ export function OverlayAuthor({ post, onPress, style }) {
     <PressableScale onPress={onPress} style={[styles.row, style]}>
       <Avatar user={post.author} size={36} />
       <View style={styles.name}>
-        <AppText weight="bold" color="white" numberOfLines={1}>
+        <AppText variant="barLabel" color="white" numberOfLines={1}>
           {post.author.displayName}
         </AppText>
       </View>
-      <AppText variant="caption" color="white">
+      <AppText variant="badge" weight="semibold" color="white">
         {formatAge(post.publishedAt, getCurrentTime())}
       </AppText>
     </PressableScale>

@@ -1,8 +1,8 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors, radii, sizes } from '../../theme';
-import { PressableScale } from '../PressableScale';
+import { TouchTarget } from './TouchTarget';
 
 /** `fill` is a key of `colors`. */
 export function PlayButton({
@@ -14,20 +14,16 @@ export function PlayButton({
 }) {
   const Icon = isPlaying ? Pause : Play;
   return (
-    <PressableScale
+    <TouchTarget
       aria-label={isPlaying ? 'Pause' : 'Play'}
       onPress={onPress}
-      style={[styles.button, { width: size, height: size, backgroundColor: colors[fill] }]}
+      style={{ width: size, height: size, borderRadius: radii.full, backgroundColor: colors[fill] }}
     >
       {isLoading && isPlaying ? (
         <ActivityIndicator color={colors.white} />
       ) : (
         <Icon size={size * 0.42} color={colors.white} fill={colors.white} />
       )}
-    </PressableScale>
+    </TouchTarget>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
-});

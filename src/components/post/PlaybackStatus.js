@@ -10,7 +10,7 @@ export function PlaybackStatus({ isLoading, error, onRetry }) {
     return (
       <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, styles.layer]}>
         <View pointerEvents="none" style={[StyleSheet.absoluteFill, styles.scrim]} />
-        <AppText role="alert" color="white" align="center">
+        <AppText role="alert" variant="barLabel" weight="semibold" color="white" align="center">
           {getErrorMessage(error)}
         </AppText>
         <Button label="Retry" variant="secondary" isCompact onPress={onRetry} />

@@ -77,7 +77,7 @@ export function VideoControls({ playback, durationSec, isFullScreen, onToggleFul
           >
             {(shownSec) => (
               <>
-                <AppText variant="caption" color="white" style={styles.time}>
+                <AppText variant="badge" color="white" style={styles.time}>
                   {formatDuration(shownSec)} / {formatDuration(durationSec)}
                 </AppText>
                 <ProgressLine fraction={shownSec / durationSec} hasThumb />

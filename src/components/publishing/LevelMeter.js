@@ -9,8 +9,9 @@ const BAR_WIDTH = 4;
 /** Draws the recent input levels, adding a bar whenever `timeSec` advances. */
 export function LevelMeter({ level, timeSec }) {
   const [history, setHistory] = useState({ timeSec, levels: Array(BAR_COUNT).fill(0) });
-  if (timeSec !== history.timeSec)
+  if (timeSec !== history.timeSec) {
     setHistory({ timeSec, levels: [...history.levels.slice(1), level] });
+  }
 
   return (
     <View

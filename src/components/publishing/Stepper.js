@@ -11,10 +11,10 @@ export function Stepper({ label, value, onStep }) {
     <View style={styles.stepper}>
       <IconButton icon={Minus} label={`${label} earlier`} onPress={() => onStep(-1)} />
       <View style={styles.text}>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText variant="badge" weight="semibold" color="textMuted" numberOfLines={1}>
           {label}
         </AppText>
-        <AppText variant="label" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="barLabel" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </AppText>
       </View>

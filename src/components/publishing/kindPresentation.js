@@ -29,7 +29,7 @@ export const KIND_PRESENTATION = {
   story: {
     icon: CircleFadingPlus,
     name: 'Story',
-    limit: 'Photo or 60 s video',
+    limit: 'Photo or 60\u00a0s video',
     prompt: 'Add to your story',
     description: 'A photo, or a video of up to 60 seconds. It’s gone after 24 hours.',
   },

@@ -32,9 +32,11 @@ export function StoryRing({ user, name, state, label, onPress }) {
         )}
       </View>
       <AppText
-        variant="caption"
+        variant="badge"
         color={state === 'unseen' ? 'text' : 'textMuted'}
+        align="center"
         numberOfLines={1}
+        style={styles.name}
       >
         {name}
       </AppText>
@@ -44,6 +46,7 @@ export function StoryRing({ user, name, state, label, onPress }) {
 
 const styles = StyleSheet.create({
   item: { width: RING_SIZE + spacing.sm, alignItems: 'center', gap: spacing.xs },
+  name: { width: RING_SIZE + spacing.lg },
   ring: { padding: RING_WIDTH, borderRadius: radii.full },
   gap: { backgroundColor: colors.background },
   plus: {

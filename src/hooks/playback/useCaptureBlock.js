@@ -19,6 +19,6 @@ function changeRequestCount(change) {
   const wasBlocked = requestCount > 0;
   requestCount += change;
   const isBlocked = requestCount > 0;
-  if (isBlocked !== wasBlocked)
-    getAdapters().screenCapture.setBlocked(isBlocked).catch(reportError);
+  if (isBlocked === wasBlocked) return;
+  getAdapters().screenCapture.setBlocked(isBlocked).catch(reportError);
 }

@@ -34,10 +34,10 @@ export function useRenewedUrl(link, isNeeded) {
   }, [renewer, isNeeded]);
 
   // A link signed within the same second is identical, so only clearing it replaces a failed player.
-  function retry() {
+  function reloadUrl() {
     setState({ url: null, error: null });
     return renewer.renewUrl();
   }
 
-  return { ...state, renewer, retry };
+  return { ...state, renewer, reloadUrl };
 }

@@ -15,7 +15,7 @@ export function useStoryProgress({ durationMs, isRunning, onEnd }) {
   useEffect(() => {
     if (!isRunning) return undefined;
     const duration = (1 - progress.get()) * durationMs;
-    // The bar is a clock, so reduced motion must not jump it to its end.
+    // The bar shows elapsed time, so reduced motion must not skip its animation.
     progress.set(
       withTiming(1, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
     );

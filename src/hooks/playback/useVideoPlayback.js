@@ -23,7 +23,7 @@ export function useVideoPlayback(
   { shouldPlay, isMuted = false, isLooping = false, rate = 1, startSec = 0, onEnd },
 ) {
   const isPlaying = useIsScreenActive() && shouldPlay;
-  const { url, error: linkError, renewer, retry } = useRenewedUrl(link, isPlaying);
+  const { url, error: linkError, renewer, reloadUrl } = useRenewedUrl(link, isPlaying);
   const player = useVideoPlayer(url);
   const { status, hasLoaded } = usePlayerStatus(player, renewer.recoverFromError);
   const [positionSec, setPositionSec] = useState(startSec);
@@ -72,11 +72,10 @@ export function useVideoPlayback(
     player,
     needsPoster,
     positionSec,
-    isPlaying,
     isLoading,
     error,
     seekTo,
-    retry,
+    reloadUrl,
   };
 }
 

@@ -22,7 +22,9 @@ export function useAddMedia({ id, kind, files }, { inlineReasons = [] } = {}) {
     mutationFn: async (source) => addAssets(id, await getAssetsBySource[source]()),
     meta: { showsErrorInline: true },
     onError(error) {
-      if (!inlineReasons.includes(error.reason)) showErrorToast(error);
+      // The pickers and the file system reject without a reason.
+      if (!error.reason) showErrorToast({ reason: 'capture-failed' });
+      else if (!inlineReasons.includes(error.reason)) showErrorToast(error);
     },
   });
 }

@@ -5,8 +5,8 @@ import {
   createDraft,
   queueDraft,
   removeDraft,
-  withdrawDraft,
-  withdrawPost,
+  revertToDraft,
+  queueCancellation,
 } from '../../stores/draftStore';
 import { confirmAction, showToast } from '../overlays';
 
@@ -15,9 +15,9 @@ export function usePendingPostActions({ id, kind, details, state, draft }) {
 
   /** Returns the id of a draft that can be edited. A post from another device keeps only its details. */
   function convertToDraft() {
-    if (draft) return draft.upload ? withdrawDraft(id) : id;
+    if (draft) return draft.upload ? revertToDraft(id) : id;
     const draftId = createDraft(kind, details);
-    withdrawPost(id);
+    queueCancellation(id);
     return draftId;
   }
 
@@ -32,7 +32,7 @@ export function usePendingPostActions({ id, kind, details, state, draft }) {
     async mutationFn() {
       // The server could publish such a post at any moment, so its cancellation is never queued.
       if (!draft || state === 'processing') await cancelPost(id);
-      else if (draft.upload) withdrawPost(id);
+      else if (draft.upload) queueCancellation(id);
       removeDraft(id);
     },
   });
@@ -42,7 +42,7 @@ export function usePendingPostActions({ id, kind, details, state, draft }) {
     editPost: () => editMutation.mutate(),
     retryPost: () => (draft ? queueDraft(id) : editMutation.mutate()),
     cancelUpload() {
-      withdrawDraft(id);
+      revertToDraft(id);
       showToast('Upload cancelled. It’s kept in your drafts.');
     },
     async deletePost() {

@@ -21,13 +21,13 @@ export function useLocalPendingPosts() {
 export function usePendingPosts() {
   const userId = useUserId();
   const localPosts = useLocalPendingPosts();
-  const withdrawnPostIds = useDraftStore((state) => state.withdrawnPostIds);
+  const cancelledPostIds = useDraftStore((state) => state.cancelledPostIds);
   const serverQuery = useLiveQuery({
     queryKey: ['unpublishedPosts'],
     subscribe: (observer) => listenToUnpublishedPosts(userId, observer),
   });
 
-  const knownIds = [...localPosts.map(({ id }) => id), ...withdrawnPostIds];
+  const knownIds = [...localPosts.map(({ id }) => id), ...cancelledPostIds];
   const serverPosts = (serverQuery.data ?? [])
     .filter(({ id }) => !knownIds.includes(id))
     .sort((first, second) => first.scheduledAt - second.scheduledAt)

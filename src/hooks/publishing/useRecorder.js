@@ -15,6 +15,7 @@ import { clamp } from '../../utils/clamp';
 
 const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
 const METER_INTERVAL_MS = 100;
+const MIN_RECORDING_SEC = 1;
 const SILENCE_DB = -60;
 
 /** Records into a draft. `level` runs from 0 to 1. At the limit of an audio post it finishes by itself. */
@@ -67,6 +68,8 @@ export function useRecorder(draftId) {
   return {
     hasStarted: startMutation.isSuccess,
     isStarting: startMutation.isPending,
+    // A stopped recorder reports no duration, and its file must stay reachable after a failed save.
+    canFinish: durationSec >= MIN_RECORDING_SEC || finishMutation.isError,
     isSaving: finishMutation.isPending,
     isSaved: finishMutation.isSuccess,
     startError: startMutation.error,

@@ -2,20 +2,29 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { useLayoutSize } from '../../hooks/playback/useLayoutSize';
 import { useAddMedia } from '../../hooks/publishing/useAddMedia';
-import { colors, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { DraftThumbnail } from './DraftThumbnail';
 
-const COVER_SIZE = 148;
+const MAX_COVER_SIZE = 260;
+// The button below the cover, and the play button below that.
+const CONTROLS_HEIGHT = 148;
 
 export function AudioCoverPicker({ editor }) {
   const { draft } = editor;
   const addMedia = useAddMedia(draft);
+  const [size, handleLayout] = useLayoutSize();
   const [, cover] = draft.files;
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.picker]}>
-      <DraftThumbnail draft={draft} size={COVER_SIZE} />
+    <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.picker]}>
+      {size && (
+        <DraftThumbnail
+          draft={draft}
+          size={Math.min(MAX_COVER_SIZE, size.height - CONTROLS_HEIGHT)}
+        />
+      )}
       <Button
         icon={cover ? X : ImagePlus}
         label={cover ? 'Remove cover' : 'Add a cover'}
@@ -33,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
+    paddingBottom: sizes.touchTarget,
     backgroundColor: colors.surface,
   },
 });

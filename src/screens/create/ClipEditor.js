@@ -36,7 +36,7 @@ export function ClipEditor({ editor, uri }) {
   if (clip.status === 'error') return <NoPreviewView />;
   return (
     <View style={styles.editor}>
-      <View style={styles.stage}>
+      <View style={styles.preview}>
         <VideoView
           player={clip.player}
           nativeControls={false}
@@ -63,7 +63,7 @@ export function ClipEditor({ editor, uri }) {
 
 const styles = StyleSheet.create({
   editor: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  stage: {
+  preview: {
     flex: 1,
     overflow: 'hidden',
     backgroundColor: colors.surface,

@@ -32,7 +32,7 @@ export function ComposeScreen({ navigation, route }) {
     else if (editor.isEmpty) discardDraft();
     else {
       showActionMenu({
-        title: 'Keep this post for later?',
+        title: 'Keep it for later?',
         actions: [
           { label: 'Save draft', icon: FileText, onPress: saveDraft },
           { label: 'Discard', icon: Trash2, isDestructive: true, onPress: discardDraft },

@@ -1,5 +1,4 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import { useStagedFileUri } from '../../hooks/publishing/useStagedFile';
 import { spacing } from '../../theme';
 import { FULL_CROP, zoomCrop } from '../../utils/publishing/crop';
 import { PhotoStrip } from './PhotoStrip';
+import { RemoveFileButton } from './RemoveFileButton';
 
 const ZOOM_STEP = 1.25;
 const ORIGINAL_OPTION = { value: null, label: 'Original' };
@@ -42,22 +42,14 @@ export function CropStep({ editor, onNext }) {
   const canCrop = file.width > 0;
   const setCrop = (nextCrop) => editor.updateFile(file.id, { crop: nextCrop });
 
-  const removeButton = (
-    <IconButton
-      icon={Trash2}
-      label="Remove photo"
-      variant="surface"
-      onPress={() => editor.removeFile(file.id)}
-    />
-  );
   return (
     <ScreenLayout
       title="Crop"
-      headerRight={removeButton}
+      headerRight={<RemoveFileButton file={file} onRemove={() => editor.removeFile(file.id)} />}
       footer={<Button label="Next" onPress={onNext} />}
     >
       <View style={styles.content}>
-        <View style={styles.stage} onLayout={handleLayout}>
+        <View style={styles.preview} onLayout={handleLayout}>
           {!canCrop && <NoPreviewView />}
           {canCrop && bounds && (
             <CropFrame
@@ -107,7 +99,7 @@ export function CropStep({ editor, onNext }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs },
-  stage: {
+  preview: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,13 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { StyleSheet } from 'react-native';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
-import { Skeleton } from '../../components/Skeleton';
 import { usePendingPosts } from '../../hooks/publishing/usePendingPosts';
-import { spacing } from '../../theme';
 import { PendingPostCard } from './PendingPostCard';
 
 const SECTION_TITLES = {
@@ -17,16 +15,11 @@ const SECTION_TITLES = {
   scheduled: 'Scheduled',
 };
 
-const SKELETON_CARD_COUNT = 3;
-
 const getSectionName = ({ state }) => (state in SECTION_TITLES ? state : 'active');
 
 export function DraftsScreen({ navigation }) {
   const { pendingPosts, serverQuery } = usePendingPosts();
   const isLocalOnly = serverQuery.isPaused && !serverQuery.data && pendingPosts.length > 0;
-  const skeleton = Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-    <Skeleton key={index} height={82} radius="card" style={styles.skeleton} />
-  ));
 
   return (
     <ScreenLayout title="Drafts" isScrollable>
@@ -47,7 +40,7 @@ export function DraftsScreen({ navigation }) {
       {isLocalOnly ? (
         <Notice message="Scheduled posts appear when you’re back online." />
       ) : (
-        <QueryView query={serverQuery} skeleton={skeleton}>
+        <QueryView query={serverQuery} skeleton={<CardsSkeleton heights={[82, 82, 82]} />}>
           {() =>
             pendingPosts.length === 0 && (
               <EmptyView
@@ -64,5 +57,3 @@ export function DraftsScreen({ navigation }) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { marginBottom: spacing.sm } });

@@ -35,7 +35,7 @@ export function PendingPostCard({ pendingPost, hasThumbnail = true }) {
         >
           {hasThumbnail && thumbnail}
           <View style={styles.fill}>
-            <AppText weight="bold" numberOfLines={1}>
+            <AppText weight="bold" align="left" numberOfLines={1}>
               {title}
             </AppText>
             <AppText variant="caption" color={state === 'failed' ? 'danger' : 'textMuted'}>

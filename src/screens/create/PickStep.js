@@ -8,9 +8,9 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Video from 'lucide-react-native/icons/video';
 import { POST_KINDS } from '../../../functions/common/postKinds';
 import { Button } from '../../components/Button';
-import { EmptyView } from '../../components/EmptyView';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { KIND_PRESENTATION } from '../../components/publishing/kindPresentation';
+import { KindPrompt } from '../../components/publishing/KindPrompt';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useAddMedia } from '../../hooks/publishing/useAddMedia';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -30,7 +30,6 @@ const PERMISSION_NOTICES = {
 export function PickStep({ draft }) {
   const navigation = useNavigation();
   const addMedia = useAddMedia(draft, { inlineReasons: Object.keys(PERMISSION_NOTICES) });
-  const { icon, name, prompt, description } = KIND_PRESENTATION[draft.kind];
   const permissionNotice = PERMISSION_NOTICES[addMedia.error?.reason];
 
   function openSource(source) {
@@ -53,11 +52,11 @@ export function PickStep({ draft }) {
   ));
 
   return (
-    <ScreenLayout title={name} isScrollable footer={footer}>
+    <ScreenLayout title={KIND_PRESENTATION[draft.kind].name} isScrollable footer={footer}>
       {permissionNotice ? (
         <PermissionNotice {...permissionNotice} message={getErrorMessage(addMedia.error)} />
       ) : (
-        <EmptyView icon={icon} title={prompt} message={description} />
+        <KindPrompt kind={draft.kind} />
       )}
     </ScreenLayout>
   );

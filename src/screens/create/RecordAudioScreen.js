@@ -16,8 +16,6 @@ import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatDuration } from '../../utils/format';
 
-const MIN_RECORDING_SEC = 1;
-
 export function RecordAudioScreen({ navigation, route }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const recorder = useRecorder(route.params.draftId);
@@ -35,6 +33,7 @@ export function RecordAudioScreen({ navigation, route }) {
     return (
       <ScreenLayout
         title="Record"
+        isScrollable
         footer={
           <Button
             label="Choose a file instead"
@@ -57,7 +56,7 @@ export function RecordAudioScreen({ navigation, route }) {
   const doneButton = (
     <Button
       label="Done"
-      isDisabled={recorder.durationSec < MIN_RECORDING_SEC}
+      isDisabled={!recorder.canFinish}
       isLoading={recorder.isSaving}
       onPress={recorder.finishRecording}
     />

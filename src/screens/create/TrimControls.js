@@ -71,7 +71,7 @@ export function TrimControls({ kind, file, positionSec, onEdit }) {
         frames={frames}
         handles={handles}
       />
-      <AppText variant="caption" color="textMuted" align="center">
+      <AppText variant="badge" weight="semibold" color="textMuted" align="center">
         {selectedLength} selected · up to {formatDuration(POST_KINDS[kind].maxDurationSec)}
       </AppText>
       <View style={styles.steppers}>

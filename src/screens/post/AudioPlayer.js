@@ -31,8 +31,8 @@ export function AudioPlayer({ post }) {
           <>
             <Waveform levels={waveform} fraction={shownSec / durationSec} height={48} />
             <View style={styles.times}>
-              <AppText variant="caption">{formatDuration(shownSec)}</AppText>
-              <AppText variant="caption" color="textMuted">
+              <AppText variant="badge">{formatDuration(shownSec)}</AppText>
+              <AppText variant="badge" color="textMuted">
                 {formatDuration(durationSec)}
               </AppText>
             </View>

@@ -1,7 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Wifi from 'lucide-react-native/icons/wifi';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { QueryView } from '../../components/QueryView';
-import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -13,12 +13,12 @@ export function DataSaverScreen() {
 
   return (
     <ScreenLayout title="Data saver" isScrollable>
-      <QueryView query={query} skeleton={<RowsSkeleton rowCount={2} />}>
+      <QueryView query={query} skeleton={<CardsSkeleton heights={[80, 80]} />}>
         {(preferences) => (
           <Section title="Use less data">
             <SwitchRow
               icon={CirclePause}
-              title="Don’t autoplay videos"
+              title="Don’t autoplay"
               subtitle="A video downloads only after you tap it."
               value={Boolean(preferences?.isAutoplayOff)}
               onChange={(isAutoplayOff) => saveMutation.mutate({ isAutoplayOff })}

@@ -1,3 +1,4 @@
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { usePost } from '../../hooks/playback/postQueries';
 import { EditCaptionForm } from './EditCaptionForm';
@@ -8,7 +9,7 @@ export function EditCaptionScreen({ route: { params } }) {
   if (query.data) return <EditCaptionForm post={query.data} />;
   return (
     <ScreenLayout title="Edit caption" isScrollable>
-      <PostQueryView query={query} />
+      <PostQueryView query={query} skeleton={<CardsSkeleton heights={[132]} />} />
     </ScreenLayout>
   );
 }

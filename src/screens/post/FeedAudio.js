@@ -29,7 +29,7 @@ export function FeedAudio({ post, onPress }) {
         <View style={styles.waveform}>
           <Waveform levels={waveform} fraction={positionSec / post.durationSec} height={36} />
         </View>
-        <AppText variant="label" color="white">
+        <AppText variant="badge" color="white">
           {formatDuration(Math.max(0, post.durationSec - positionSec))}
         </AppText>
       </View>

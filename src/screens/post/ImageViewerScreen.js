@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { HorizontalPager } from '../../components/post/HorizontalPager';
 import { MediaScreenLayout } from '../../components/post/MediaScreenLayout';
-import { ZoomableImage } from '../../components/post/ZoomableImage';
+import { MediaSkeleton } from '../../components/post/MediaSkeleton';
 import { usePost } from '../../hooks/playback/postQueries';
-import { CaptureBlock } from './CaptureBlock';
+import { ImagePager } from './ImagePager';
 import { PostQueryView } from './PostQueryView';
 import { ShareButton } from './ShareButton';
 
 export function ImageViewerScreen({ route: { params } }) {
   const query = usePost(params.postId);
   const [index, setIndex] = useState(params.index);
-  const [isZoomed, setIsZoomed] = useState(false);
-  const imageCount = query.data?.media.length ?? 0;
+  const post = query.isGone ? undefined : query.data;
+  const imageCount = post?.media.length ?? 0;
 
   return (
     <MediaScreenLayout
@@ -20,32 +19,13 @@ export function ImageViewerScreen({ route: { params } }) {
         imageCount > 1 && <Badge label={`${index + 1} of ${imageCount}`} tone="overlay" />
       }
       headerRight={
-        query.data?.status === 'published' && (
-          <ShareButton post={query.data} mediaIndex={index} variant="overlay" />
+        post?.status === 'published' && (
+          <ShareButton post={post} mediaIndex={index} variant="overlay" />
         )
       }
     >
-      <PostQueryView query={query} skeleton={null}>
-        {(post) => (
-          <>
-            <CaptureBlock post={post} />
-            <HorizontalPager
-              pageCount={imageCount}
-              index={index}
-              isLocked={isZoomed}
-              onIndexChange={setIndex}
-              renderPage={(pageIndex, size) => (
-                <ZoomableImage
-                  post={post}
-                  index={pageIndex}
-                  size={size}
-                  isZoomed={isZoomed}
-                  onZoomChange={setIsZoomed}
-                />
-              )}
-            />
-          </>
-        )}
+      <PostQueryView query={query} skeleton={<MediaSkeleton isPhoto />}>
+        {() => <ImagePager post={post} index={index} onIndexChange={setIndex} />}
       </PostQueryView>
     </MediaScreenLayout>
   );

@@ -35,10 +35,16 @@ function MiniPlayerBar({ post }) {
             <PostImage post={post} link={post.access === 'free' ? post.media[0].feed : null} />
           </View>
           <View style={styles.text}>
-            <AppText variant="label" numberOfLines={1}>
+            <AppText variant="barLabel" align="left" numberOfLines={1}>
               {getPostTitle(post)}
             </AppText>
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            <AppText
+              variant="badge"
+              weight="semibold"
+              color="textMuted"
+              align="left"
+              numberOfLines={1}
+            >
               {post.author.displayName}
             </AppText>
           </View>

@@ -33,14 +33,14 @@ export const ShortVideoPage = memo(function ShortVideoPage({
     <View role="article" aria-hidden={!isCurrent} style={{ height }}>
       <CaptureBlock post={post} />
       {post.isLocked ? (
-        <LockedMedia post={post} onSubscribe={openSubscribeSheet} style={styles.fill} />
+        <LockedMedia post={post} onSubscribe={openSubscribeSheet} isFullScreen />
       ) : (
         <PostImage post={post} link={post.media[0].poster} contentFit={getFullScreenFit(post)} />
       )}
       {isCurrent && !post.isLocked ? (
         <ShortVideoPlayer key={post.id} post={post} shouldAutoplay={shouldAutoplay} />
       ) : (
-        <Scrim edge="bottom" height="55%" />
+        <Scrim edge="bottom" height={post.isLocked ? '35%' : '55%'} />
       )}
       <View
         pointerEvents="box-none"
@@ -63,7 +63,6 @@ export const ShortVideoPage = memo(function ShortVideoPage({
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   overlay: {
     position: 'absolute',
     left: spacing.gutter,

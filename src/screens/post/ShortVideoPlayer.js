@@ -27,7 +27,7 @@ export function ShortVideoPlayer({ post, shouldAutoplay }) {
         style={StyleSheet.absoluteFill}
       />
       {!shouldPlay && !error && <PlayIndicator />}
-      <PlaybackStatus isLoading={isLoading} error={error} onRetry={playback.retry} />
+      <PlaybackStatus isLoading={isLoading} error={error} onRetry={playback.reloadUrl} />
       <View style={[styles.scrubber, { bottom: insets.bottom }]}>
         <Scrubber positionSec={positionSec} durationSec={durationSec} onSeek={playback.seekTo}>
           {(shownSec) => <ProgressLine fraction={shownSec / durationSec} hasThumb={!shouldPlay} />}

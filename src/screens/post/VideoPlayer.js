@@ -35,7 +35,7 @@ export function VideoPlayer({ post, shouldPlay = false, isFullScreen, onToggleFu
             onToggleFullScreen={onToggleFullScreen}
           />
         )}
-        <PlaybackStatus error={playback.error} onRetry={playback.retry} />
+        <PlaybackStatus error={playback.error} onRetry={playback.reloadUrl} />
       </View>
     </View>
   );

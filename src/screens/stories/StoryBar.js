@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { StoryRing } from '../../components/stories/StoryRing';
 import { useIsStorySeen, useUnexpiredItems } from '../../hooks/playback/useStories';
+import { useCreateDraft } from '../../hooks/publishing/useDraft';
 import { useAccount, useOwnProfile } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { LiveSessionBubble } from '../live/LiveSessionBubble';
@@ -11,6 +12,7 @@ export function StoryBar({ stories = [], liveSessions = [] }) {
   const navigation = useNavigation();
   const profile = useOwnProfile();
   const { hiddenUserIds } = useAccount();
+  const createDraft = useCreateDraft();
   const isSeen = useIsStorySeen();
   const items = useUnexpiredItems(stories).filter(
     ({ author }) => !hiddenUserIds.includes(author.id),
@@ -20,6 +22,13 @@ export function StoryBar({ stories = [], liveSessions = [] }) {
     .filter(({ isOwn }) => !isOwn)
     .sort((first, second) => Number(isSeen(first)) - Number(isSeen(second)));
   const getState = (item) => (isSeen(item) ? 'seen' : 'unseen');
+  const openOwnStory = () => navigation.navigate('StoryViewer', { userId: profile.id });
+
+  function composeStory() {
+    createDraft.mutate('story', {
+      onSuccess: (draftId) => navigation.navigate('Compose', { draftId }),
+    });
+  }
 
   return (
     <ScrollView
@@ -36,11 +45,7 @@ export function StoryBar({ stories = [], liveSessions = [] }) {
         name="Your story"
         label={ownItem ? 'Your story' : 'Add a story'}
         state={ownItem ? getState(ownItem) : 'empty'}
-        onPress={() =>
-          ownItem
-            ? navigation.navigate('StoryViewer', { userId: profile.id })
-            : navigation.navigate('Create')
-        }
+        onPress={ownItem ? openOwnStory : composeStory}
       />
       {followedItems.map((item) => (
         <StoryRing

@@ -17,7 +17,7 @@ import { PostMenuButton } from '../post/PostMenuButton';
 /** The header and footer over a story. `segments` are the props of `StorySegments`. */
 export function StoryOverlay({ story, segments, isHidden, isPaused, onTogglePause, onClose }) {
   const insets = useSafeAreaInsets();
-  const { openAuthor } = usePostNavigation(story);
+  const { openAuthor, openDetail } = usePostNavigation(story);
 
   return (
     <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}>
@@ -38,7 +38,7 @@ export function StoryOverlay({ story, segments, isHidden, isPaused, onTogglePaus
       >
         <View pointerEvents="box-none" style={styles.summary}>
           <ExclusiveBadge post={story} />
-          <Caption text={story.caption} linkColor="white" numberOfLines={4} />
+          <Caption text={story.caption} linkColor="white" numberOfLines={2} onPress={openDetail} />
           {!story.isOwn && <CreditBalance />}
         </View>
         <LoveButton post={story} variant="overlay" />

@@ -13,17 +13,17 @@ import { StoryOverlay } from './StoryOverlay';
 import { StoryVideo } from './StoryVideo';
 
 const STILL_DURATION_SEC = 6;
-const HOLD_DELAY_MS = 250;
+const LONG_PRESS_DELAY_MS = 250;
 
-/** One story with its timer, which waits for the media, a held finger, a menu or a sheet. */
+/** One story with its timer, which waits for the media, a long press, a menu or a sheet. */
 export function StorySlide({ story, index, count, onPrevious, onNext, onClose }) {
   const { openSubscribeSheet } = usePostNavigation(story);
-  const [isHeld, setIsHeld] = useState(false);
+  const [isLongPressed, setIsLongPressed] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
   const [isReady, setIsReady] = useState(story.isLocked);
   const isScreenActive = useIsScreenActive();
   const isOverlayOpen = useIsOverlayOpen();
-  const shouldPlay = isScreenActive && !isOverlayOpen && !isHeld && !isPaused;
+  const shouldPlay = isScreenActive && !isOverlayOpen && !isLongPressed && !isPaused;
   const isVideo = story.media[0]?.type === 'video';
 
   const progress = useStoryProgress({
@@ -38,11 +38,11 @@ export function StorySlide({ story, index, count, onPrevious, onNext, onClose })
     recordPostView(story.id, 'following');
   }, [story]);
 
-  const holdProps = {
+  const longPressProps = {
     role: 'button',
-    delayLongPress: HOLD_DELAY_MS,
-    onLongPress: () => setIsHeld(true),
-    onPressOut: () => setIsHeld(false),
+    delayLongPress: LONG_PRESS_DELAY_MS,
+    onLongPress: () => setIsLongPressed(true),
+    onPressOut: () => setIsLongPressed(false),
     style: styles.fill,
   };
 
@@ -50,12 +50,10 @@ export function StorySlide({ story, index, count, onPrevious, onNext, onClose })
     <View style={styles.fill}>
       <CaptureBlock post={story} />
       <View style={[StyleSheet.absoluteFill, styles.halves]}>
-        <Pressable aria-label="Previous story" onPress={onPrevious} {...holdProps} />
-        <Pressable aria-label="Next story" onPress={onNext} {...holdProps} />
+        <Pressable aria-label="Previous story" onPress={onPrevious} {...longPressProps} />
+        <Pressable aria-label="Next story" onPress={onNext} {...longPressProps} />
       </View>
-      {story.isLocked && (
-        <LockedMedia post={story} onSubscribe={openSubscribeSheet} style={styles.fill} />
-      )}
+      {story.isLocked && <LockedMedia post={story} onSubscribe={openSubscribeSheet} isFullScreen />}
       {story.media[0]?.type === 'image' && <StoryImage story={story} onReadyChange={setIsReady} />}
       {isVideo && (
         <StoryVideo
@@ -68,7 +66,7 @@ export function StorySlide({ story, index, count, onPrevious, onNext, onClose })
       <StoryOverlay
         story={story}
         segments={{ index, count, progress }}
-        isHidden={isHeld}
+        isHidden={isLongPressed}
         isPaused={isPaused}
         onTogglePause={() => setIsPaused(!isPaused)}
         onClose={onClose}

@@ -8,7 +8,7 @@ import { getFullScreenFit } from '../../utils/postDisplay';
 
 export function StoryVideo({ story, shouldPlay, onReadyChange, onEnd }) {
   const { full, poster } = story.media[0];
-  const { player, isLoading, error, retry } = useVideoPlayback(full, { shouldPlay, onEnd });
+  const { player, isLoading, error, reloadUrl } = useVideoPlayback(full, { shouldPlay, onEnd });
   const contentFit = getFullScreenFit(story);
 
   const isReady = !isLoading && !error;
@@ -22,7 +22,7 @@ export function StoryVideo({ story, shouldPlay, onReadyChange, onEnd }) {
         <PostImage post={story} link={poster} contentFit={contentFit} />
       </View>
       <VideoSurface player={player} contentFit={contentFit} />
-      <PlaybackStatus isLoading={isLoading} error={error} onRetry={retry} />
+      <PlaybackStatus isLoading={isLoading} error={error} onRetry={reloadUrl} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { MediaSkeleton } from '../../components/post/MediaSkeleton';
 import { SwipeDownView } from '../../components/stories/SwipeDownView';
 import { useStories } from '../../hooks/playback/useStories';
 import { colors } from '../../theme';
-import { StoryReel } from './StoryReel';
+import { StorySequence } from './StorySequence';
 
 /** Params are `{ userId, userIds? }`: the first author, and the order in which others follow. */
 export function StoryViewerScreen({ navigation, route: { params } }) {
@@ -34,7 +34,7 @@ export function StoryViewerScreen({ navigation, route: { params } }) {
   return (
     <View style={styles.screen}>
       <SwipeDownView onDismiss={closeViewer}>
-        <StoryReel
+        <StorySequence
           key={userId}
           stories={query.data}
           onPreviousUser={() => setUserIndex(Math.max(0, userIndex - 1))}

@@ -4,6 +4,7 @@ import { MAX_SCHEDULE_DAYS, POST_KINDS } from '../../../functions/common/postKin
 export const publishingMessages = {
   'capture-camera-denied':
     'Allow the camera in Settings to shoot here. You can still choose from your library.',
+  'capture-failed': 'We couldn’t add that. Check that your phone has free space, and try again.',
   'capture-microphone-denied':
     'Allow the microphone in Settings to record sound. You can still choose a file you already have.',
   'file-empty': 'That file is empty. Choose a different one.',

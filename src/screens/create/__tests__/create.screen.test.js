@@ -17,7 +17,8 @@ const adapters = { localFiles: { ...localFiles, getFrames: async () => [] } };
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // A handler's promise is not awaited, because it can be waiting for a dialog.
+  await act(async () => void fireEvent.press(button));
 }
 
 function createPhotoAsset() {
@@ -160,4 +161,31 @@ test('a photo taken while Android ended the app is added to the open draft', asy
   await renderApp({ user, route: 'Drafts' });
 
   expect(await screen.findByRole('button', { name: /^Image/ })).toBeOnTheScreen();
+});
+
+test('a photo is removed only after a confirmation', async () => {
+  await openCropStep();
+
+  await pressButton('Remove photo');
+  expect(await localFiles.listIds()).toHaveLength(1);
+  await pressButton('Remove');
+
+  expect(await screen.findByRole('button', { name: 'Choose from library' })).toBeOnTheScreen();
+});
+
+test('the empty story ring opens the story composer', async () => {
+  await renderApp({ user: await fixtures.createUser(), adapters });
+
+  await pressButton('Add a story');
+
+  expect(await screen.findByText('Add to your story')).toBeOnTheScreen();
+});
+
+test('a picker that fails is explained', async () => {
+  await openComposer('Image');
+  launchImageLibraryAsync.mockRejectedValueOnce(new Error('no space left on device'));
+
+  await pressButton('Choose from library');
+
+  expect(await screen.findByText(/Check that your phone has free space/)).toBeOnTheScreen();
 });

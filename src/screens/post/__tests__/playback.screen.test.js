@@ -158,7 +158,7 @@ test('a tap on the right half shows the next story', async () => {
   expect(screen.getByLabelText('Story 2 of 2')).toBeOnTheScreen();
 });
 
-test('a video story pauses while it is held', async () => {
+test('a video story pauses during a long press', async () => {
   await renderPost('StoryViewer', { kind: 'story', mediaType: 'video' });
   const getPlayer = () => screen.UNSAFE_getByType('VideoView').props.player;
   await waitFor(() => expect(getPlayer().playing).toBe(true));
@@ -178,12 +178,29 @@ test('the short video pager starts at the opened post', async () => {
   expect(await screen.findByText('Opened')).toBeOnTheScreen();
 });
 
+test('the image viewer offers to unlock a post that the viewer cannot access', async () => {
+  const post = await fixtures.createPublishedPost({ access: 'exclusive' });
+  const params = { postId: post.id, index: 0 };
+
+  await renderApp({ user: await fixtures.createUser(), route: 'ImageViewer', params });
+
+  expect(await findButton('Unlock for $4.99/month')).toBeOnTheScreen();
+});
+
 test.each([
-  ['ImageViewer', {}, 'Share'],
-  ['SavedPosts', {}, 'Explore posts'],
-  ['DataSaver', {}, 'Upload on Wi-Fi only'],
-])('%s renders', async (route, postOptions, expectedLabel) => {
-  await renderPost(route, postOptions, { index: 0 });
+  ['ImageViewer', 'Share'],
+  ['SavedPosts', 'Explore posts'],
+  ['DataSaver', 'Upload on Wi-Fi only'],
+])('%s renders', async (route, expectedLabel) => {
+  await renderPost(route, {}, { index: 0 });
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a tap on the caption of a story opens the whole post', async () => {
+  await renderPost('StoryViewer', { kind: 'story', caption: 'Read on' });
+
+  fireEvent.press(await screen.findByText('Read on'));
+
+  expect(await screen.findByRole('heading', { name: 'Post' })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { useIsStorySeen, useUnexpiredItems } from '../../hooks/playback/useStori
 import { StorySlide } from './StorySlide';
 
 /** Plays one author's stories from the first unseen one. */
-export function StoryReel({ stories: allStories, onPreviousUser, onNextUser, onClose }) {
+export function StorySequence({ stories: allStories, onPreviousUser, onNextUser, onClose }) {
   const stories = useUnexpiredItems(allStories);
   const isSeen = useIsStorySeen();
   const [cursor, setCursor] = useState(() => stories.find((story) => !isSeen(story)) ?? stories[0]);

@@ -54,8 +54,10 @@ function waitUntilSettled(page) {
     const deadline = Date.now() + 3000;
     let previousHtml;
     // A lazy image loads only once it is in view.
-    const isInViewport = (image) =>
-      image.checkVisibility() && image.getBoundingClientRect().top < window.innerHeight;
+    function isInViewport(image) {
+      const { top, left } = image.getBoundingClientRect();
+      return image.checkVisibility() && top < window.innerHeight && left < window.innerWidth;
+    }
     const isSettled = () =>
       previousHtml === document.body.innerHTML &&
       [...document.images].filter(isInViewport).every((image) => image.complete);

@@ -14,13 +14,14 @@ export function ListRow({
   subtitle,
   trailing,
   onPress,
+  style,
   children,
   ...props
 }) {
   const Container = onPress ? PressableScale : View;
   const chevron = onPress && <ChevronRight size={sizes.iconMedium} color={colors.textMuted} />;
   return (
-    <Container style={styles.row} {...(onPress && { onPress })} {...props}>
+    <Container style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText weight="bold" color={tone === 'danger' ? 'danger' : 'text'} align="left">

@@ -33,8 +33,8 @@ const MEMBER_FIELDS = {
   suspended: {},
 };
 
-/** Users whom the rules must refuse everything in the session. `stranger` never joined. */
-export const EXCLUDED_USER_IDS = ['removed', 'blocked', 'userBlocked', 'suspended', 'stranger'];
+/** Users whom the rules must refuse everything in the session. `nonMember` never joined. */
+export const EXCLUDED_USER_IDS = ['removed', 'blocked', 'userBlocked', 'suspended', 'nonMember'];
 
 /** Writes session `s` with one member per user id of MEMBER_FIELDS. */
 export function writeSessionDocuments() {
@@ -44,7 +44,7 @@ export function writeSessionDocuments() {
   ]);
   return writeDocuments({
     ...Object.fromEntries(memberEntries),
-    'privateUserData/stranger': ACTIVE_ACCOUNT,
+    'privateUserData/nonMember': ACTIVE_ACCOUNT,
     'privateUserData/userBlocked': { ...ACTIVE_ACCOUNT, hiddenUserIds: ['host'] },
     'privateUserData/suspended': { ...ACTIVE_ACCOUNT, suspendedAt: new Date() },
     'sessions/s': SESSION,

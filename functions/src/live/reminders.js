@@ -45,21 +45,21 @@ export async function processScheduledSessions(context) {
 /**
  * Sends one page of notices and continues in a task. A reminder is marked or deleted in the commit of
  * its notice, so a repeated task sends nothing twice.
- * @param {'upcoming' | 'started' | 'cancelled'} payload.occasion
+ * @param {'upcoming' | 'started' | 'cancelled'} payload.reminderType
  */
-export async function sendReminders(context, { sessionId, occasion }) {
+export async function sendReminders(context, { sessionId, reminderType }) {
   const { db, tasks } = context;
   const refs = getSessionRefs(db, sessionId);
   const session = await getRecord(refs.session);
   if (!session?.hostId) return;
-  const isUpcoming = occasion === 'upcoming';
+  const isUpcoming = reminderType === 'upcoming';
   const query = isUpcoming ? refs.reminders.where('isUpcomingSent', '==', false) : refs.reminders;
   const { docs } = await query.limit(REMINDER_PAGE_SIZE).get();
   if (docs.length === 0) return;
 
   const host = await getRecord(db.doc(`users/${session.hostId}`));
-  const excludedIds = await getExcludedUserIds(context, session, occasion, docs);
-  const title = NOTICE_TITLES[occasion](host.displayName);
+  const excludedIds = await getExcludedUserIds(context, session, reminderType, docs);
+  const title = NOTICE_TITLES[reminderType](host.displayName);
   const batch = db.batch();
   for (const { id, ref, updateTime } of docs) {
     if (isUpcoming) batch.update(ref, { isUpcomingSent: true }, { lastUpdateTime: updateTime });
@@ -68,14 +68,14 @@ export async function sendReminders(context, { sessionId, occasion }) {
   }
   await batch.commit();
   if (docs.length === REMINDER_PAGE_SIZE) {
-    await tasks.enqueue('sendSessionReminders', { sessionId, occasion });
+    await tasks.enqueue('sendSessionReminders', { sessionId, reminderType });
   }
 }
 
 async function announceUpcomingSession(context, session) {
   await context.tasks.enqueue('sendSessionReminders', {
     sessionId: session.id,
-    occasion: 'upcoming',
+    reminderType: 'upcoming',
   });
   const batch = context.db.batch();
   batch.update(getSessionRefs(context.db, session.id).session, { isReminderSent: true });
@@ -84,8 +84,8 @@ async function announceUpcomingSession(context, session) {
 }
 
 /** Excludes users hidden by a block and, at the start, followers, who are notified as followers. */
-async function getExcludedUserIds({ db }, { hostId }, occasion, reminders) {
-  const followIds = occasion === 'started' ? reminders.map(({ id }) => `${id}_${hostId}`) : [];
+async function getExcludedUserIds({ db }, { hostId }, reminderType, reminders) {
+  const followIds = reminderType === 'started' ? reminders.map(({ id }) => `${id}_${hostId}`) : [];
   const [hostAccount, follows] = await Promise.all([
     getRecord(db.doc(`privateUserData/${hostId}`)),
     getRecordsById(db.collection('follows'), followIds),

@@ -19,7 +19,9 @@ export async function getSession(context, caller, { sessionId }) {
     hasSummary ? getSessionSummary(context, session) : null,
   ]);
   if (!card) throw createSessionNotFoundRefusal(sessionId);
-  return { ...card, endCause: session.endCause, isLocked, hasReminder: reminder.exists, summary };
+  const { endCause, capacity, viewerCount } = session;
+  const isFull = Number.isInteger(capacity) && viewerCount >= capacity;
+  return { ...card, endCause, isLocked, isFull, hasReminder: reminder.exists, summary };
 }
 
 /** `capacity` is the viewer limit per session type, or null when a relay carries the media. */

@@ -7,14 +7,14 @@ import { findLiveSession, getHostedSessionsQuery, getSessionRefs } from './sessi
 
 export async function handleSessionStarted(context, { sessionId, hostId }) {
   await syncLiveFollows(context, { hostId });
-  await sendReminders(context, { sessionId, occasion: 'started' });
+  await sendReminders(context, { sessionId, reminderType: 'started' });
 }
 
 export async function handleSessionEnded(context, { sessionId }) {
   await cleanUpSession(context, sessionId);
   const session = await getRecord(getSessionRefs(context.db, sessionId).session);
   if (session?.startedAt) await syncLiveFollows(context, { hostId: session.hostId });
-  else await sendReminders(context, { sessionId, occasion: 'cancelled' });
+  else await sendReminders(context, { sessionId, reminderType: 'cancelled' });
 }
 
 /** Ejects each of the two users from the session that the other hosts. */

@@ -8,11 +8,13 @@ export const MAX_LISTED_COUNT = 20;
 /**
  * Returns session cards: live ones first (followed hosts, then by viewer count), then scheduled ones
  * by start time. Scheduled sessions are included for one `hostId`, or with `includesScheduled`.
+ * `maxCount` limits the live sessions of all hosts.
  */
-export async function listLiveSessions(context, caller, { hostId, includesScheduled } = {}) {
+export async function listLiveSessions(context, caller, options = {}) {
+  const { hostId, includesScheduled, maxCount = MAX_LISTED_COUNT } = options;
   const sessions = hostId
     ? await listHostedSessions(context, hostId)
-    : await listAllSessions(context, caller, includesScheduled);
+    : await listAllSessions(context, caller, { includesScheduled, maxCount });
   return assembleSessionCards(context, caller, sessions);
 }
 
@@ -41,27 +43,28 @@ async function listHostedSessions({ db }, hostId) {
   return sessions.sort((first, second) => getSortTime(first) - getSortTime(second));
 }
 
-const selectByState = (db, state) =>
-  db.collection('sessions').where('state', '==', state).limit(MAX_LISTED_COUNT);
+const selectByState = (db, state) => db.collection('sessions').where('state', '==', state);
 
-async function listAllSessions(context, caller, includesScheduled) {
+async function listAllSessions(context, caller, { includesScheduled, maxCount }) {
   const sessions = await Promise.all([
-    listOngoingSessions(context, caller),
+    listOngoingSessions(context, caller, maxCount),
     includesScheduled
-      ? queryRecords(selectByState(context.db, 'scheduled').orderBy('scheduledAt'))
+      ? queryRecords(
+          selectByState(context.db, 'scheduled').orderBy('scheduledAt').limit(MAX_LISTED_COUNT),
+        )
       : [],
   ]);
   return sessions.flat();
 }
 
-async function listOngoingSessions(context, caller) {
+async function listOngoingSessions(context, caller, maxCount) {
   const { db } = context;
   const largestSessions = await queryRecords(
-    selectByState(db, 'live').orderBy('viewerCount', 'desc'),
+    selectByState(db, 'live').orderBy('viewerCount', 'desc').limit(maxCount),
   );
   if (largestSessions.length === 0) return [];
 
-  const followedIds = await listFollowedSessionIds(context, caller.id, MAX_LISTED_COUNT);
+  const followedIds = await listFollowedSessionIds(context, caller.id, maxCount);
   const smallerSessions = await getRecordsById(
     db.collection('sessions'),
     followedIds.filter((id) => !largestSessions.some((session) => session.id === id)),
@@ -69,5 +72,5 @@ async function listOngoingSessions(context, caller) {
   const getRank = ({ id, hostId }) => (hostId === caller.id || followedIds.includes(id) ? 0 : 1);
   return [...largestSessions, ...smallerSessions.filter(({ state }) => state === 'live')]
     .sort((first, second) => getRank(first) - getRank(second))
-    .slice(0, MAX_LISTED_COUNT);
+    .slice(0, maxCount);
 }

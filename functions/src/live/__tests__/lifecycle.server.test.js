@@ -79,35 +79,37 @@ describe('listing', () => {
 
 describe('ending', () => {
   test('only the host can end a session', async () => {
-    const { viewer, call } = await createSessionWithViewer();
+    const { viewer, callInSession } = await createSessionWithViewer();
 
-    expect(await getRefusalReason(call(viewer, 'endSession'))).toBe('host-only');
+    expect(await getRefusalReason(callInSession(viewer, 'endSession'))).toBe('host-only');
   });
 
   test('only the host gets the summary of viewers, loves and earnings', async () => {
-    const { host, viewer, joinId, call } = await createSessionWithViewer({ credits: 9 });
-    await call(viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 7 });
-    await call(viewer, 'leaveSession', { joinId });
+    const { host, viewer, joinId, callInSession } = await createSessionWithViewer({ credits: 9 });
+    await callInSession(viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 7 });
+    await callInSession(viewer, 'leaveSession', { joinId });
     clock.advance(MINUTE_MS);
 
-    await call(host, 'endSession');
+    await callInSession(host, 'endSession');
 
-    expect((await call(host, 'getSession')).summary).toEqual({
+    expect((await callInSession(host, 'getSession')).summary).toEqual({
       viewerCount: 1,
       loveCount: 7,
       earningsCents: 7,
       durationMs: MINUTE_MS,
     });
-    expect((await call(viewer, 'getSession')).summary).toBeNull();
+    expect((await callInSession(viewer, 'getSession')).summary).toBeNull();
   });
 
   test('a suspension ends the session, and loves and restarts are refused', async () => {
-    const { host, viewer, call, getSession } = await createSessionWithViewer({ credits: 5 });
+    const { host, viewer, callInSession, getSession } = await createSessionWithViewer({
+      credits: 5,
+    });
 
     await fixtures.suspendUser(host.id);
 
     expect(await getSession()).toMatchObject({ state: 'ended', endCause: 'suspended' });
-    const love = call(viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 1 });
+    const love = callInSession(viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 1 });
     expect(await getRefusalReason(love)).toBe('session-ended');
     const restart = callAs(host, 'createSession', createRequest());
     expect(await getRefusalReason(restart)).toBe('account-suspended');

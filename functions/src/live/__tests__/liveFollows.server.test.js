@@ -1,6 +1,6 @@
 import { backend, callAs, fixtures } from '../../../../test/support/backend.js';
 import { SYNC_PAGE_SIZE } from '../liveFollows.js';
-import { MAX_LISTED_COUNT } from '../sessionListing.js';
+import { listLiveSessions, MAX_LISTED_COUNT } from '../sessionListing.js';
 
 let viewer;
 let host;
@@ -36,6 +36,16 @@ describe('with a full list of larger sessions', () => {
     await fixtures.followUser(viewer, host.id);
 
     expect(await getFirstListedId()).toBe(session.id);
+  });
+
+  test('maxCount limits the list and keeps a followed host', async () => {
+    await fixtures.followUser(viewer, host.id);
+    const session = await fixtures.startSession({ host });
+    const caller = { id: viewer.id, hiddenUserIds: [] };
+
+    const cards = await listLiveSessions(backend.context, caller, { maxCount: 2 });
+
+    expect(cards).toMatchObject([{ id: session.id }, { viewerCount: 100 }]);
   });
 
   test('an ended session is not listed, even before its event has run', async () => {

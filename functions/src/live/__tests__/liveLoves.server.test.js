@@ -12,9 +12,9 @@ function sendBurst(user, sessionId) {
 }
 
 test('a batch moves its credits to the host and is counted', async () => {
-  const { host, viewer, call, getSession } = await createSessionWithViewer({ credits: 5 });
+  const { host, viewer, callInSession, getSession } = await createSessionWithViewer({ credits: 5 });
 
-  await call(viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 3 });
+  await callInSession(viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 3 });
 
   expect(await fixtures.getCredits(viewer.id)).toBe(2);
   expect(await fixtures.listDocuments('earnings')).toMatchObject([
@@ -68,9 +68,9 @@ test('a host cannot love their own session', async () => {
 });
 
 test('a blocked viewer cannot send loves', async () => {
-  const { viewer, sessionId, moderate } = await createSessionWithViewer({ credits: 5 });
+  const { viewer, sessionId, moderateMember } = await createSessionWithViewer({ credits: 5 });
 
-  await moderate('block');
+  await moderateMember('block');
 
   expect(await getRefusalReason(sendBatch(viewer, sessionId, 1))).toBe('not-in-session');
 });

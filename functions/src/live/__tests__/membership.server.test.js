@@ -32,11 +32,20 @@ test('a full session refuses a new viewer and readmits a present one', async () 
   expect(await fixtures.joinSession(viewer, sessionId)).toMatchObject({ transport: 'direct' });
 });
 
+test('a session reports that it is full before anyone pays to join it', async () => {
+  const { sessionId, viewer, callInSession } = await createSessionWithViewer();
+  expect((await callInSession(viewer, 'getSession')).isFull).toBe(false);
+
+  await fixtures.updateDocument(`sessions/${sessionId}`, { capacity: 1 });
+
+  expect((await callInSession(viewer, 'getSession')).isFull).toBe(true);
+});
+
 test('leaving on an earlier device does not end a later visit', async () => {
-  const { viewer, sessionId, joinId, call, getMember } = await createSessionWithViewer();
+  const { viewer, sessionId, joinId, callInSession, getMember } = await createSessionWithViewer();
   await fixtures.joinSession(viewer, sessionId);
 
-  await call(viewer, 'leaveSession', { joinId });
+  await callInSession(viewer, 'leaveSession', { joinId });
 
   expect((await getMember()).status).toBe('present');
 });
@@ -53,35 +62,35 @@ test("a session carries digests of the host's hidden words", async () => {
 
 describe('host controls', () => {
   test('a blocked viewer cannot rejoin', async () => {
-    const { viewer, sessionId, moderate } = await createSessionWithViewer();
+    const { viewer, sessionId, moderateMember } = await createSessionWithViewer();
 
-    await moderate('block');
+    await moderateMember('block');
 
     expect(await getJoinRefusal(viewer, sessionId)).toBe('session-blocked');
   });
 
   test("a block hides the viewer's messages", async () => {
-    const { viewer, sessionId, moderate, listDocuments } = await createSessionWithViewer();
+    const { viewer, sessionId, moderateMember, listDocuments } = await createSessionWithViewer();
     await fixtures.sendChatMessage(viewer, sessionId, 'spam');
 
-    await moderate('block');
+    await moderateMember('block');
 
     expect(await listDocuments('messages')).toMatchObject([{ text: 'spam', isHidden: true }]);
   });
 
   test.each(['block', 'remove'])("%s deletes the viewer's signals", async (action) => {
-    const { viewer, sessionId, moderate, listDocuments } = await createSessionWithViewer();
+    const { viewer, sessionId, moderateMember, listDocuments } = await createSessionWithViewer();
     await fixtures.updateDocument(`sessions/${sessionId}/signals/offer`, { senderId: viewer.id });
 
-    await moderate(action);
+    await moderateMember(action);
 
     expect(await listDocuments('signals')).toEqual([]);
   });
 
   test('a removed viewer can rejoin, with their chat still muted', async () => {
-    const { viewer, sessionId, moderate, getMember } = await createSessionWithViewer();
-    await moderate('muteChat');
-    await moderate('remove');
+    const { viewer, sessionId, moderateMember, getMember } = await createSessionWithViewer();
+    await moderateMember('muteChat');
+    await moderateMember('remove');
     expect((await getMember()).status).toBe('removed');
 
     await fixtures.joinSession(viewer, sessionId);
@@ -93,15 +102,15 @@ describe('host controls', () => {
     ['moderateMember', { userId: 'someone', action: 'block' }],
     ['setSessionChatMuted', { isChatMuted: true }],
   ])('a viewer cannot call %s', async (name, data) => {
-    const { viewer, call } = await createSessionWithViewer();
+    const { viewer, callInSession } = await createSessionWithViewer();
 
-    expect(await getRefusalReason(call(viewer, name, data))).toBe('host-only');
+    expect(await getRefusalReason(callInSession(viewer, name, data))).toBe('host-only');
   });
 
   test('the host cannot block themselves', async () => {
-    const { host, moderate } = await createSessionWithViewer();
+    const { host, moderateMember } = await createSessionWithViewer();
 
-    expect(await getRefusalReason(moderate('block', host))).toBe('not-in-session');
+    expect(await getRefusalReason(moderateMember('block', host))).toBe('not-in-session');
   });
 });
 
@@ -127,7 +136,7 @@ describe('account changes', () => {
   test("deleting an account anonymises the viewer's messages and loves", async () => {
     const room = await createSessionWithViewer({ credits: 1 });
     await fixtures.sendChatMessage(room.viewer, room.sessionId, 'hello');
-    await room.call(room.viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 1 });
+    await room.callInSession(room.viewer, 'sendLiveLoves', { requestId: randomUUID(), count: 1 });
 
     await fixtures.deleteAccount(room.viewer);
 

@@ -19,8 +19,11 @@ async function handleRelayRequest(request, response) {
   response.writeHead(offerStatus, { location }).end('answer');
 }
 
-function connect(user, publisher) {
-  return room.call(user, 'connectToRelay', { publisherId: publisher.id, offerSdp: 'offer' });
+function connectToRelay(user, publisher) {
+  return room.callInSession(user, 'connectToRelay', {
+    publisherId: publisher.id,
+    offerSdp: 'offer',
+  });
 }
 
 beforeAll(async () => {
@@ -42,63 +45,65 @@ beforeEach(async () => {
 });
 
 test('a viewer receives the answer and never the resource URL', async () => {
-  expect(await connect(room.viewer, room.host)).toEqual({ answerSdp: 'answer' });
+  expect(await connectToRelay(room.viewer, room.host)).toEqual({ answerSdp: 'answer' });
 });
 
 test.each([404, 409])('status %i means that the stream has not begun', async (status) => {
   offerStatus = status;
 
-  expect(await getRefusalReason(connect(room.viewer, room.host))).toBe('stream-unavailable');
+  expect(await getRefusalReason(connectToRelay(room.viewer, room.host))).toBe('stream-unavailable');
 });
 
 test('a listener cannot publish', async () => {
-  expect(await getRefusalReason(connect(room.viewer, room.viewer))).toBe('stream-unavailable');
+  expect(await getRefusalReason(connectToRelay(room.viewer, room.viewer))).toBe(
+    'stream-unavailable',
+  );
 });
 
 test('a user who has not joined cannot receive', async () => {
-  const stranger = await fixtures.createUser();
+  const nonMember = await fixtures.createUser();
 
-  expect(await getRefusalReason(connect(stranger, room.host))).toBe('not-in-session');
+  expect(await getRefusalReason(connectToRelay(nonMember, room.host))).toBe('not-in-session');
 });
 
 test('reconnecting replaces the earlier connection', async () => {
-  await connect(room.viewer, room.host);
+  await connectToRelay(room.viewer, room.host);
 
-  await connect(room.viewer, room.host);
+  await connectToRelay(room.viewer, room.host);
 
   expect(openResourcePaths.size).toBe(1);
 });
 
 test.each(['block', 'remove'])("%s deletes only the viewer's connection", async (action) => {
-  await connect(room.host, room.host);
-  await connect(room.viewer, room.host);
+  await connectToRelay(room.host, room.host);
+  await connectToRelay(room.viewer, room.host);
 
-  await room.moderate(action);
+  await room.moderateMember(action);
 
   expect([...openResourcePaths]).toEqual([expect.stringContaining('/whip/')]);
 });
 
 test('a block during the offer leaves no connection', async () => {
-  handleOffer = () => room.moderate('block');
+  handleOffer = () => room.moderateMember('block');
 
-  expect(await getRefusalReason(connect(room.viewer, room.host))).toBe('stream-unavailable');
+  expect(await getRefusalReason(connectToRelay(room.viewer, room.host))).toBe('stream-unavailable');
   expect(openResourcePaths.size).toBe(0);
 });
 
 test.each(['mute', 'demote'])("%s deletes the speaker's publication", async (action) => {
-  await room.promote();
-  await connect(room.viewer, room.viewer);
+  await room.promoteListener();
+  await connectToRelay(room.viewer, room.viewer);
 
-  await room.moderate(action);
+  await room.moderateMember(action);
 
   expect(openResourcePaths.size).toBe(0);
 });
 
 test('ending the session deletes every connection', async () => {
-  await connect(room.host, room.host);
-  await connect(room.viewer, room.host);
+  await connectToRelay(room.host, room.host);
+  await connectToRelay(room.viewer, room.host);
 
-  await room.call(room.host, 'endSession');
+  await room.callInSession(room.host, 'endSession');
 
   expect(openResourcePaths.size).toBe(0);
 });

@@ -8,19 +8,19 @@ export async function createSessionWithViewer({ credits, ...options } = {}) {
   if (options.access === 'exclusive') await fixtures.subscribe(viewer, host.id);
   const { joinId } = await fixtures.joinSession(viewer, sessionId);
 
-  const call = (user, name, data) => fixtures.call(user, name, { sessionId, ...data });
-  const moderate = (action, user = viewer) =>
-    call(host, 'moderateMember', { userId: user.id, action });
+  const callInSession = (user, name, data) => fixtures.call(user, name, { sessionId, ...data });
+  const moderateMember = (action, user = viewer) =>
+    callInSession(host, 'moderateMember', { userId: user.id, action });
   return {
     host,
     viewer,
     sessionId,
     joinId,
-    call,
-    moderate,
-    async promote(user = viewer) {
-      await moderate('invite', user);
-      await call(user, 'acceptInvitation');
+    callInSession,
+    moderateMember,
+    async promoteListener(user = viewer) {
+      await moderateMember('invite', user);
+      await callInSession(user, 'acceptInvitation');
     },
     getSession: () => fixtures.getDocument(`sessions/${sessionId}`),
     getMember: (user = viewer) => fixtures.getDocument(`sessions/${sessionId}/members/${user.id}`),

@@ -7,7 +7,7 @@ let room;
 
 function publishUnmuted() {
   const publication = { publicationId: randomUUID(), isMuted: false, isCameraPaused: false };
-  return room.call(room.viewer, 'setPublication', publication);
+  return room.callInSession(room.viewer, 'setPublication', publication);
 }
 
 beforeEach(async () => {
@@ -15,42 +15,44 @@ beforeEach(async () => {
 });
 
 test('an invited listener becomes a speaker only by accepting', async () => {
-  await room.moderate('invite');
+  await room.moderateMember('invite');
   expect((await room.getMember()).role).toBe('listener');
 
-  await room.call(room.viewer, 'acceptInvitation');
+  await room.callInSession(room.viewer, 'acceptInvitation');
 
   expect((await room.getMember()).role).toBe('speaker');
 });
 
 test('a declined invitation cannot be accepted', async () => {
-  await room.moderate('invite');
-  await room.call(room.viewer, 'becomeListener');
+  await room.moderateMember('invite');
+  await room.callInSession(room.viewer, 'becomeListener');
 
-  expect(await getRefusalReason(room.call(room.viewer, 'acceptInvitation'))).toBe('not-invited');
+  expect(await getRefusalReason(room.callInSession(room.viewer, 'acceptInvitation'))).toBe(
+    'not-invited',
+  );
 });
 
 test('the number of speakers is limited', async () => {
   for (const listener of await joinNewViewers(room.sessionId, MAX_SPEAKER_COUNT - 1)) {
-    await room.promote(listener);
+    await room.promoteListener(listener);
   }
 
-  expect(await getRefusalReason(room.promote())).toBe('speakers-full');
+  expect(await getRefusalReason(room.promoteListener())).toBe('speakers-full');
 });
 
 test.each(['mute', 'demote'])('after %s a speaker cannot publish', async (action) => {
-  await room.promote();
+  await room.promoteListener();
   await publishUnmuted();
 
-  await room.moderate(action);
+  await room.moderateMember(action);
 
   expect((await room.getMember()).publicationId).toBeNull();
   expect(await getRefusalReason(publishUnmuted())).toBe('cannot-publish');
 });
 
 test("rejoining does not lift the host's mute", async () => {
-  await room.promote();
-  await room.moderate('mute');
+  await room.promoteListener();
+  await room.moderateMember('mute');
 
   await fixtures.joinSession(room.viewer, room.sessionId);
 
@@ -58,16 +60,16 @@ test("rejoining does not lift the host's mute", async () => {
 });
 
 test('the host can allow a speaker to unmute, but cannot unmute them', async () => {
-  await room.promote();
-  await room.moderate('mute');
+  await room.promoteListener();
+  await room.moderateMember('mute');
 
-  await room.moderate('allowUnmute');
+  await room.moderateMember('allowUnmute');
 
   expect(await room.getMember()).toMatchObject({ isMuted: true, isMutedByHost: false });
 });
 
 test('a video session has no speakers', async () => {
-  const { moderate } = await createSessionWithViewer({ type: 'video' });
+  const { moderateMember } = await createSessionWithViewer({ type: 'video' });
 
-  expect(await getRefusalReason(moderate('invite'))).toBe('audio-room-only');
+  expect(await getRefusalReason(moderateMember('invite'))).toBe('audio-room-only');
 });

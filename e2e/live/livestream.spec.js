@@ -1,6 +1,14 @@
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../functions/common/limits.js';
 import { expect, fixtures, navigate, test } from '../support/app.js';
-import { chooseMemberAction, getButton, goLive, openDevice, sendChat, startRoom } from './rooms.js';
+import {
+  chooseMemberAction,
+  getButton,
+  goLive,
+  joinSimultaneously,
+  openDevice,
+  sendChat,
+  startRoom,
+} from './rooms.js';
 import {
   countLiveCaptureTracks,
   expectMedia,
@@ -101,16 +109,12 @@ test('a stream resumes when its host returns', async ({ openApp }) => {
   await expect(viewerPages[0].getByText('The host will be right back')).toBeHidden();
 });
 
-test('viewers who join before the host publishes all receive the stream', async ({ openApp }) => {
-  const { id: sessionId, hostId } = await fixtures.startSession();
-  const viewers = await Promise.all([fixtures.createUser(), fixtures.createUser()]);
-  const pages = await Promise.all(
-    [{ id: hostId }, ...viewers].map((user) => openDevice(openApp, user)),
-  );
+test('viewers who join at the same moment as the host all receive the stream', async ({
+  openApp,
+}) => {
+  const viewerPages = await joinSimultaneously(openApp, { viewerCount: 2 });
 
-  await Promise.all(pages.map((page) => navigate(page, 'Session', { sessionId })));
-
-  await Promise.all(pages.slice(1).map((page) => expectMedia(page)));
+  await Promise.all(viewerPages.map((page) => expectMedia(page)));
 });
 
 test('the host restores a publication that another device overwrote', async ({ openApp }) => {

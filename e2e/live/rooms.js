@@ -64,3 +64,16 @@ export async function startRoomWithSpeaker(openApp, listenerOptions = []) {
   await expectMedia(hostPage, 'audio');
   return { hostPage, speakerPage, listenerPages };
 }
+
+/** Opens a livestream on the devices of its host and its viewers at once, and returns the viewers' pages. */
+export async function joinSimultaneously(openApp, { viewerCount }) {
+  const { id: sessionId, hostId } = await fixtures.startSession();
+  const viewers = await Promise.all(
+    Array.from({ length: viewerCount }, () => fixtures.createUser()),
+  );
+  const pages = await Promise.all(
+    [{ id: hostId }, ...viewers].map((user) => openDevice(openApp, user)),
+  );
+  await Promise.all(pages.map((page) => navigate(page, 'Session', { sessionId })));
+  return pages.slice(1);
+}

@@ -22,9 +22,13 @@ export function getExitReason({ joinId, joinError, member, block, isSuperseded }
 }
 
 /** @returns {'connecting' | 'connected' | 'reconnecting' | 'hostAway'} */
-export function getMediaStatus({ room, media, isConnected }) {
+export function getMediaStatus({ room, media, capture, isConnected }) {
   if (!isConnected || media.publication?.state === 'reconnecting') return 'reconnecting';
-  if (room.isHost) return media.publication ? 'connected' : 'connecting';
+  if (room.isHost) {
+    // A host without capture has no connection to wait for, and is shown the cause instead.
+    const hasCaptureProblem = capture.hasFailed || capture.deniedPermission !== null;
+    return media.publication || hasCaptureProblem ? 'connected' : 'connecting';
+  }
 
   const host = room.speakers.find(({ role }) => role === 'host');
   if (!host || host.isCameraPaused) return 'hostAway';
@@ -60,4 +64,8 @@ export function describeMember({ role, isMuted, isInvited, handRaised }) {
   return [roleLabel, isMuted && 'Muted', handRaised && 'Hand raised', isInvited && 'Invited']
     .filter(Boolean)
     .join(', ');
+}
+
+export function getFirstName(displayName) {
+  return displayName.split(' ')[0];
 }

@@ -96,7 +96,7 @@ function startProgram(command, args, readyMessage) {
   const exited = once(child, 'exit');
   let output = '';
 
-  async function stop() {
+  async function stopProgram() {
     child.kill();
     await exited;
   }
@@ -108,7 +108,7 @@ function startProgram(command, args, readyMessage) {
     );
     child.stdout.on('data', (chunk) => {
       output += chunk;
-      if (output.includes(readyMessage)) resolve(stop);
+      if (output.includes(readyMessage)) resolve(stopProgram);
     });
   });
 }

@@ -34,7 +34,7 @@ export async function startSeaweedFs({ accessKeyId, secretAccessKey, region }) {
   await once(server, 'spawn');
   const exit = once(server, 'exit');
 
-  async function stop() {
+  async function stopServer() {
     server.kill('SIGKILL');
     await exit;
     await rm(directory, { recursive: true });
@@ -51,7 +51,7 @@ export async function startSeaweedFs({ accessKeyId, secretAccessKey, region }) {
 
   return {
     bucketUrl,
-    stop,
+    stop: stopServer,
     waitUntilReady: () => expect(createBucket).toPass({ timeout: STARTUP_TIMEOUT_MS }),
   };
 }

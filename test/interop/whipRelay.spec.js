@@ -1,6 +1,7 @@
 import {
   chooseMemberAction,
   getButton,
+  joinSimultaneously,
   startRoom,
   startRoomWithSpeaker,
 } from '../../e2e/live/rooms.js';
@@ -14,6 +15,14 @@ import { expect, fixtures, test } from '../../e2e/support/app.js';
 import { startMediaMtx, configureLiveServer } from './liveServers.js';
 
 configureLiveServer(startMediaMtx);
+
+test('viewers who join at the same moment as the host all receive the stream', async ({
+  openApp,
+}) => {
+  const viewerPages = await joinSimultaneously(openApp, { viewerCount: 3 });
+
+  await Promise.all(viewerPages.map((page) => expectMedia(page)));
+});
 
 test('the host sends one stream for two viewers, and a block cuts one of them', async ({
   openApp,

@@ -18,7 +18,7 @@ export function ChatField({ value, mutedLabel, onChange, onSend }) {
       <TextInput
         aria-label="Chat message"
         value={mutedLabel ? '' : value}
-        placeholder={mutedLabel ?? 'Say something…'}
+        placeholder={mutedLabel ?? 'Message'}
         editable={!mutedLabel}
         onChangeText={onChange}
         onSubmitEditing={() => canSend && onSend()}
@@ -31,7 +31,7 @@ export function ChatField({ value, mutedLabel, onChange, onSend }) {
         style={styles.input}
       />
       {textLength >= COUNTER_VISIBLE_LENGTH && (
-        <AppText variant="caption" color={isOverLimit ? 'danger' : 'textMuted'}>
+        <AppText variant="badge" color={isOverLimit ? 'danger' : 'textMuted'}>
           {textLength}/{MAX_CHAT_MESSAGE_LENGTH}
         </AppText>
       )}

@@ -20,17 +20,18 @@ export function ChatMessageRow({ message, avatarKey, isFromHost, hiddenWordDiges
     <Pressable
       role="button"
       aria-label={`${displayName}: ${message.text}`}
+      disabled={!onPress}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Avatar user={{ displayName, avatarKey }} size={30} />
       <View style={styles.text}>
         <View style={styles.sender}>
-          <AppText variant="caption" weight="bold" numberOfLines={1} style={styles.name}>
+          <AppText variant="badge" numberOfLines={1} style={styles.name}>
             {displayName}
           </AppText>
           {isFromHost && (
-            <AppText variant="overline" color="credit">
+            <AppText variant="badge" color="credit">
               Host
             </AppText>
           )}
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     padding: 6,
     paddingRight: spacing.md,
-    backgroundColor: colors.scrimLight,
+    backgroundColor: colors.scrim,
     borderRadius: radii.media,
   },
   pressed: { backgroundColor: colors.glass },

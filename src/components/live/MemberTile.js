@@ -2,12 +2,12 @@ import Hand from 'lucide-react-native/icons/hand';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
-import { describeMember } from '../../utils/sessionStatus';
+import { describeMember, getFirstName } from '../../utils/sessionStatus';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { PressableScale } from '../PressableScale';
 
-const AVATAR_SIZES = { host: 72, speaker: 72, listener: 44 };
+const AVATAR_SIZES = { host: 68, speaker: 68, listener: 44 };
 
 /** A member of an audio room, with a ring while they speak and a badge when muted or raising a hand. */
 export function MemberTile({ member, isSpeaking = false, onPress }) {
@@ -18,6 +18,7 @@ export function MemberTile({ member, isSpeaking = false, onPress }) {
   return (
     <PressableScale
       aria-label={label.join(', ')}
+      disabled={!onPress}
       onPress={onPress}
       style={[styles.tile, isListener && styles.listenerTile]}
     >
@@ -34,11 +35,11 @@ export function MemberTile({ member, isSpeaking = false, onPress }) {
           </View>
         )}
       </View>
-      <AppText variant={isListener ? 'caption' : 'label'} align="center" numberOfLines={1}>
-        {displayName}
+      <AppText variant={isListener ? 'badge' : 'barCaption'} align="center" numberOfLines={1}>
+        {getFirstName(displayName)}
       </AppText>
       {!isListener && (
-        <AppText variant="caption" color={role === 'host' ? 'credit' : 'textMuted'}>
+        <AppText variant="badge" weight="semibold" color={role === 'host' ? 'credit' : 'textMuted'}>
           {role === 'host' ? 'Host' : 'Speaker'}
         </AppText>
       )}

@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients } from '../../theme';
-
-const TINT_COLORS = [colors.accentSurface, colors.background];
+import { HostBackdrop } from './HostBackdrop';
 
 /** A full-bleed frame. `video` stays in place under scrims while the children rise with the keyboard. */
-export function RoomLayout({ video, children }) {
+export function RoomLayout({ host, video, children }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.backdrop}>
-        {video || <LinearGradient colors={TINT_COLORS} style={styles.tint} />}
+        {video || <HostBackdrop host={host} />}
         {Boolean(video) && <LinearGradient colors={gradients.scrimTop} style={styles.topScrim} />}
         {Boolean(video) && (
           <LinearGradient colors={gradients.scrimBottom} style={styles.bottomScrim} />
@@ -28,7 +27,6 @@ export function RoomLayout({ video, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
-  tint: { height: '55%', opacity: 0.55 },
   topScrim: { position: 'absolute', top: 0, right: 0, left: 0, height: '28%' },
   bottomScrim: { position: 'absolute', right: 0, bottom: 0, left: 0, height: '60%' },
   content: { flex: 1 },

@@ -18,7 +18,7 @@ export function RoomStatus({ status }) {
       ) : (
         <ActivityIndicator color={colors.white} />
       )}
-      <AppText variant="label" style={styles.label}>
+      <AppText variant="barCaption" style={styles.label}>
         {STATUS_LABELS[status]}
       </AppText>
     </View>

@@ -1,60 +1,45 @@
-import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { BackButton } from '../BackButton';
-import { ConnectionBanner } from '../ConnectionBanner';
+import { TitledMessage } from '../TitledMessage';
+import { CoverLayout } from './CoverLayout';
 import { HostAvatar } from './HostAvatar';
-import { RoomLayout } from './RoomLayout';
 import { SessionBadges } from './SessionBadges';
 
 /** Presents a session that the user is not inside: its host and title, a status, and `actions`. */
-export function SessionCover({ card, title, message, actions, children }) {
+export function SessionCover({ card, showsHost = true, title, message, actions, children }) {
   return (
-    <RoomLayout>
-      <View style={styles.header}>
-        <BackButton icon={X} label="Close" variant="overlay" />
-      </View>
-      <ConnectionBanner />
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.identity}>
-          <HostAvatar user={card.host} size={96} isLive={card.state === 'live'} />
-          <AppText variant="label" color="textMuted" align="center">
-            {card.host.displayName}
-          </AppText>
-          <AppText variant="button" align="center">
-            {card.title}
-          </AppText>
-          <SessionBadges session={card} style={styles.badges} />
-        </View>
-        <View aria-live="polite" style={styles.status}>
-          <AppText variant="title" role="heading" align="center">
-            {title}
-          </AppText>
-          {Boolean(message) && (
-            <AppText color="textMuted" align="center">
-              {message}
+    <CoverLayout host={card.host} actions={actions}>
+      <View style={styles.centered}>
+        {showsHost && (
+          <>
+            <HostAvatar user={card.host} size={96} isLive={card.state === 'live'} />
+            <AppText
+              variant="barCaption"
+              weight="semibold"
+              align="center"
+              numberOfLines={1}
+              style={styles.text}
+            >
+              {card.host.displayName}
             </AppText>
-          )}
-        </View>
-        {children}
-      </ScrollView>
-      <View style={styles.actions}>{actions}</View>
-    </RoomLayout>
+          </>
+        )}
+        <AppText variant="barLabel" align="center" style={styles.text}>
+          {card.title}
+        </AppText>
+        <SessionBadges session={card} style={styles.badges} />
+      </View>
+      <View aria-live="polite" style={styles.centered}>
+        <TitledMessage variant="title" title={title} message={message} />
+      </View>
+      {children}
+    </CoverLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
-  },
-  identity: { alignItems: 'center', gap: spacing.sm },
+  centered: { alignItems: 'center', gap: spacing.sm },
+  text: { alignSelf: 'stretch' },
   badges: { justifyContent: 'center' },
-  status: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });

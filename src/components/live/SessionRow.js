@@ -10,13 +10,13 @@ import { SessionBadges } from './SessionBadges';
 
 const AUDIENCE_VERBS = { video: 'watching', audio: 'listening' };
 
-export function SessionRow({ session, now, onPress }) {
+export function SessionRow({ session, now, onPress, style }) {
   const isLive = session.state === 'live';
   const detail = isLive
     ? `${formatCount(session.viewerCount)} ${AUDIENCE_VERBS[session.type]}`
     : formatStartTime(session.scheduledAt, now);
   return (
-    <PressableScale onPress={onPress} style={styles.row}>
+    <PressableScale onPress={onPress} style={[styles.row, style]}>
       <HostAvatar user={session.host} size={56} isLive={isLive} />
       <View style={styles.text}>
         <SessionBadges session={session} />

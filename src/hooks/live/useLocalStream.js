@@ -15,7 +15,7 @@ export function useLocalStream({ type, isEnabled = true, initialFacingMode = 'us
   const [attemptCount, setAttemptCount] = useState(0);
   const { isForeground } = useConnection();
   const { stream, deniedPermission } = capture;
-  const retry = () => setAttemptCount((count) => count + 1);
+  const retryCapture = () => setAttemptCount((count) => count + 1);
 
   const startOwnCapture = useEffectEvent(() => startCapture(type, facingMode, setCapture));
   useEffect(() => (isEnabled ? startOwnCapture() : undefined), [type, isEnabled, attemptCount]);
@@ -25,7 +25,7 @@ export function useLocalStream({ type, isEnabled = true, initialFacingMode = 'us
     if (!deniedPermission || !isForeground) return;
     getAdapters()
       .liveMedia.hasPermission(deniedPermission)
-      .then((isGranted) => isGranted && retry(), reportError);
+      .then((isGranted) => isGranted && retryCapture(), reportError);
   }, [deniedPermission, isForeground]);
 
   // Both systems interrupt the camera in the background, and enabling the track restarts it.
@@ -40,8 +40,7 @@ export function useLocalStream({ type, isEnabled = true, initialFacingMode = 'us
   }
 
   const isCameraPaused = type === 'video' && !isForeground;
-  const hasProblem = deniedPermission !== null || capture.hasFailed;
-  return { ...capture, hasProblem, facingMode, isCameraPaused, flipCamera, retry };
+  return { ...capture, type, facingMode, isCameraPaused, flipCamera, retryCapture };
 }
 
 export function enableTracks(tracks, isEnabled) {

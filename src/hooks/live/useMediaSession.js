@@ -42,7 +42,7 @@ export function useMediaSession({ room, admission, localStream }) {
   }, [sessionId, userId, type, admission]);
 
   useEffect(() => {
-    if (signals) mediaSessionRef.current.update({ localStream, members, signals });
+    if (signals) mediaSessionRef.current.updateConnections({ localStream, members, signals });
   }, [admission, localStream, members, signals]);
 
   const listSpeakingUserIds = useCallback(() => mediaSessionRef.current.listSpeakingUserIds(), []);

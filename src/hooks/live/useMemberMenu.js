@@ -12,7 +12,6 @@ import X from 'lucide-react-native/icons/x';
 import { confirmAction, showActionMenu, showToast } from '../../stores/overlayStore';
 import { listHostActions } from '../../utils/sessionStatus';
 import { useBlockUser } from '../safety/useBlockUser';
-import { useUserId } from '../useAccount';
 import { useModerateMember } from './useRoomActions';
 
 const HOST_ACTION_ITEMS = {
@@ -33,7 +32,6 @@ const HOST_ACTION_ITEMS = {
  */
 export function useMemberMenu({ sessionId, session, members, isHost }, openScreen) {
   const navigation = useNavigation();
-  const ownId = useUserId();
   const blockUser = useBlockUser();
   const moderation = useModerateMember(sessionId);
   const navigate = openScreen ?? navigation.navigate;
@@ -48,7 +46,6 @@ export function useMemberMenu({ sessionId, session, members, isHost }, openScree
   }
 
   return function openMemberMenu(user, messageId) {
-    if (!user.id || user.id === ownId) return;
     const member = members.find(({ id }) => id === user.id);
     const report = {
       targetType: messageId ? 'message' : 'user',

@@ -33,7 +33,7 @@ export function useRoomMedia({ room, member, admission, initialFacingMode }) {
     isMuted,
     toggleMute: () => setIsMuted(!isMuted),
     hostStream: room.isHost ? stream : media.remoteMediaByUserId[session.hostId]?.stream,
-    status: getMediaStatus({ room, media, isConnected: isOnline && room.isPresent }),
+    status: getMediaStatus({ room, media, capture, isConnected: isOnline && room.isPresent }),
     listSpeakingUserIds: media.listSpeakingUserIds,
   };
 }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { HEARTBEAT_INTERVAL_MS, isPresent } from '../../../functions/common/liveSessions';
-import { HOUR_MS } from '../../../functions/common/time';
+import { HOUR_MS, SECOND_MS } from '../../../functions/common/time';
 import { reportError } from '../../adapters/crashReporting';
 import { listenToMember, listenToSessionBlock, sendHeartbeat } from '../../services/roomService';
 import { joinSession, leaveSession } from '../../services/sessionService';
@@ -15,6 +15,7 @@ import { useLiveQuery } from '../useLiveQuery';
 
 // Joining again renews the TURN credentials, which last six hours.
 const ADMISSION_RENEWAL_MS = 5 * HOUR_MS;
+const REJOIN_INTERVAL_MS = 3 * SECOND_MS;
 
 /**
  * Joins a session for as long as the component is mounted. `exitReason` is set once the user is refused
@@ -44,11 +45,11 @@ export function useSessionVisit(sessionId) {
 
   useEffect(() => {
     if (!isVisiting) return undefined;
-    const joinAgain = () => refetch({ cancelRefetch: false });
-    if (hasTimedOut) joinAgain();
+    const rejoinSession = () => refetch({ cancelRefetch: false });
+    if (hasTimedOut) rejoinSession();
     const timer = setInterval(
-      joinAgain,
-      hasTimedOut ? HEARTBEAT_INTERVAL_MS : ADMISSION_RENEWAL_MS,
+      rejoinSession,
+      hasTimedOut ? REJOIN_INTERVAL_MS : ADMISSION_RENEWAL_MS,
     );
     return () => clearInterval(timer);
   }, [isVisiting, hasTimedOut, refetch]);

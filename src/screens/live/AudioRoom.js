@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { CapturePrompt } from '../../components/live/CapturePrompt';
 import { MicrophoneButton } from '../../components/live/MicrophoneButton';
 import { RoomLayout } from '../../components/live/RoomLayout';
 import { useRoomMedia } from '../../hooks/live/useRoomMedia';
@@ -17,14 +19,16 @@ export function AudioRoom({ card, room, member, admission }) {
   const explainHostMute = () => showToast('The host muted you. They can let you unmute again.');
 
   return (
-    <RoomLayout>
+    <RoomLayout host={card.host}>
       <RoomHeader card={card} room={room} subtitle={`@${card.host.handle}`} />
       <RoomBadges room={room} />
+      <ConnectionBanner />
       <AudioStage room={room} member={member} media={media} />
       <View style={styles.chat}>
         <RoomChat room={room} />
       </View>
-      {member.isInvited && <SpeakerInvitation card={card} />}
+      {member.isInvited && <SpeakerInvitation sessionId={card.id} />}
+      <CapturePrompt capture={media.capture} />
       <ChatComposer room={room} member={member}>
         {member.role === 'listener' ? (
           <HandButton sessionId={card.id} isRaised={member.handRaised} />

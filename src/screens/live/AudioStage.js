@@ -2,7 +2,6 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { CaptureProblem } from '../../components/live/CaptureProblem';
 import { MemberTile } from '../../components/live/MemberTile';
 import { RoomStatus } from '../../components/live/RoomStatus';
 import { Section } from '../../components/Section';
@@ -10,12 +9,13 @@ import { useMemberMenu } from '../../hooks/live/useMemberMenu';
 import { useBecomeListener } from '../../hooks/live/useRoomActions';
 import { useSpeakingUserIds } from '../../hooks/live/useSpeakingUserIds';
 import { spacing } from '../../theme';
+import { formatQuantity } from '../../utils/format';
 
 /** The title, speakers and listeners of an audio room. */
 export function AudioStage({ room, member, media }) {
   const speakingUserIds = useSpeakingUserIds(room.joinId, media.listSpeakingUserIds);
   const openMemberMenu = useMemberMenu(room);
-  const steppingDown = useBecomeListener(room.sessionId);
+  const demotion = useBecomeListener(room.sessionId);
 
   const renderTiles = (members) => (
     <View style={styles.tiles}>
@@ -24,7 +24,7 @@ export function AudioStage({ room, member, media }) {
           key={item.id}
           member={item}
           isSpeaking={!item.isMuted && speakingUserIds.includes(item.id)}
-          onPress={() => openMemberMenu(item)}
+          onPress={item.id === member.id ? undefined : () => openMemberMenu(item)}
         />
       ))}
     </View>
@@ -32,14 +32,10 @@ export function AudioStage({ room, member, media }) {
 
   return (
     <ScrollView style={styles.stage} contentContainerStyle={styles.content}>
-      <AppText variant="heading" role="heading">
+      <AppText variant="barTitle" role="heading">
         {room.session.title}
       </AppText>
-      {media.capture.hasProblem ? (
-        <CaptureProblem capture={media.capture} />
-      ) : (
-        <RoomStatus status={media.status} />
-      )}
+      <RoomStatus status={media.status} />
       {renderTiles(room.speakers)}
       {member.role === 'speaker' && (
         <Button
@@ -47,12 +43,12 @@ export function AudioStage({ room, member, media }) {
           icon={Headphones}
           variant="secondary"
           isCompact
-          isLoading={steppingDown.isPending}
-          onPress={() => steppingDown.mutate()}
-          style={styles.stepDown}
+          isLoading={demotion.isPending}
+          onPress={() => demotion.mutate()}
+          style={styles.stopButton}
         />
       )}
-      <Section title="Listeners">
+      <Section title={getListenersTitle(room.listeners)}>
         {room.listeners.length > 0 ? (
           renderTiles(room.listeners)
         ) : (
@@ -63,9 +59,16 @@ export function AudioStage({ room, member, media }) {
   );
 }
 
+function getListenersTitle(listeners) {
+  const raisedCount = listeners.filter(({ handRaised }) => handRaised).length;
+  return raisedCount > 0
+    ? `Listeners · ${formatQuantity(raisedCount, 'raised hand')}`
+    : 'Listeners';
+}
+
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flexGrow: 1, flexShrink: 1, flexBasis: '25%' },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  stepDown: { alignSelf: 'flex-start' },
+  stopButton: { alignSelf: 'flex-start' },
 });

@@ -55,7 +55,7 @@ export function ChatComposer({ room, member, children }) {
 }
 
 function getMutedLabel({ session, isHost }, member) {
-  if (member.isChatMuted) return 'You’re muted in chat';
+  if (member.isChatMuted) return 'You’re muted';
   return session.isChatMuted && !isHost ? 'Chat is muted' : undefined;
 }
 

@@ -36,7 +36,12 @@ export function EndedSession({ card, query }) {
   );
 
   return (
-    <SessionCover card={card} {...describeEnd(card, isHost)} actions={actions}>
+    <SessionCover
+      card={card}
+      showsHost={!hasSummary}
+      {...describeEnd(card, isHost)}
+      actions={actions}
+    >
       {card.summary && <SessionSummary summary={card.summary} />}
       {hasSummary && !card.summary && (
         <QueryPlaceholder query={query} skeleton={<Skeleton height={88} radius="card" />} />
@@ -48,7 +53,10 @@ export function EndedSession({ card, query }) {
 function describeEnd({ type, startedAt, endCause, summary }, isHost) {
   const noun = SESSION_NOUNS[type];
   if (!startedAt) {
-    const message = endCause === 'lapsed' ? 'It wasn’t started within an hour of its time.' : '';
+    const hint = isHost
+      ? 'You can schedule another any time.'
+      : 'New ones appear on the host’s profile.';
+    const message = endCause === 'lapsed' ? 'It wasn’t started within an hour of its time.' : hint;
     return { title: `This ${noun} was cancelled`, message };
   }
   if (!isHost) return { title: `This ${noun} has ended`, message: 'Live rooms aren’t recorded.' };

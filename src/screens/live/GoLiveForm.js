@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MAX_SESSION_TITLE_LENGTH } from '../../../functions/common/liveSessions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
 import { useGoLive, useLiveCapabilities } from '../../hooks/live/useGoLive';
 import { useIsOnline } from '../../hooks/useConnection';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -15,10 +17,12 @@ import { SessionDetailsFields } from './SessionDetailsFields';
 
 const START_LABELS = { video: 'Go live', audio: 'Start room' };
 
-/** `children` fill the space above the fields, except while scheduling, which needs no capture. */
+/** `children` fill the space above the fields, unless the keyboard or the schedule picker needs it. */
 export function GoLiveForm({ type, scheduledSession, capture, children }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const titleRef = useRef(null);
   const { data: capabilities } = useLiveCapabilities();
   const goLive = useGoLive(scheduledSession?.id);
   const [details, setDetails] = useState({ title: '', access: 'free', scheduledAt: null });
@@ -33,7 +37,8 @@ export function GoLiveForm({ type, scheduledSession, capture, children }) {
   function submitDetails() {
     const error = scheduledSession ? undefined : validateTitle(details.title.trim());
     setTitleError(error);
-    if (!error) goLive.mutate({ ...details, type }, { onSuccess: openSession });
+    if (error) titleRef.current.focus();
+    else goLive.mutate({ ...details, type }, { onSuccess: openSession });
   }
 
   const isUnavailable = capabilities?.isAvailable === false;
@@ -44,13 +49,16 @@ export function GoLiveForm({ type, scheduledSession, capture, children }) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={styles.stage}>{details.scheduledAt === null && children}</View>
+        <View style={styles.stage}>{!details.scheduledAt && !isKeyboardVisible && children}</View>
         <Card>
           {scheduledSession ? (
-            <AppText variant="button">{scheduledSession.title}</AppText>
+            <Section title="Starting now">
+              <AppText variant="button">{scheduledSession.title}</AppText>
+            </Section>
           ) : (
             <SessionDetailsFields
               details={details}
+              titleRef={titleRef}
               titleError={titleError}
               capacity={capabilities?.capacity?.[type]}
               onChange={(fields) => {

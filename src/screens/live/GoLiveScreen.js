@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
-import { CaptureProblem } from '../../components/live/CaptureProblem';
+import { getCaptureProblem } from '../../components/live/captureProblem';
 import { HostAvatar } from '../../components/live/HostAvatar';
 import { RoomLayout } from '../../components/live/RoomLayout';
 import { StreamVideo } from '../../components/live/StreamVideo';
@@ -22,6 +23,7 @@ export function GoLiveScreen({ route }) {
   const capture = useLocalStream({ type, isEnabled: useIsFocused() });
   const hasPreview = type === 'video' && capture.stream !== null;
   const isMirrored = capture.facingMode === 'user';
+  const captureProblem = getCaptureProblem(capture);
 
   return (
     <RoomLayout
@@ -29,7 +31,7 @@ export function GoLiveScreen({ route }) {
     >
       <View style={styles.header}>
         <BackButton icon={X} label="Close" variant="overlay" />
-        <AppText variant="heading" role="heading" align="center" style={styles.title}>
+        <AppText variant="barTitle" role="heading" align="center" style={styles.title}>
           {type === 'video' ? 'Go live' : 'Audio room'}
         </AppText>
         <View style={styles.headerRight}>
@@ -45,12 +47,12 @@ export function GoLiveScreen({ route }) {
       </View>
       <ConnectionBanner />
       <GoLiveForm type={type} scheduledSession={scheduledSession} capture={capture}>
-        <CaptureProblem capture={capture} />
+        {captureProblem && <EmptyView {...captureProblem} />}
         {type === 'audio' && capture.stream && (
           <View style={styles.audioPreview}>
             <HostAvatar user={profile} size={112} isLive={false} />
             <AppText color="textMuted" align="center">
-              Your microphone is ready. Nobody can hear you yet.
+              {'Your microphone is ready.\nNobody can hear you yet.'}
             </AppText>
           </View>
         )}

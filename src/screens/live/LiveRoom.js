@@ -1,7 +1,8 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { IconButton } from '../../components/IconButton';
-import { CaptureProblem } from '../../components/live/CaptureProblem';
+import { CapturePrompt } from '../../components/live/CapturePrompt';
 import { HostAvatar } from '../../components/live/HostAvatar';
 import { MicrophoneButton } from '../../components/live/MicrophoneButton';
 import { RoomLayout } from '../../components/live/RoomLayout';
@@ -21,18 +22,16 @@ export function LiveRoom({ card, room, member, admission, initialFacingMode }) {
   const isMirrored = room.isHost && capture.facingMode === 'user';
 
   return (
-    <RoomLayout video={hasVideo && <StreamVideo stream={hostStream} isMirrored={isMirrored} />}>
+    <RoomLayout
+      host={card.host}
+      video={hasVideo && <StreamVideo stream={hostStream} isMirrored={isMirrored} />}
+    >
       <RoomHeader card={card} room={room} subtitle={card.title} />
       <RoomBadges room={room} />
+      <ConnectionBanner />
       <Pressable accessible={false} tabIndex={-1} onPress={Keyboard.dismiss} style={styles.stage}>
-        {capture.hasProblem ? (
-          <CaptureProblem capture={capture} />
-        ) : (
-          <>
-            {!hasVideo && <HostAvatar user={card.host} size={96} />}
-            <RoomStatus status={status} />
-          </>
-        )}
+        {!hasVideo && <HostAvatar user={card.host} size={96} />}
+        <RoomStatus status={status} />
       </Pressable>
       <View style={styles.overlay}>
         <View style={styles.chat}>
@@ -50,6 +49,7 @@ export function LiveRoom({ card, room, member, admission, initialFacingMode }) {
           </View>
         )}
       </View>
+      <CapturePrompt capture={capture} />
       <ChatComposer room={room} member={member} />
     </RoomLayout>
   );

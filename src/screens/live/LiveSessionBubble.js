@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { HostAvatar } from '../../components/live/HostAvatar';
 import { PressableScale } from '../../components/PressableScale';
 import { colors, spacing } from '../../theme';
+import { getFirstName } from '../../utils/sessionStatus';
 
 export function LiveSessionBubble({ session: { id, host, title, type } }) {
   const navigation = useNavigation();
@@ -24,8 +25,8 @@ export function LiveSessionBubble({ session: { id, host, title, type } }) {
           style={styles.badge}
         />
       </View>
-      <AppText variant="caption" numberOfLines={1}>
-        {host.displayName.split(' ')[0]}
+      <AppText variant="badge" weight="semibold" numberOfLines={1}>
+        {getFirstName(host.displayName)}
       </AppText>
     </PressableScale>
   );

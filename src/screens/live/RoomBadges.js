@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { SessionBadges } from '../../components/live/SessionBadges';
 import { sizes, spacing } from '../../theme';
-import { formatQuantity } from '../../utils/format';
+import { formatCount, formatQuantity } from '../../utils/format';
 import { CreditBalance } from '../post/CreditBalance';
 
 /** The session's state and love total, and a viewer's balance. */
@@ -12,7 +12,9 @@ export function RoomBadges({ room: { session, isHost } }) {
     <View style={styles.row}>
       <View style={styles.badges}>
         <SessionBadges session={session} />
-        <Badge icon={Heart} label={formatQuantity(session.loveCount, 'love')} tone="overlay" />
+        <View accessible aria-label={formatQuantity(session.loveCount, 'love')}>
+          <Badge icon={Heart} label={formatCount(session.loveCount)} tone="overlay" />
+        </View>
       </View>
       {!isHost && <CreditBalance />}
     </View>
@@ -21,11 +23,12 @@ export function RoomBadges({ room: { session, isHost } }) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
   },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

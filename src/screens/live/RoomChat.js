@@ -18,13 +18,14 @@ export function RoomChat({ room }) {
     const { id, userId, displayName } = message;
     // A sender always sees their own message, so that chat does not reveal which words are hidden.
     const isExempt = userId === hostId || userId === ownId;
+    const hasMenu = userId !== null && userId !== ownId;
     return (
       <ChatMessageRow
         message={message}
         avatarKey={room.members.find((member) => member.id === userId)?.avatarKey}
         isFromHost={userId === hostId}
         hiddenWordDigests={isExempt ? NO_DIGESTS : hiddenWordDigests}
-        onPress={() => openMemberMenu({ id: userId, displayName }, id)}
+        onPress={hasMenu ? () => openMemberMenu({ id: userId, displayName }, id) : undefined}
       />
     );
   }

@@ -25,10 +25,10 @@ export function RoomHeader({ card, room, subtitle }) {
       >
         <Avatar user={card.host} size={40} />
         <View style={styles.text}>
-          <AppText variant="label" align="left" numberOfLines={1}>
+          <AppText variant="barCaption" align="left" numberOfLines={1}>
             {card.host.displayName}
           </AppText>
-          <AppText variant="caption" align="left" numberOfLines={1}>
+          <AppText variant="badge" weight="semibold" align="left" numberOfLines={1}>
             {subtitle}
           </AppText>
         </View>

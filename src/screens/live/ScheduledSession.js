@@ -64,12 +64,18 @@ export function ScheduledSession({ card }) {
     <SessionCover
       card={card}
       title={now < scheduledAt ? formatStartTime(scheduledAt, now) : 'Starting soon'}
-      message={
-        isHost || hasReminder
-          ? `We’ll remind you ${REMINDER_LEAD_MINUTES} minutes before it starts.`
-          : 'Set a reminder so you don’t miss the start.'
-      }
+      message={describeReminder({
+        isHost,
+        hasReminder,
+        isImminent: scheduledAt - now <= REMINDER_LEAD_MS,
+      })}
       actions={isHost ? hostActions : viewerActions}
     />
   );
+}
+
+function describeReminder({ isHost, hasReminder, isImminent }) {
+  if (!isHost && !hasReminder) return 'Set a reminder so you don’t miss the start.';
+  if (!isImminent) return `We’ll remind you ${REMINDER_LEAD_MINUTES} minutes before it starts.`;
+  return isHost ? 'Start it whenever you’re ready.' : 'We’ll tell you as soon as it starts.';
 }

@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 import { StartTimeField } from './StartTimeField';
 
 /** `capacity` is the viewer limit, if there is one. */
-export function SessionDetailsFields({ details, titleError, capacity, onChange }) {
+export function SessionDetailsFields({ details, titleRef, titleError, capacity, onChange }) {
   const navigation = useNavigation();
   const { subPriceCents } = useOwnProfile();
 
@@ -31,6 +31,7 @@ export function SessionDetailsFields({ details, titleError, capacity, onChange }
   return (
     <View style={styles.fields}>
       <TextField
+        ref={titleRef}
         label="Title"
         placeholder="What’s happening?"
         value={details.title}

@@ -23,6 +23,10 @@ const EXITS = {
     title: 'For subscribers only',
     message: 'Subscribe to join this room and unlock every exclusive post.',
   },
+  lockedAndFull: {
+    title: 'For subscribers only',
+    message: 'This room is full right now. Subscribers can join as soon as someone leaves.',
+  },
   superseded: {
     title: 'You left this room',
     message: 'You opened another room, or this one on another device.',
@@ -35,10 +39,11 @@ export function SessionExit({ card, reason, onRejoin }) {
   const navigation = useNavigation();
   if (reason === 'unavailable') return <SessionPlaceholder isUnavailable />;
 
-  const { title, message, rejoinLabel } = EXITS[reason];
+  const isLocked = reason === 'locked';
+  const { title, message, rejoinLabel } = EXITS[isLocked && card.isFull ? 'lockedAndFull' : reason];
   const actions = (
     <>
-      {reason === 'locked' && <SubscribeButton host={card.host} />}
+      {isLocked && <SubscribeButton host={card.host} />}
       {rejoinLabel && <Button label={rejoinLabel} onPress={onRejoin} />}
       <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
     </>

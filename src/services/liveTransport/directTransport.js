@@ -72,7 +72,7 @@ export function createDirectTransport({ sessionId, userId, type, iceConfig, onPu
         sendSignal(sessionId, offer).catch(reject);
       });
     },
-    update({ localStream, members, signals }) {
+    updateConnections({ localStream, members, signals }) {
       setLocalStream(localStream);
       answerOffers(signals, members);
       resolveAnswers(signals);

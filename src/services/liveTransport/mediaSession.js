@@ -8,7 +8,7 @@ const TRANSPORT_FACTORIES = { direct: createDirectTransport, relay: createRelayT
 const SPEAKING_AUDIO_LEVEL = 0.02;
 
 /**
- * The only entry to WebRTC. `update` opens and closes connections until they match its arguments.
+ * The only entry to WebRTC. `updateConnections` opens and closes connections until they match its arguments.
  * @param {(publication: ?{ id: string, state: string }) => void} options.onPublicationChange
  * @param {(publisherId: string, media: ?object) => void} options.onRemoteMediaChange
  */
@@ -26,8 +26,8 @@ export function openMediaSession({ transportName, onRemoteMediaChange, ...option
   );
 
   /** @param {object[]} state.members The present members, without those hidden by a block. */
-  function update({ localStream, members, signals }) {
-    transport.update({ localStream, members, signals });
+  function updateConnections({ localStream, members, signals }) {
+    transport.updateConnections({ localStream, members, signals });
     const publishers = members.filter(
       (member) => member.id !== userId && canPublish(member) && member.publicationId,
     );
@@ -50,8 +50,8 @@ export function openMediaSession({ transportName, onRemoteMediaChange, ...option
   }
 
   return {
-    update,
+    updateConnections,
     listSpeakingUserIds,
-    close: () => update({ localStream: null, members: [], signals: [] }),
+    close: () => updateConnections({ localStream: null, members: [], signals: [] }),
   };
 }

@@ -23,7 +23,7 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
     clearTimeout(restartTimer);
     restartTimer = setTimeout(() => {
       if (hasConnected) onChange('reconnecting');
-      connect();
+      openPeer();
     }, delayMs);
   }
 
@@ -46,8 +46,8 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
     }
   }
 
-  async function connect() {
-    close();
+  async function openPeer() {
+    closePeer();
     const peer = createPeerConnection(iceConfig);
     const isCurrent = () => peer === currentPeer;
     let remoteStream;
@@ -74,13 +74,13 @@ export function openOfferingConnection({ iceConfig, addMedia, exchangeOffer, onC
     }
   }
 
-  function close() {
+  function closePeer() {
     clearTimeout(restartTimer);
     const peer = currentPeer;
     currentPeer = null;
     peer?.close();
   }
 
-  connect();
-  return { close, getAudioLevel: () => getAudioLevel(currentPeer) };
+  openPeer();
+  return { close: closePeer, getAudioLevel: () => getAudioLevel(currentPeer) };
 }

@@ -34,7 +34,7 @@ export function createRelayTransport({ sessionId, userId, iceConfig, onPublicati
   return {
     getLocalConnection: () => senders.listConnections()[0],
     exchangeOffer,
-    update({ localStream: stream }) {
+    updateConnections({ localStream: stream }) {
       senders.setTargets(stream ? [{ key: stream.id, stream }] : []);
     },
   };

@@ -3,6 +3,7 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { mediaDevices, permissions, RTCPeerConnection } from 'react-native-webrtc';
+import { REMINDER_LEAD_MS } from '../../../../functions/common/liveSessions';
 import { DAY_MS } from '../../../../functions/common/time';
 import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
 import * as roomService from '../../../services/roomService';
@@ -89,6 +90,14 @@ test('a host starts a scheduled room from its preview', async () => {
   await pressButton('Go live');
 
   expect(await findButton('End')).toBeOnTheScreen();
+});
+
+test('a host is promised no reminder once its time has passed', async () => {
+  const session = await fixtures.scheduleSession({ scheduledAt: Date.now() + REMINDER_LEAD_MS });
+
+  await renderSession(session, { id: session.hostId });
+
+  expect(await screen.findByText('Start it whenever you’re ready.')).toBeOnTheScreen();
 });
 
 test('a viewer sets a reminder for a scheduled room', async () => {
@@ -205,6 +214,16 @@ test('the viewer list names those present', async () => {
   await pressButton('2 viewers');
 
   expect(await findButton('Options for Priya')).toBeOnTheScreen();
+});
+
+test('a host whose camera fails in the room can retry', async () => {
+  const session = await fixtures.startSession();
+  mediaDevices.getUserMedia.mockRejectedValueOnce(new Error('the camera is in use'));
+  await renderSession(session, { id: session.hostId });
+
+  await pressButton('Retry');
+
+  expect(await findButton('Flip camera')).toBeOnTheScreen();
 });
 
 test('a full room says so', async () => {

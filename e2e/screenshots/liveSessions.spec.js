@@ -1,0 +1,136 @@
+import { HOUR_MS } from '../../functions/common/time.js';
+import { getButton, openDevice } from '../live/rooms.js';
+import { fixtures, getCallableUrl, navigate } from '../support/app.js';
+import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import {
+  liveTest as test,
+  LONG_NAME,
+  LONG_TITLE,
+  makeCaptureFail,
+  openCameraDevice,
+  takeScreenshotsWithText,
+} from './liveSetup.js';
+
+const getStartTime = () => Date.now() + 3 * HOUR_MS;
+
+async function openSession(openApp, { id: sessionId }, user) {
+  return openApp(user ?? (await fixtures.createUser()), {
+    route: 'Session',
+    params: { sessionId },
+  });
+}
+
+test('go live', async ({ openApp, createHost }) => {
+  const page = await openCameraDevice(openApp, await createHost());
+  await navigate(page, 'GoLive', { type: 'video' });
+  await getButton(page, 'Flip camera').waitFor();
+  await takeScreenshots(page, 'live/go-live');
+
+  await getButton(page, 'Go live').click();
+  await takeScreenshotsWithText(page, 'Add a title', 'go-live-invalid');
+
+  await page.getByLabel('Title').fill(LONG_TITLE);
+  await page.route(getCallableUrl('createSession'), (route) => route.abort());
+  await getButton(page, 'Go live').click();
+  await page.getByRole('alert').waitFor();
+  await takeScreenshots(page, 'live/go-live-error');
+
+  await page.context().setOffline(true);
+  await takeScreenshotsWithText(page, 'You’re offline', 'go-live-offline');
+});
+
+test('go live without a camera', async ({ openApp }) => {
+  const user = await fixtures.createUser();
+  const deniedPage = await openApp(user, { route: 'GoLive', params: { type: 'video' } });
+  await takeScreenshotsWithText(deniedPage, 'Camera access is off', 'go-live-denied');
+
+  const page = await openDevice(openApp, user);
+  await makeCaptureFail(page);
+  await navigate(page, 'GoLive', { type: 'video' });
+  await takeScreenshotsWithText(page, 'didn’t start', 'go-live-capture-failed');
+});
+
+test('scheduling an audio room', async ({ openApp, createHost }) => {
+  const page = await openDevice(openApp, await createHost());
+  await navigate(page, 'GoLive', { type: 'audio' });
+  await takeScreenshotsWithText(page, 'Your microphone is ready', 'go-live-audio');
+
+  await page.getByLabel('Title').fill('قصص من الطريق');
+  await getButton(page, 'Later').click();
+  await takeScreenshots(page, 'live/go-live-schedule');
+  await getButton(page, 'Schedule').click();
+  await takeScreenshotsWithText(page, 'Start now', 'scheduled-host');
+
+  await getButton(page, 'Start now').click();
+  await takeScreenshotsWithText(page, 'Your microphone is ready', 'go-live-scheduled');
+});
+
+test('scheduled session', async ({ openApp, createHost }) => {
+  const host = await createHost({ displayName: LONG_NAME, subPriceCents: 9900 });
+  const options = { host, title: LONG_TITLE, access: 'exclusive', scheduledAt: getStartTime() };
+  const { id: sessionId } = await fixtures.scheduleSession(options);
+  const page = await openApp(await fixtures.createUser());
+  const target = { route: 'Session', params: { sessionId }, callable: 'getSession' };
+  await takeStateScreenshots(page, 'live/session', target);
+  await takeScreenshotsWithText(page, 'Remind me', 'scheduled');
+
+  await fixtures.call(host, 'endSession', { sessionId });
+  await takeScreenshotsWithText(page, 'was cancelled', 'cancelled');
+});
+
+test('refused session', async ({ openApp, createHost }) => {
+  const host = await createHost({ displayName: LONG_NAME, subPriceCents: 9900 });
+  const session = await fixtures.startSession({ host, title: LONG_TITLE, access: 'exclusive' });
+  const page = await openSession(openApp, session);
+  await takeScreenshotsWithText(page, 'For subscribers only', 'locked');
+
+  await fixtures.updateDocument(`sessions/${session.id}`, { capacity: 0 });
+  await takeScreenshotsWithText(await openSession(openApp, session), 'is full', 'locked-full');
+
+  await navigate(page, 'Session', { sessionId: 'missing' });
+  await takeScreenshotsWithText(page, 'This room isn’t available', 'unavailable');
+});
+
+test('leaving a session', async ({ openApp, createHost }) => {
+  const [host, viewer] = await Promise.all([createHost(), fixtures.createUser()]);
+  const session = await fixtures.startSession({ host, title: 'Dialling in a new bean' });
+  const sessionId = session.id;
+  const setCapacity = (capacity) => fixtures.updateDocument(`sessions/${sessionId}`, { capacity });
+
+  await setCapacity(0);
+  const page = await openSession(openApp, session, viewer);
+  await takeScreenshotsWithText(page, 'This room is full', 'full');
+
+  await setCapacity(1);
+  await getButton(page, 'Try again').click();
+  await page.getByText('Connecting…').waitFor();
+  await fixtures.joinSession(viewer, sessionId);
+  await takeScreenshotsWithText(page, 'You left this room', 'superseded');
+
+  await fixtures.call(host, 'moderateMember', { sessionId, userId: viewer.id, action: 'block' });
+  await takeScreenshotsWithText(page, 'The host has blocked you', 'blocked');
+
+  await fixtures.call(host, 'endSession', { sessionId });
+  await takeScreenshotsWithText(await openSession(openApp, session), 'has ended', 'ended');
+});
+
+test('sessions in lists', async ({ openApp, createHost }) => {
+  const host = await createHost({ displayName: LONG_NAME });
+  const viewer = await fixtures.createUser();
+  await fixtures.followUser(viewer, host.id);
+  await fixtures.scheduleSession({ host, title: 'قصص من الطريق', scheduledAt: getStartTime() });
+  const options = { host, type: 'audio', title: LONG_TITLE, access: 'exclusive' };
+  const { id: sessionId } = await fixtures.startSession(options);
+  await fixtures.updateDocument(`sessions/${sessionId}`, { viewerCount: 12_400 });
+
+  const page = await openApp(viewer);
+  await page.getByLabel(`${LONG_NAME} is live`).waitFor();
+  await takeScreenshots(page, 'live/story-bar');
+
+  await navigate(page, 'Profile', { userId: host.id });
+  await page
+    .getByText('12.4K listening')
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await takeScreenshots(page, 'live/profile-rows');
+});

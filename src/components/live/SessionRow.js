@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { formatStartTime } from '../../utils/scheduleOptions';
 import { AppText } from '../AppText';
-import { PressableScale } from '../PressableScale';
+import { ListRow } from '../ListRow';
 import { HostAvatar } from './HostAvatar';
 import { SessionBadges } from './SessionBadges';
 
@@ -16,39 +15,31 @@ export function SessionRow({ session, now, onPress, style }) {
     ? `${formatCount(session.viewerCount)} ${AUDIENCE_VERBS[session.type]}`
     : formatStartTime(session.scheduledAt, now);
   return (
-    <PressableScale onPress={onPress} style={[styles.row, style]}>
-      <HostAvatar user={session.host} size={56} isLive={isLive} />
-      <View style={styles.text}>
-        <SessionBadges session={session} />
-        <AppText weight="bold" numberOfLines={2}>
-          {session.title}
+    <ListRow
+      leading={<HostAvatar user={session.host} size={56} isLive={isLive} />}
+      title={session.title}
+      onPress={onPress}
+      style={style}
+    >
+      <View style={styles.details}>
+        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
+          {session.host.displayName}
         </AppText>
-        <View style={styles.details}>
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
-            {session.host.displayName}
-          </AppText>
-          <AppText variant="caption" color={isLive ? 'accent' : 'credit'}>
-            {detail}
-          </AppText>
-        </View>
+        <AppText variant="caption" color={isLive ? 'accent' : 'credit'}>
+          {detail}
+        </AppText>
       </View>
-      <ChevronRight size={sizes.iconMedium} color={colors.textMuted} />
-    </PressableScale>
+      <SessionBadges session={session} />
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  details: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    backgroundColor: colors.surface,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginBottom: spacing.xs,
   },
-  text: { flex: 1, gap: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { confirmAction, showActionMenu, showToast } from '../../stores/overlayStore';
+import { isolateText } from '../../utils/isolateText';
 import { listHostActions } from '../../utils/sessionStatus';
 import { useBlockUser } from '../safety/useBlockUser';
 import { useModerateMember } from './useRoomActions';
@@ -41,7 +42,7 @@ export function useMemberMenu({ sessionId, session, members, isHost }, openScree
     const { result } = HOST_ACTION_ITEMS[action];
     moderation.mutate(
       { userId: user.id, action },
-      { onSuccess: () => result && showToast(`${user.displayName} ${result}.`) },
+      { onSuccess: () => result && showToast(`${isolateText(user.displayName)} ${result}.`) },
     );
   }
 
@@ -55,7 +56,7 @@ export function useMemberMenu({ sessionId, session, members, isHost }, openScree
     };
     const hostActions = isHost ? listHostActions(session.type, member) : [];
     showActionMenu({
-      title: member ? `${member.displayName} · @${member.handle}` : user.displayName,
+      title: member ? `${isolateText(member.displayName)} · @${member.handle}` : user.displayName,
       actions: [
         ...hostActions.map((action) => ({
           ...HOST_ACTION_ITEMS[action],

@@ -12,19 +12,20 @@ export function createFakePush({ fixtures }) {
     async register() {
       const token = (await getToken()) ?? randomUUID();
       await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
-      return { token, platform: 'ios' };
+      return { token, platform: 'ios', channelId: null };
     },
     unregister: () => AsyncStorage.removeItem(TOKEN_STORAGE_KEY),
     isDenied: async () => false,
-    onMessage(onOpen) {
-      listeners.add(onOpen);
-      return () => listeners.delete(onOpen);
+    onMessage(onOpen, recipientId) {
+      const listener = (data) => data.recipientId === recipientId && onOpen(data);
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
 
     listMessages: async () => fixtures.listPushMessages(await getToken()),
     /** @param {'follow' | 'love' | 'subscriber' | 'comment' | 'live'} type */
     sendTestMessage: async (type) => fixtures.sendTestPush(await getToken(), type),
     /** Acts as a tap on the message in the phone's notification tray. */
-    openMessage: ({ data }) => listeners.forEach((onOpen) => onOpen(data)),
+    openMessage: ({ data }) => listeners.forEach((listener) => listener(data)),
   };
 }

@@ -26,13 +26,13 @@ export async function unregisterPushDevice() {
   await Promise.allSettled([callFunction('unregisterPushDevice', { token }), revokePushToken()]);
 }
 
-/** Invalidates the registered token, if there is one. It needs no account, but on Android a network. */
+/** Silences and invalidates the registered token, if there is one. It needs no account. */
 export async function revokePushToken() {
   try {
     if (!(await AsyncStorage.getItem(TOKEN_STORAGE_KEY))) return;
     await getAdapters().push.unregister();
     await AsyncStorage.removeItem(TOKEN_STORAGE_KEY);
   } catch {
-    // The token stays stored, so `usePushTokenRevocation` repeats this call.
+    // Android is offline. The token stays stored, so `usePushTokenRevocation` repeats this call.
   }
 }

@@ -29,7 +29,11 @@ export const callables = {
     handler: listNotifications,
   },
   registerPushDevice: {
-    input: z.strictObject({ token: tokenSchema, platform: z.enum(['ios', 'android']) }),
+    input: z.strictObject({
+      token: tokenSchema,
+      platform: z.enum(['ios', 'android']),
+      channelId: z.string().min(1).max(100).nullish(),
+    }),
     rateLimit: { limit: 120, windowSeconds: 3600 },
     handler: registerPushDevice,
   },

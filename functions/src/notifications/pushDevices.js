@@ -4,9 +4,15 @@ import { queryRecords } from '../core/records.js';
 export const MAX_DEVICE_COUNT = 10;
 
 /** The document id derives from the token, so registering moves a device from its previous account. */
-export async function registerPushDevice({ db, clock }, caller, { token, platform }) {
+export async function registerPushDevice({ db, clock }, caller, { token, platform, channelId }) {
   const registeredAt = new Date(clock.now());
-  await getDeviceRef(db, token).set({ userId: caller.id, token, platform, registeredAt });
+  await getDeviceRef(db, token).set({
+    userId: caller.id,
+    token,
+    platform,
+    channelId: channelId ?? null,
+    registeredAt,
+  });
 
   const devices = await queryRecords(queryUserDevices(db, caller.id));
   const surplusDevices = devices

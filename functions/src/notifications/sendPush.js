@@ -25,9 +25,9 @@ export async function sendPush(context, recipient, notification) {
 }
 
 /** A failure is logged and not retried, because the Notifications tab already has the notification. */
-async function sendToDevice({ db, pushSender }, { token, platform }, message) {
+async function sendToDevice({ db, pushSender }, { token, platform, channelId }, message) {
   try {
-    await pushSender.send({ token, platform, ...message });
+    await pushSender.send({ token, platform, channelId, ...message });
   } catch (error) {
     if (error.status === STATUS_TOKEN_GONE) await getDeviceRef(db, token).delete();
     else logger.error(`push to an ${platform} device failed: ${error.message}`);

@@ -32,10 +32,9 @@ export function usePushEffects() {
   useEffect(
     () =>
       getAdapters().push.onMessage((data) => {
-        if (data?.recipientId !== userId) return;
         dismissOverlays();
         openTarget(navigation, data.target ?? NOTIFICATIONS_TAB);
-      }),
+      }, userId),
     [navigation, userId],
   );
 }

@@ -7,7 +7,7 @@ let viewer;
 let post;
 
 const registerDevice = (user, token = 'phone') =>
-  callAs(user, 'registerPushDevice', { token, platform: 'android' });
+  callAs(user, 'registerPushDevice', { token, platform: 'android', channelId: 'activity-1' });
 const listTokens = async () =>
   (await fixtures.listDocuments('pushDevices')).map(({ token }) => token);
 
@@ -35,6 +35,7 @@ test('the gateway receives the text and target of a notification', async () => {
     {
       token: 'phone',
       platform: 'android',
+      channelId: 'activity-1',
       title: 'Sam commented on your post',
       body: 'Where is this?',
       data: {

@@ -6,7 +6,7 @@ export async function deletePostComments({ db }, { postId, cause }) {
   await deleteMatches(db.collection(`posts/${postId}/comments`));
 }
 
-export function anonymiseComments({ db }, { userId }) {
+export function anonymizeComments({ db }, { userId }) {
   return drainQuery(
     db.collectionGroup('comments').where('authorId', '==', userId),
     (batch, comment) => batch.update(comment.ref, { authorId: null }),

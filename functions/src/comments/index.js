@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_COMMENT_LENGTH } from '../../common/limits.js';
 import { cursorSchema } from '../core/pagination.js';
 import { createTextSchema, idSchema, requestIdSchema } from '../core/schemas.js';
-import { anonymiseComments, deletePostComments } from './commentCleanup.js';
+import { anonymizeComments, deletePostComments } from './commentCleanup.js';
 import { createComment } from './createComment.js';
 import { listComments } from './listComments.js';
 import { deleteComment } from './removeComment.js';
@@ -29,5 +29,5 @@ export const callables = {
 
 export const eventHandlers = {
   postUnpublished: deletePostComments,
-  accountDeleted: anonymiseComments,
+  accountDeleted: anonymizeComments,
 };

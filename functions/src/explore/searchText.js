@@ -1,6 +1,6 @@
 const MAX_PREFIX_LENGTH = 20;
 
-// Marks that people omit when they type: Latin, Greek and Cyrillic accents, Hebrew points, Arabic
+// Marks that are commonly omitted in input: Latin, Greek and Cyrillic accents, Hebrew points, Arabic
 // vowel signs and tatweel, and the Devanagari nukta. Other marks, such as Indic vowels, are letters.
 const OPTIONAL_MARK_PATTERN =
   /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]|\u0640|\u093c|\ufe0f/gu;
@@ -25,7 +25,7 @@ function foldText(text) {
     .normalize('NFC');
 }
 
-/** Returns the words of `text` without case, accents or punctuation, each cut to the indexed length. */
+/** Returns the words of `text` without case, accents or punctuation, each truncated to the indexed length. */
 export function extractSearchWords(text) {
   return (foldText(text).match(WORD_PATTERN) ?? []).map(truncateTerm);
 }

@@ -16,7 +16,7 @@ export function recordReaction(context, { postId }, event) {
   return appendPostActivity(context, event, postId, { isScored: true, changesPostCount: false });
 }
 
-/** Has the post counts of the previous and the current hashtags updated, without adding to a score. */
+/** Requests new post counts for the previous and the current hashtags, without adding to a score. */
 export async function recordHashtagEdit(context, { postId, previousHashtags }, event) {
   const post = await getRecord(context.db.doc(`posts/${postId}`));
   const tags = [...new Set([...previousHashtags, ...(post?.hashtags ?? [])])];

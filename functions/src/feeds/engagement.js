@@ -1,7 +1,7 @@
 import { countRecords } from '../core/countRecords.js';
 import { enqueueBatchedTask } from '../core/batchedTask.js';
 
-/** Notes that an account loved or commented on a post. The id counts each account once. */
+/** Records that an account loved or commented on a post. The id counts each account once. */
 export async function recordEngagement(context, { postId, userId, authorId }) {
   if (userId === authorId) return;
   await context.db.doc(`postEngagements/${postId}_${userId}`).set({ postId, userId, authorId });

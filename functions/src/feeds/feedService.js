@@ -5,15 +5,21 @@ import { createCardPage } from './listedPosts.js';
 import { getViewerInterests, loadRankedPosts } from './rankedPosts.js';
 import { listSuggestedCreators } from './suggestedCreators.js';
 
-/** Returns a page of a feed. The first page also holds everything else that Home shows. */
+/** Explore lists the remaining rooms. Each costs two reads. */
+const MAX_HOME_SESSION_COUNT = 8;
+
+/**
+ * Returns a page of a feed. The first page also holds everything else that Home shows, except for
+ * `subscriptions`, a filter that the app shows under the story bar of `following`.
+ */
 export async function getFeed(context, caller, { feed, cursor }) {
   const pagePromise = loadFeedPage(context, caller, { feed, cursor });
-  if (cursor) return pagePromise;
+  if (cursor || feed === 'subscriptions') return pagePromise;
 
   const [page, stories, liveSessions] = await Promise.all([
     pagePromise,
     getStoryBar(context, caller),
-    listLiveSessions(context, caller, {}),
+    listLiveSessions(context, caller, { maxCount: MAX_HOME_SESSION_COUNT }),
   ]);
   const needsSuggestions = feed === 'following' && page.items.length === 0;
   const suggestedCreators = needsSuggestions ? await listSuggestedCreators(context, caller) : [];

@@ -12,14 +12,17 @@ export function getFollowRef(db, { followerId, followeeId }) {
   return db.doc(`follows/${followerId}_${followeeId}`);
 }
 
+/** Returns the Set of those `userIds` that the caller follows. */
+export async function findFolloweeIds({ db }, caller, userIds) {
+  const query = db.collection('follows').where('followerId', '==', caller.id);
+  const follows = await queryRecordsIn(query, 'followeeId', userIds);
+  return new Set(follows.map((follow) => follow.followeeId));
+}
+
 /** Returns `users` with `isFollowing`: whether the caller follows each. */
-export async function addFollowState({ db }, caller, users) {
-  const follows = await queryRecordsIn(
-    db.collection('follows').where('followerId', '==', caller.id),
-    'followeeId',
-    users.map((user) => user.id),
-  );
-  const followeeIds = new Set(follows.map((follow) => follow.followeeId));
+export async function addFollowState(context, caller, users) {
+  const userIds = users.map((user) => user.id);
+  const followeeIds = await findFolloweeIds(context, caller, userIds);
   return users.map((user) => ({ ...user, isFollowing: followeeIds.has(user.id) }));
 }
 

@@ -1,12 +1,13 @@
 import { getEntitlementEnd } from '../../common/entitlement.js';
 import { createHiddenWordFilter } from '../comments/commentAccess.js';
 import { getRecord } from '../core/records.js';
+import { getFollowRef } from '../follows/followQueries.js';
 import { deliverNotification } from './deliverNotification.js';
 
 /** The id names the follower, so following again notifies no second time. */
 export async function notifyOfFollow(context, { followerId, followeeId }, { createdAt }) {
   const [follow, subscription] = await Promise.all([
-    getRecord(context.db.doc(`follows/${followerId}_${followeeId}`)),
+    getRecord(getFollowRef(context.db, { followerId, followeeId })),
     getRecord(context.db.doc(`subscriptions/${followerId}_${followeeId}`)),
   ]);
   // Subscribing also follows, and has a notification of its own.

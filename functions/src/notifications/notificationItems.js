@@ -1,5 +1,6 @@
 import { createHiddenWordFilter } from '../comments/commentAccess.js';
-import { getRecord, getRecordsById, queryRecordsIn } from '../core/records.js';
+import { getRecord, getRecordsById } from '../core/records.js';
+import { findFolloweeIds } from '../follows/followQueries.js';
 import { createMediaLink } from '../media/mediaLink.js';
 import { canAccessPost } from '../posts/canAccessPost.js';
 import { getUserSummaries } from '../profiles/userSummary.js';
@@ -8,8 +9,8 @@ const SHOWN_ACTOR_COUNT = 2;
 
 /** Each returns the fields of its type, or null when the notification's subject is gone. */
 const DETAIL_BUILDERS = {
-  follow: ({ actorIds: [userId] }, { followedIds }) => ({
-    isFollowing: followedIds.includes(userId),
+  follow: ({ actorIds: [userId] }, { followeeIds }) => ({
+    isFollowing: followeeIds.has(userId),
     target: { route: 'Profile', params: { userId } },
   }),
   subscriber: ({ actorIds: [userId] }) => ({
@@ -45,14 +46,17 @@ export async function assembleNotificationItems(context, recipient, notification
   const collectIds = (field) => [
     ...new Set(notifications.flatMap((record) => record[field] ?? [])),
   ];
-  const [users, posts, sessions, comments, followedIds] = await Promise.all([
+  const followerIds = notifications
+    .filter(({ type }) => type === 'follow')
+    .flatMap(({ actorIds }) => actorIds);
+  const [users, posts, sessions, comments, followeeIds] = await Promise.all([
     getUserSummaries(context, recipient, collectIds('actorIds')),
     getPostSummaries(context, recipient, collectIds('postId')),
     getRecordsById(context.db.collection('sessions'), collectIds('sessionId')),
     getVisibleComments(context, recipient, notifications),
-    getFollowedActorIds(context, recipient, notifications),
+    findFolloweeIds(context, recipient, followerIds),
   ]);
-  const subjects = { users, posts, sessions, comments, followedIds };
+  const subjects = { users, posts, sessions, comments, followeeIds };
   return notifications.map((notification) => createItem(notification, subjects)).filter(Boolean);
 }
 
@@ -99,15 +103,6 @@ async function getVisibleComments(context, recipient, notifications) {
     ...commentRefs.map(getRecord),
   ]);
   return comments.filter((comment) => comment && !hasHiddenWord(comment));
-}
-
-async function getFollowedActorIds({ db }, recipient, notifications) {
-  const follows = await queryRecordsIn(
-    db.collection('follows').where('followerId', '==', recipient.id),
-    'followeeId',
-    notifications.filter(({ type }) => type === 'follow').flatMap(({ actorIds }) => actorIds),
-  );
-  return follows.map(({ followeeId }) => followeeId);
 }
 
 function findById(records, id) {

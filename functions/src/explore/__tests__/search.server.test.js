@@ -7,8 +7,9 @@ beforeEach(async () => {
   viewer = await fixtures.createUser({ handle: 'viewer' });
 });
 
-const search = (text) => callAs(viewer, 'searchContent', { text });
-const searchHandles = async (text) => (await search(text)).creators.map(({ handle }) => handle);
+const searchContent = (text) => callAs(viewer, 'searchContent', { text });
+const searchHandles = async (text) =>
+  (await searchContent(text)).creators.map(({ handle }) => handle);
 
 describe('creators', () => {
   let creator;
@@ -22,7 +23,7 @@ describe('creators', () => {
   });
 
   test('are not found by punctuation alone', async () => {
-    expect(await search('/?')).toMatchObject({ creators: [], topics: [], items: [] });
+    expect(await searchContent('/?')).toMatchObject({ creators: [], topics: [], items: [] });
   });
 
   test('an exact handle comes before a more followed match', async () => {
@@ -56,7 +57,7 @@ describe('hashtags', () => {
   test.each(['ज़िंदगी', '東京', '__init__'])('#%s is a whole, searchable tag', async (tag) => {
     const post = await fixtures.createPublishedPost({ caption: `Today #${tag}` });
 
-    const { topics, items } = await search(`#${tag}`);
+    const { topics, items } = await searchContent(`#${tag}`);
 
     expect(topics).toEqual([{ tag: tag.normalize('NFKC'), postCount: 1 }]);
     expect(getIds(items)).toEqual([post.id]);
@@ -66,14 +67,14 @@ describe('hashtags', () => {
     await fixtures.createPublishedPost({ caption: '#Café' });
     await fixtures.createPublishedPost({ caption: '#CAFÉ' });
 
-    expect((await search('cafe')).topics).toEqual([{ tag: 'café', postCount: 2 }]);
+    expect((await searchContent('cafe')).topics).toEqual([{ tag: 'café', postCount: 2 }]);
   });
 
   test('an exact tag comes before a more used one', async () => {
     await fixtures.createPublishedPost({ caption: '#art #artist' });
     await fixtures.createPublishedPost({ caption: '#artist' });
 
-    expect((await search('art')).topics).toMatchObject([{ tag: 'art' }, { tag: 'artist' }]);
+    expect((await searchContent('art')).topics).toMatchObject([{ tag: 'art' }, { tag: 'artist' }]);
   });
 
   test('a hashtag page accepts the tag as typed and omits stories', async () => {

@@ -12,7 +12,7 @@ beforeEach(async () => {
   post = await fixtures.createPublishedPost({ author, caption: '#figs' });
 });
 
-const listTrending = async () => (await callAs(author, 'getExplore')).trendingTopics;
+const listTrendingTopics = async () => (await callAs(author, 'getExplore')).trendingTopics;
 
 async function recordLove(eventId) {
   const event = { eventId, createdAt: clock.now() };
@@ -25,7 +25,7 @@ test('the score is the sum of posts, loves and comments', async () => {
   await fixtures.call(viewer, 'lovePost', { postId: post.id });
   await fixtures.createComment(viewer, post.id);
 
-  expect(await listTrending()).toEqual([{ tag: 'figs', postCount: 1, score: 3 }]);
+  expect(await listTrendingTopics()).toEqual([{ tag: 'figs', postCount: 1, score: 3 }]);
 });
 
 test('activity counts half after six hours', async () => {
@@ -33,7 +33,7 @@ test('activity counts half after six hours', async () => {
 
   await fixtures.createPublishedPost({ author, caption: '#tea' });
 
-  expect(await listTrending()).toMatchObject([
+  expect(await listTrendingTopics()).toMatchObject([
     { tag: 'tea', score: 1 },
     { tag: 'figs', score: 0.5 },
   ]);
@@ -42,7 +42,7 @@ test('activity counts half after six hours', async () => {
 test('a topic stops trending after 24 hours, even before the decay job runs', async () => {
   clock.advance(DAY_MS);
 
-  expect(await listTrending()).toEqual([]);
+  expect(await listTrendingTopics()).toEqual([]);
 });
 
 test('the decay job updates the stored score', async () => {
@@ -60,7 +60,7 @@ test('a redelivered event counts once', async () => {
   await recordLove('love');
   await backend.runBackgroundWork();
 
-  expect(await listTrending()).toMatchObject([{ score: 2 }]);
+  expect(await listTrendingTopics()).toMatchObject([{ score: 2 }]);
 });
 
 test('a burst of more than one page of loves is counted in full', async () => {
@@ -69,7 +69,7 @@ test('a burst of more than one page of loves is counted in full', async () => {
 
   await backend.runBackgroundWork();
 
-  expect(await listTrending()).toMatchObject([{ score: 1 + loveCount }]);
+  expect(await listTrendingTopics()).toMatchObject([{ score: 1 + loveCount }]);
 });
 
 test("folding new activity does not reread the day's activity", async () => {

@@ -118,6 +118,13 @@ describe('Subscriptions', () => {
     expect(await getFeedIds(viewer, 'subscriptions')).toEqual([post.id]);
   });
 
+  test('does not read the story bar again', async () => {
+    expect(await callAs(viewer, 'getFeed', { feed: 'subscriptions' })).toEqual({
+      items: [],
+      nextCursor: null,
+    });
+  });
+
   test('drops a creator when access ends', async () => {
     await publishPost();
     await fixtures.subscribe(viewer, author.id);

@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 /** Returns two posts, published an hour apart. */
-async function publishPair(olderOptions) {
+async function publishTwoPosts(olderOptions) {
   const olderPost = await fixtures.createPublishedPost(olderOptions);
   clock.advance(HOUR_MS);
   return [olderPost, await fixtures.createPublishedPost()];
@@ -23,19 +23,19 @@ async function getRankedIds() {
 }
 
 test('a new post is in For You without waiting for the schedule', async () => {
-  const [olderPost, newerPost] = await publishPair();
+  const [olderPost, newerPost] = await publishTwoPosts();
 
   expect(await getFeedIds(viewer, 'forYou')).toEqual([newerPost.id, olderPost.id]);
 });
 
 test("a post tagged with the viewer's interest outranks a slightly newer one", async () => {
-  const [olderPost, newerPost] = await publishPair({ caption: '#Food' });
+  const [olderPost, newerPost] = await publishTwoPosts({ caption: '#Food' });
 
   expect(await getRankedIds()).toEqual([olderPost.id, newerPost.id]);
 });
 
 test('a loved post outranks a slightly newer one', async () => {
-  const [olderPost, newerPost] = await publishPair();
+  const [olderPost, newerPost] = await publishTwoPosts();
 
   await fixtures.call(viewer, 'lovePost', { postId: olderPost.id });
 
@@ -43,7 +43,7 @@ test('a loved post outranks a slightly newer one', async () => {
 });
 
 test('reports against a post leave its rank unchanged', async () => {
-  const [, reportedPost] = await publishPair();
+  const [, reportedPost] = await publishTwoPosts();
   const listRankings = async () => {
     await fixtures.runSchedule('refreshCandidateList');
     const { items } = await callAs(viewer, 'getFeed', { feed: 'forYou' });
@@ -73,7 +73,7 @@ test('every published post is reachable after the ranked candidates', async () =
 });
 
 test("a blocked author's posts are omitted", async () => {
-  const [visiblePost, hiddenPost] = await publishPair();
+  const [visiblePost, hiddenPost] = await publishTwoPosts();
   await fixtures.blockUser(viewer, hiddenPost.authorId);
 
   expect(await getRankedIds()).toEqual([visiblePost.id]);

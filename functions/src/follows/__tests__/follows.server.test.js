@@ -10,17 +10,17 @@ beforeEach(async () => {
 });
 
 const getProfile = (user) => callAs(user, 'getProfile', { userId: user.id });
-const follow = (userId) => callAs(viewer, 'followUser', { userId });
+const followUser = (userId) => callAs(viewer, 'followUser', { userId });
 
 test('simultaneous follows count once for each side', async () => {
-  await Promise.all([follow(creator.id), follow(creator.id)]);
+  await Promise.all([followUser(creator.id), followUser(creator.id)]);
 
   expect(await getProfile(viewer)).toMatchObject({ followingCount: 1, followerCount: 0 });
   expect(await getProfile(creator)).toMatchObject({ followingCount: 0, followerCount: 1 });
 });
 
 test('a repeated unfollow lowers the count once', async () => {
-  await follow(creator.id);
+  await followUser(creator.id);
 
   await callAs(viewer, 'unfollowUser', { userId: creator.id });
   await callAs(viewer, 'unfollowUser', { userId: creator.id });
@@ -29,18 +29,18 @@ test('a repeated unfollow lowers the count once', async () => {
 });
 
 test('following oneself is refused', async () => {
-  expect(await getRefusalReason(follow(viewer.id))).toBe('own-profile');
+  expect(await getRefusalReason(followUser(viewer.id))).toBe('own-profile');
 });
 
 test('following an unknown user is refused', async () => {
-  expect(await getRefusalReason(follow('nobody'))).toBe('user-not-found');
+  expect(await getRefusalReason(followUser('nobody'))).toBe('user-not-found');
 });
 
 test('a blocked user cannot follow again', async () => {
-  await follow(creator.id);
+  await followUser(creator.id);
   await fixtures.blockUser(creator, viewer.id);
 
-  expect(await getRefusalReason(follow(creator.id))).toBe('user-not-found');
+  expect(await getRefusalReason(followUser(creator.id))).toBe('user-not-found');
 });
 
 test('a block removes the follows in both directions', async () => {
@@ -73,7 +73,7 @@ test("a deleted account leaves other users' counts", async () => {
 test('a follower list says whom the caller follows', async () => {
   const follower = await fixtures.createUser();
   await fixtures.followUser(follower, creator.id);
-  await follow(follower.id);
+  await followUser(follower.id);
 
   const input = { userId: creator.id, relation: 'followers' };
   const { items } = await callAs(viewer, 'listFollows', input);
@@ -92,7 +92,7 @@ test('a follower list omits users hidden by a block', async () => {
 });
 
 test('a following list names the followed users', async () => {
-  await follow(creator.id);
+  await followUser(creator.id);
 
   const input = { userId: viewer.id, relation: 'following' };
   const { items } = await callAs(creator, 'listFollows', input);

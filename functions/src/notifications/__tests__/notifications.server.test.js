@@ -10,7 +10,7 @@ const NOTICE = { type: 'payout', title: 'Payout sent', body: '$20.00 is on its w
 
 const listItems = async (filter) => (await callAs(creator, 'listNotifications', { filter })).items;
 const listHeadlines = async (filter) => (await listItems(filter)).map(formatNotificationHeadline);
-const listStored = () => fixtures.listDocuments(`users/${creator.id}/notifications`);
+const listStoredNotifications = () => fixtures.listDocuments(`users/${creator.id}/notifications`);
 const followCreator = () => fixtures.followUser(viewer, creator.id);
 
 function lovePost(user) {
@@ -18,7 +18,7 @@ function lovePost(user) {
   return fixtures.call(user, 'lovePost', { postId: post.id });
 }
 
-async function notifyOfEverything() {
+async function followLoveAndComment() {
   await followCreator();
   await lovePost(viewer);
   await fixtures.createComment(viewer, post.id);
@@ -38,6 +38,14 @@ test('a follower who follows twice is notified of once', async () => {
   expect(await listHeadlines()).toEqual(['Sam started following you']);
 });
 
+test('a follow notification says whether the recipient follows back', async () => {
+  await followCreator();
+
+  await fixtures.followUser(creator, viewer.id);
+
+  expect(await listItems()).toMatchObject([{ type: 'follow', isFollowing: true }]);
+});
+
 test('a new subscriber is one notification, although subscribing also follows', async () => {
   await fixtures.subscribe(viewer, creator.id);
 
@@ -55,7 +63,7 @@ test('a comment notification has the text and opens the comments', async () => {
 test("the author's own comment notifies nobody", async () => {
   await fixtures.createComment(creator, post.id);
 
-  expect(await listStored()).toEqual([]);
+  expect(await listStoredNotifications()).toEqual([]);
 });
 
 test('a comment with a hidden word notifies nobody', async () => {
@@ -63,7 +71,7 @@ test('a comment with a hidden word notifies nobody', async () => {
 
   await fixtures.createComment(viewer, post.id, 'Scam!');
 
-  expect(await listStored()).toEqual([]);
+  expect(await listStoredNotifications()).toEqual([]);
 });
 
 test('a notice whose event is handled twice is stored once', async () => {
@@ -77,7 +85,7 @@ test('a notice whose event is handled twice is stored once', async () => {
 });
 
 test('a filter lists only its types', async () => {
-  await notifyOfEverything();
+  await followLoveAndComment();
 
   expect(await listHeadlines('loves')).toEqual(['Sam loved your post']);
 });
@@ -86,7 +94,7 @@ test('a muted type is not stored', async () => {
   const preferencesPath = `users/${creator.id}/preferences/notifications`;
   await fixtures.updateDocument(preferencesPath, { mutedTypes: ['love', 'follow'] });
 
-  await notifyOfEverything();
+  await followLoveAndComment();
 
   expect(await listHeadlines()).toEqual(['Sam commented on your post']);
 });
@@ -101,10 +109,10 @@ test('a changed name shows in earlier notifications', async () => {
 
 describe('loves', () => {
   test('a burst of 12 loves is one notification', async () => {
-    const lovers = await Promise.all(
+    const senders = await Promise.all(
       Array.from({ length: 11 }, () => fixtures.createUser({ credits: 1 })),
     );
-    await Promise.all(lovers.map((lover) => callAs(lover, 'lovePost', { postId: post.id })));
+    await Promise.all(senders.map((sender) => callAs(sender, 'lovePost', { postId: post.id })));
 
     await lovePost(viewer);
 
@@ -132,7 +140,7 @@ describe('loves', () => {
 });
 
 describe('cleanup', () => {
-  beforeEach(notifyOfEverything);
+  beforeEach(followLoveAndComment);
 
   test("a block hides the blocked user's notifications before its event is handled", async () => {
     await callAs(creator, 'blockUser', { userId: viewer.id });
@@ -143,7 +151,7 @@ describe('cleanup', () => {
   test('a block by the actor deletes their notifications, so the badge drops too', async () => {
     await fixtures.blockUser(viewer, creator.id);
 
-    expect(await listStored()).toEqual([]);
+    expect(await listStoredNotifications()).toEqual([]);
   });
 
   test('deleting a comment deletes its notification', async () => {
@@ -151,13 +159,13 @@ describe('cleanup', () => {
 
     await fixtures.call(viewer, 'deleteComment', { postId: post.id, commentId });
 
-    expect((await listStored()).map(({ type }) => type)).toEqual(['follow', 'love']);
+    expect((await listStoredNotifications()).map(({ type }) => type)).toEqual(['follow', 'love']);
   });
 
   test('deleting a post deletes its notifications', async () => {
     await fixtures.call(creator, 'deletePost', { postId: post.id });
 
-    expect(await listStored()).toMatchObject([{ type: 'follow' }]);
+    expect(await listStoredNotifications()).toMatchObject([{ type: 'follow' }]);
   });
 
   test.each([
@@ -166,6 +174,6 @@ describe('cleanup', () => {
   ])('deleting the account of the %s deletes the notifications', async (_role, getUser) => {
     await fixtures.deleteAccount(getUser());
 
-    expect(await listStored()).toEqual([]);
+    expect(await listStoredNotifications()).toEqual([]);
   });
 });

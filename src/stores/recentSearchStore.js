@@ -11,6 +11,12 @@ export function addRecentSearch(text) {
   });
 }
 
+export function removeRecentSearch(text) {
+  useRecentSearchStore.setState(({ texts }) => ({
+    texts: texts.filter((other) => other !== text),
+  }));
+}
+
 export function clearRecentSearches() {
   useRecentSearchStore.setState({ texts: [] });
 }

@@ -79,7 +79,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.xs },
   avatar: { width: sizes.touchTarget, height: sizes.touchTarget, paddingTop: spacing.xs },
   content: { flex: 1, gap: 2 },
-  header: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  header: {
+    minHeight: 22,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  name: { maxWidth: '100%' },
   menuButton: { marginRight: -spacing.sm },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../Button';
 
 /** Calls `children` with the first `collapsedCount` items, or with all once the user asks for them. */
-export function ExpandableList({ items, itemsName, collapsedCount = 3, children }) {
+export function ExpandableList({ items, itemsName, collapsedCount = 5, children }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>

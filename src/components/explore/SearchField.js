@@ -1,3 +1,4 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,9 @@ import { colors, sizes, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 
-export function SearchField({ value, onChangeText, onSubmit }) {
+/** While `isActive`, a button that calls `onCancel` replaces the search symbol. */
+export function SearchField({ isActive, onCancel, ...fieldProps }) {
+  const { value, onChangeText } = fieldProps;
   return (
     <TextField
       label="Search"
@@ -17,10 +20,18 @@ export function SearchField({ value, onChangeText, onSubmit }) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_SEARCH_TEXT_LENGTH}
-      value={value}
-      onChangeText={onChangeText}
-      onSubmitEditing={onSubmit}
-      leading={<Search size={sizes.iconMedium} color={colors.textMuted} />}
+      leading={
+        isActive ? (
+          <IconButton
+            icon={ArrowLeft}
+            label="Cancel search"
+            onPress={onCancel}
+            style={styles.cancel}
+          />
+        ) : (
+          <Search size={sizes.iconMedium} color={colors.textMuted} />
+        )
+      }
       trailing={
         value !== '' && (
           <IconButton
@@ -33,11 +44,14 @@ export function SearchField({ value, onChangeText, onSubmit }) {
         )
       }
       style={styles.field}
+      {...fieldProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  // Takes the width of the symbol that it replaces, so that the text does not shift.
+  cancel: { marginHorizontal: (sizes.iconMedium - sizes.touchTarget) / 2 },
   clear: { marginRight: -spacing.md },
 });

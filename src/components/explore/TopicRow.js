@@ -1,47 +1,35 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Hash from 'lucide-react-native/icons/hash';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatPostCount } from '../../utils/formatPostCount';
 import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
 import { PressableScale } from '../PressableScale';
+import { TopicCover } from './TopicCover';
 
-/** Shows `rank` for a trending topic, and a hash icon without one. */
-export function TopicRow({ topic, rank, onPress }) {
+/** `topic` has `tag` and `postCount`, and optionally a `cover` link and a trending `rank`. */
+export function TopicRow({ topic: { tag, postCount, cover, rank }, onPress }) {
+  const postCountText = formatPostCount(postCount);
   return (
-    <PressableScale
-      aria-label={`#${topic.tag}, ${formatPostCount(topic.postCount)}`}
-      onPress={onPress}
-      style={styles.row}
-    >
-      {rank ? (
-        <AppText variant="heading" color="accent" align="center" style={styles.rank}>
-          {rank}
-        </AppText>
-      ) : (
-        <IconTile icon={Hash} size={48} />
-      )}
-      <View style={styles.tag}>
+    <PressableScale aria-label={`#${tag}, ${postCountText}`} onPress={onPress} style={styles.row}>
+      <TopicCover link={cover} />
+      <View style={styles.text}>
         <AppText weight="bold" align="left" numberOfLines={1}>
-          #{topic.tag}
+          #{tag}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {postCountText}
         </AppText>
       </View>
-      <AppText variant="caption" color="textMuted">
-        {formatPostCount(topic.postCount)}
-      </AppText>
-      <ChevronRight size={sizes.iconMedium} color={colors.textMuted} />
+      {Boolean(rank) && (
+        <AppText variant="barTitle" color="accent" style={styles.rank}>
+          {rank}
+        </AppText>
+      )}
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  rank: { minWidth: spacing.xl },
-  tag: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  rank: { paddingRight: spacing.sm },
 });

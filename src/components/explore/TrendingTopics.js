@@ -1,32 +1,31 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
-import { Section } from '../Section';
-import { ExpandableList } from './ExpandableList';
+import { SnapCarousel } from './SnapCarousel';
 import { TopicRow } from './TopicRow';
 
-export function TrendingTopics({ topics, onOpenTopic }) {
-  if (topics.length === 0) return null;
+const TOPICS_PER_CARD = 2;
 
-  const renderTopic = (topic, index) => (
-    <TopicRow
-      key={topic.tag}
-      topic={topic}
-      rank={index + 1}
-      onPress={() => onOpenTopic(topic.tag)}
-    />
+export function TrendingTopics({ topics, onOpenTopic }) {
+  const rankedTopics = topics.map((topic, index) => ({ ...topic, rank: index + 1 }));
+  const topicGroups = Array.from(
+    { length: Math.ceil(topics.length / TOPICS_PER_CARD) },
+    (_, index) => rankedTopics.slice(index * TOPICS_PER_CARD, (index + 1) * TOPICS_PER_CARD),
   );
+
   return (
-    <Section title="Trending today">
-      <Card style={styles.card}>
-        <ExpandableList items={topics} itemsName="topics">
-          {(shownTopics) => shownTopics.map(renderTopic)}
-        </ExpandableList>
-      </Card>
-    </Section>
+    <SnapCarousel
+      title="Trending today"
+      items={topicGroups}
+      renderItem={(group) => (
+        <Card style={styles.card}>
+          {group.map((topic) => (
+            <TopicRow key={topic.tag} topic={topic} onPress={() => onOpenTopic(topic.tag)} />
+          ))}
+        </Card>
+      )}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
-});
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm } });

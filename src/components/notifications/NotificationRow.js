@@ -13,7 +13,7 @@ import { NotificationAvatar } from './NotificationAvatar';
 
 const MAX_QUOTED_LINE_COUNT = 2;
 
-/** `trailing` is a control beside the row. A notice's text is never cut, because it may have no target. */
+/** `trailing` is a control beside the row. A notice's text is never truncated, because it may have no target. */
 export function NotificationRow({ notification, now, trailing, onPress }) {
   const { type, actors, body, post, isNew, isLive, createdAt } = notification;
   const { subject, action } = describeNotification(notification);
@@ -44,9 +44,12 @@ export function NotificationRow({ notification, now, trailing, onPress }) {
               {body}
             </AppText>
           )}
-          <AppText variant="caption" color={isNew ? 'accent' : 'textMuted'}>
-            {isNew ? `New · ${age}` : age}
-          </AppText>
+          <View style={styles.age}>
+            {isNew && <View style={styles.newDot} />}
+            <AppText variant="caption" color={isNew ? 'accent' : 'textMuted'}>
+              {age}
+            </AppText>
+          </View>
         </View>
         {isLive && <Badge label="LIVE" tone="live" />}
         {post?.thumbnail && (
@@ -73,6 +76,8 @@ const styles = StyleSheet.create({
   newRow: { backgroundColor: colors.surface },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  age: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  newDot: { width: 6, height: 6, backgroundColor: colors.accent, borderRadius: radii.full },
   thumbnail: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

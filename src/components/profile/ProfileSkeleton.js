@@ -1,20 +1,30 @@
 import { StyleSheet, View } from 'react-native';
+import { useHeroHeight } from '../../hooks/discovery/useHeroHeight';
 import { sizes, spacing } from '../../theme';
 import { Skeleton } from '../Skeleton';
+import { ProfilePanel } from './ProfilePanel';
 
 export function ProfileSkeleton() {
+  const heroHeight = useHeroHeight({ hasPhoto: true });
   return (
-    <View style={styles.skeleton}>
-      <Skeleton height={160} radius="sheet" />
-      <Skeleton width="55%" height={26} />
-      <Skeleton width="30%" height={14} />
-      <Skeleton width="90%" height={14} />
-      <Skeleton height={64} radius="card" />
-      <Skeleton height={sizes.touchTarget} radius="full" />
+    <View>
+      <Skeleton height={heroHeight} style={styles.hero} />
+      <ProfilePanel>
+        <Skeleton width="55%" height={26} />
+        <Skeleton width="30%" height={14} />
+        <Skeleton width="90%" height={14} />
+        <Skeleton height={64} radius="card" />
+        <View style={styles.buttons}>
+          <Skeleton height={sizes.touchTarget} radius="full" style={styles.button} />
+          <Skeleton height={sizes.touchTarget} radius="full" style={styles.button} />
+        </View>
+      </ProfilePanel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  hero: { borderRadius: 0 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
 });

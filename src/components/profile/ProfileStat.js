@@ -22,5 +22,5 @@ export function ProfileStat({ count, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  stat: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center' },
+  stat: { flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget, alignItems: 'center' },
 });

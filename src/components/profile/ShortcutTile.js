@@ -8,7 +8,7 @@ export function ShortcutTile({ icon, tone, label, onPress }) {
   return (
     <PressableScale aria-label={label} onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} tone={tone} size={36} />
-      <AppText variant="caption" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="caption" weight="bold">
         {label}
       </AppText>
     </PressableScale>
@@ -17,10 +17,13 @@ export function ShortcutTile({ icon, tone, label, onPress }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    // The minimum gives four equal tiles. A label that is wider makes the row wrap.
+    flexGrow: 1,
+    minWidth: '22%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
+    paddingHorizontal: 2,
     backgroundColor: colors.surface,
     borderRadius: radii.card,
     borderWidth: 1,

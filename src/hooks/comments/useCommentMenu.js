@@ -20,7 +20,7 @@ const DELETE_DIALOG = {
 export function useCommentMenu(postAuthorId) {
   const navigation = useNavigation();
   const userId = useUserId();
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: ({ id, postId }) => deleteComment({ postId, commentId: id }),
     onSuccess: (_response, comment) => removeCachedComment(comment),
   });
@@ -28,7 +28,7 @@ export function useCommentMenu(postAuthorId) {
   async function confirmDeletion(comment) {
     if (!(await confirmAction(DELETE_DIALOG))) return;
     if (comment.delivery) removeAction(comment.id);
-    else deletion.mutate(comment);
+    else deleteMutation.mutate(comment);
   }
 
   function reportComment({ id, postId, author }) {

@@ -5,7 +5,7 @@ import { useRecentSearchStore } from '../../stores/recentSearchStore';
 import { useIsOnline } from '../useConnection';
 import { usePagedQuery } from '../usePagedQuery';
 
-export { addRecentSearch, clearRecentSearches } from '../../stores/recentSearchStore';
+export { clearRecentSearches, removeRecentSearch } from '../../stores/recentSearchStore';
 
 export function useRecentSearches() {
   return useRecentSearchStore((state) => state.texts);

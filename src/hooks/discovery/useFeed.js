@@ -25,6 +25,8 @@ export function useFeed(feed) {
     queryKey: getFeedKey(feed),
     fetchPage: (cursor) => getFeed(feed, cursor),
     isPersisted: true,
+    // Reloading several pages would reorder the cards on screen.
+    refetchOnReconnect: ({ state }) => (state.data?.pages.length ?? 0) <= 1,
   });
 }
 
@@ -35,12 +37,12 @@ export function waitForFeedRequests() {
   return Promise.allSettled(queries.map((query) => query.promise));
 }
 
-/** Reloads a feed when it is next focused, so that it does not change under the user's finger. */
+/** Reloads a feed when it is next focused, so that its cards do not move during a visit. */
 export function markFeedStale(feed) {
   queryClient.invalidateQueries({ queryKey: getFeedKey(feed), refetchType: 'none' });
 }
 
-/** Notices follows that no button made: a subscription's, or one from another device. */
+/** Marks Following stale after a follow by a subscription or from another device. */
 export function useFollowingFeedInvalidation() {
   const { followingCount } = useOwnProfile();
   const previousCountRef = useRef(followingCount);

@@ -9,8 +9,9 @@ import {
 import { POSTS_QUERY_KEY, updateCachedPosts } from '../../stores/postCache';
 import { queryClient } from '../../stores/queryClient';
 import { showErrorToast } from '../overlays';
-import { useUserId } from '../useAccount';
+import { useOwnProfile, useUserId } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
+import { markFeedStale } from './useFeed';
 
 export function useProfile({ userId, handle }) {
   return useQuery({
@@ -31,7 +32,7 @@ export function useProfilePosts(userId, tab) {
 
 /** Saves `{ displayName, bio, interests, photo }`. `photo` is null to remove the avatar, undefined to keep it. */
 export function useSaveProfile() {
-  const userId = useUserId();
+  const { id: userId, interests } = useOwnProfile();
   return useMutation({
     async mutationFn({ photo, ...fields }) {
       if (photo !== undefined) {
@@ -39,6 +40,7 @@ export function useSaveProfile() {
         updateCachedAuthor(userId, { avatar: key && { key } });
       }
       await updateProfile(userId, fields);
+      if (fields.interests.join() !== interests.join()) markFeedStale('forYou');
       updateCachedAuthor(userId, { displayName: fields.displayName });
     },
     onSuccess() {

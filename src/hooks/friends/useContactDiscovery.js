@@ -7,14 +7,14 @@ const QUERY_KEY = ['contactDiscovery'];
 /** Whether people who have the user's sign-in address can find them. */
 export function useContactDiscovery() {
   const query = useQuery({ queryKey: QUERY_KEY, queryFn: getContactDiscovery });
-  const change = useMutation({
+  const mutation = useMutation({
     mutationFn: setContactDiscovery,
     onSuccess: (_response, isEnabled) => queryClient.setQueryData(QUERY_KEY, { isEnabled }),
   });
   return {
     query,
-    isEnabled: change.isPending ? change.variables : query.data?.isEnabled,
-    isSaving: change.isPending,
-    setEnabled: (isEnabled) => change.mutate(isEnabled),
+    isEnabled: mutation.isPending ? mutation.variables : query.data?.isEnabled,
+    isSaving: mutation.isPending,
+    setEnabled: (isEnabled) => mutation.mutate(isEnabled),
   };
 }

@@ -9,7 +9,7 @@ import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../..
 const COUNTER_START_LENGTH = MAX_COMMENT_LENGTH - 100;
 const MAX_INPUT_HEIGHT = 120;
 
-/** Text past the limit is kept and marked, never cut. */
+/** Text past the limit is kept and marked, never truncated. */
 export function CommentComposer({ postId, isAutoFocused, onSent }) {
   const { text, setText, isValid, sendDraft } = useCommentDraft(postId);
   const isOverLimit = text.length > MAX_COMMENT_LENGTH;

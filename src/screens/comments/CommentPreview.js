@@ -19,7 +19,7 @@ import { CommentItem } from './CommentItem';
 const PREVIEW_COMMENT_COUNT = 3;
 const PREVIEW_LINE_COUNT = 3;
 
-/** The newest comments of a post, with the way to the rest and to the composer. */
+/** The newest comments of a post, with buttons that open the full list and the composer. */
 export function CommentPreview({ post }) {
   const navigation = useNavigation();
   const profile = useOwnProfile();

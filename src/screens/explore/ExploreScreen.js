@@ -1,29 +1,46 @@
-import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/explore/SearchField';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { addRecentSearch } from '../../hooks/discovery/useExplore';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchSession } from '../../hooks/discovery/useSearchSession';
+import { colors } from '../../theme';
 import { ExploreOverview } from './ExploreOverview';
+import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
 
+/** A search covers the overview, which keeps its interest and scroll position. */
 export function ExploreScreen() {
-  const [typedText, setTypedText] = useState('');
-  const text = typedText.trim();
-  const settledText = useDebouncedValue(text, 250);
-
-  function saveSearch() {
-    if (text) addRecentSearch(text);
-  }
+  const search = useSearchSession();
 
   return (
     <ScreenLayout
-      header={<SearchField value={typedText} onChangeText={setTypedText} onSubmit={saveSearch} />}
+      header={
+        <SearchField
+          isActive={search.isActive}
+          value={search.inputText}
+          onFocus={search.startSearch}
+          onChangeText={search.setInputText}
+          onSubmitEditing={search.saveSearch}
+          onCancel={search.cancelSearch}
+        />
+      }
     >
-      {text && settledText ? (
-        <SearchResults text={settledText} onOpenResult={saveSearch} />
-      ) : (
-        <ExploreOverview onSearch={setTypedText} />
+      <View aria-hidden={search.isActive} style={styles.overview}>
+        <ExploreOverview />
+      </View>
+      {search.isActive && (
+        <View style={[StyleSheet.absoluteFill, styles.search]}>
+          {search.queryText ? (
+            <SearchResults text={search.queryText} onOpenResult={search.saveSearch} />
+          ) : (
+            <RecentSearches onSelect={search.setInputText} />
+          )}
+        </View>
       )}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { flex: 1 },
+  search: { backgroundColor: colors.background },
+});

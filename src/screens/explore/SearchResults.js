@@ -8,6 +8,7 @@ import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { Section } from '../../components/Section';
 import { useSearchResults } from '../../hooks/discovery/useExplore';
 import { spacing } from '../../theme';
+import { addTopicCovers } from '../../utils/topicCovers';
 import { PostGrid } from '../post/PostGrid';
 import { FollowableUserRow } from '../profile/FollowableUserRow';
 
@@ -25,7 +26,7 @@ export function SearchResults({ text, onOpenResult }) {
     <View style={styles.matches}>
       {creators.length > 0 && (
         <Section title="Creators">
-          <ExpandableList items={creators} itemsName="creators" collapsedCount={5}>
+          <ExpandableList items={creators} itemsName="creators">
             {(shownCreators) =>
               shownCreators.map((creator) => (
                 <FollowableUserRow key={creator.id} user={creator} onOpen={onOpenResult} />
@@ -36,7 +37,7 @@ export function SearchResults({ text, onOpenResult }) {
       )}
       {topics.length > 0 && (
         <Section title="Hashtags">
-          {topics.map((topic) => (
+          {addTopicCovers(topics, items).map((topic) => (
             <TopicRow key={topic.tag} topic={topic} onPress={() => openTopic(topic.tag)} />
           ))}
         </Section>
@@ -44,7 +45,15 @@ export function SearchResults({ text, onOpenResult }) {
       {items.length > 0 && <Section title="Posts" />}
     </View>
   );
-  const noResults = (
+  const skeleton = (
+    <View style={styles.skeleton}>
+      <RowsSkeleton />
+    </View>
+  );
+  // Placeholder data is the previous text's result, which says nothing about this one.
+  const emptyView = resultsQuery.isPlaceholderData ? (
+    skeleton
+  ) : (
     <EmptyView
       icon={SearchX}
       tone="neutral"
@@ -58,12 +67,8 @@ export function SearchResults({ text, onOpenResult }) {
       query={resultsQuery}
       source="explore"
       ListHeaderComponent={matches}
-      emptyView={creators.length + topics.length === 0 ? noResults : null}
-      skeleton={
-        <View style={styles.skeleton}>
-          <RowsSkeleton />
-        </View>
-      }
+      emptyView={creators.length + topics.length === 0 ? emptyView : null}
+      skeleton={skeleton}
     />
   );
 }

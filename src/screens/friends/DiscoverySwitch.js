@@ -12,13 +12,17 @@ export function DiscoverySwitch() {
     const subtitle = 'That didn’t load. Tap to retry.';
     return <ListRow icon={Eye} title={TITLE} subtitle={subtitle} onPress={() => query.refetch()} />;
   }
+  if (isEnabled === undefined) {
+    const subtitle = query.isPaused ? 'You can change this when you’re back online.' : 'Loading…';
+    return <ListRow icon={Eye} title={TITLE} subtitle={subtitle} />;
+  }
   return (
     <SwitchRow
       icon={Eye}
       title={TITLE}
       subtitle="By the email or phone number I sign in with"
-      value={isEnabled ?? false}
-      isDisabled={isEnabled === undefined || isSaving}
+      value={isEnabled}
+      isDisabled={isSaving}
       onChange={setEnabled}
     />
   );

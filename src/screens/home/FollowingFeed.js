@@ -1,13 +1,11 @@
-import { useScrollToTop } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyView } from '../../components/EmptyView';
 import { useFeed, useFollowingFeedInvalidation } from '../../hooks/discovery/useFeed';
 import { spacing } from '../../theme';
-import { PostFeed } from '../post/PostFeed';
-import { FeedHeader } from './FeedHeader';
+import { HomeFeed } from './HomeFeed';
 import { SuggestedCreators } from './SuggestedCreators';
 
 const FILTER_OPTIONS = [
@@ -18,11 +16,12 @@ const FILTER_OPTIONS = [
 export function FollowingFeed({ navigation }) {
   const [feed, setFeed] = useState('following');
   const feedQuery = useFeed(feed);
-  // Keeps the story bar on screen while the filtered feed loads.
-  const unfilteredPage = useFeed('following').firstPage;
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
+  const unfilteredQuery = useFeed('following');
   useFollowingFeedInvalidation();
+
+  // The story bar always comes from the unfiltered feed.
+  const refreshFeeds = () =>
+    Promise.all([feedQuery.refresh(), feed !== 'following' && unfilteredQuery.refresh()]);
 
   const emptyViews = {
     following: <SuggestedCreators feedQuery={feedQuery} />,
@@ -39,16 +38,14 @@ export function FollowingFeed({ navigation }) {
   };
 
   return (
-    <PostFeed
-      ref={listRef}
-      query={feedQuery}
+    <HomeFeed
+      query={{ ...feedQuery, refresh: refreshFeeds }}
       source="following"
-      emptyView={emptyViews[feed]}
-      ListHeaderComponent={
-        <FeedHeader firstPage={feedQuery.firstPage ?? unfilteredPage}>
-          <ChipRow options={FILTER_OPTIONS} value={feed} onChange={setFeed} style={styles.filter} />
-        </FeedHeader>
+      storyBarPage={unfilteredQuery.firstPage}
+      filter={
+        <ChipRow options={FILTER_OPTIONS} value={feed} onChange={setFeed} style={styles.filter} />
       }
+      emptyView={emptyViews[feed]}
     />
   );
 }

@@ -1,22 +1,16 @@
-import { useScrollToTop } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useRef } from 'react';
 import { EmptyView } from '../../components/EmptyView';
 import { useFeed } from '../../hooks/discovery/useFeed';
-import { PostFeed } from '../post/PostFeed';
-import { FeedHeader } from './FeedHeader';
+import { HomeFeed } from './HomeFeed';
 
 export function ForYouFeed({ navigation }) {
   const feedQuery = useFeed('forYou');
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   return (
-    <PostFeed
-      ref={listRef}
+    <HomeFeed
       query={feedQuery}
       source="forYou"
-      ListHeaderComponent={<FeedHeader firstPage={feedQuery.firstPage} />}
+      storyBarPage={feedQuery.firstPage}
       emptyView={
         <EmptyView
           icon={Sparkles}

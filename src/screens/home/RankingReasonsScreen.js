@@ -38,7 +38,11 @@ function describeInterests(matchedInterests) {
     };
   }
   return {
-    interestTitle: `You’re interested in ${matchedInterests.join(' and ')}`,
+    interestTitle: `You’re interested in ${formatList(matchedInterests)}`,
     interestSubtitle: 'Its hashtags match what you chose.',
   };
+}
+
+function formatList(words) {
+  return words.length === 1 ? words[0] : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }

@@ -1,5 +1,8 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
+import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { MediaImage } from '../../components/MediaImage';
@@ -9,14 +12,28 @@ import { ResultsSection } from '../../components/reach/ResultsSection';
 import { ScoreSection } from '../../components/reach/ScoreSection';
 import { ViewsCard } from '../../components/reach/ViewsCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { Skeleton } from '../../components/Skeleton';
 import { useReachReport } from '../../hooks/discovery/useReachReport';
 import { refreshQuery } from '../../hooks/refreshQuery';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import { capitalizeWord, formatDate } from '../../utils/format';
 
-export function ReachReportScreen({ route }) {
+export function ReachReportScreen({ navigation, route }) {
   const reportQuery = useReachReport(route.params.postId);
+
+  if (reportQuery.error?.reason === 'post-not-found') {
+    return (
+      <ScreenLayout title="Reach" isScrollable>
+        <EmptyView
+          icon={ImageOff}
+          tone="neutral"
+          title="This post isn’t available"
+          message="A post has a Reach report for as long as it’s published."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      </ScreenLayout>
+    );
+  }
 
   return (
     <ScreenLayout
@@ -33,16 +50,7 @@ export function ReachReportScreen({ route }) {
         )
       }
     >
-      <QueryView
-        query={reportQuery}
-        skeleton={
-          <View style={styles.skeleton}>
-            <Skeleton height={72} radius="card" />
-            <Skeleton height={140} radius="card" />
-            <Skeleton height={280} radius="card" />
-          </View>
-        }
-      >
+      <QueryView query={reportQuery} skeleton={<CardsSkeleton heights={[80, 140, 280]} />}>
         {({ post, ...report }) => (
           <>
             <ListRow
@@ -67,6 +75,5 @@ function renderThumbnail({ media: [{ feed }], access }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
   thumbnail: { width: 56, height: 56, borderRadius: radii.small },
 });

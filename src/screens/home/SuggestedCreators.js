@@ -6,14 +6,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { ListRow } from '../../components/ListRow';
 import { useIsFollowPending } from '../../hooks/discovery/useFollow';
 import { useOwnProfile } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
-import { formatQuantity } from '../../utils/format';
-import { FollowableUserRow } from '../profile/FollowableUserRow';
+import { SuggestedCreatorCard } from './SuggestedCreatorCard';
 
 /** Fills an empty Following feed. It stays after a follow, so that several can be made in a row. */
 export function SuggestedCreators({ feedQuery }) {
@@ -56,19 +54,11 @@ export function SuggestedCreators({ feedQuery }) {
           />
         )}
       </View>
-      {creators.map((creator) => (
-        <Card key={creator.id} style={styles.card}>
-          <FollowableUserRow
-            user={creator}
-            subtitle={formatQuantity(creator.followerCount, 'follower')}
-          />
-          {Boolean(creator.bio) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {creator.bio}
-            </AppText>
-          )}
-        </Card>
-      ))}
+      <View style={styles.grid}>
+        {creators.map((creator) => (
+          <SuggestedCreatorCard key={creator.id} creator={creator} style={styles.card} />
+        ))}
+      </View>
       <ListRow
         icon={BookUser}
         title="Find friends"
@@ -81,7 +71,19 @@ export function SuggestedCreators({ feedQuery }) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  intro: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  introText: { flex: 1 },
-  card: { gap: spacing.sm, padding: spacing.md },
+  intro: {
+    minHeight: 56,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  introText: { flexGrow: 1, flexShrink: 1 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  card: { width: '48.8%' },
 });

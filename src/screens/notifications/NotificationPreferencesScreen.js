@@ -1,6 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Linking } from 'react-native';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { NOTIFICATION_SYMBOLS } from '../../components/notifications/NotificationAvatar';
@@ -13,7 +14,7 @@ import { usePreferences, useSavePreferences } from '../../hooks/usePreferences';
 
 const MUTABLE_TYPES = [
   { type: 'love', title: 'Loves', subtitle: 'Someone loves your post' },
-  { type: 'comment', title: 'Comments', subtitle: 'Someone replies to your post' },
+  { type: 'comment', title: 'Comments', subtitle: 'Someone comments on your post' },
   { type: 'follow', title: 'New followers', subtitle: 'Someone starts following you' },
   { type: 'subscriber', title: 'New subscribers', subtitle: 'Someone subscribes to you' },
   { type: 'live', title: 'Live now', subtitle: 'Someone you follow goes live' },
@@ -21,13 +22,13 @@ const MUTABLE_TYPES = [
 
 export function NotificationPreferencesScreen() {
   const preferencesQuery = usePreferences('notifications');
-  const saving = useSavePreferences('notifications');
+  const preferencesMutation = useSavePreferences('notifications');
   const isPushDenied = useIsPushDenied();
   const mutedTypes = preferencesQuery.data?.mutedTypes ?? [];
 
   function setTypeEnabled(type, isEnabled) {
     const otherTypes = mutedTypes.filter((mutedType) => mutedType !== type);
-    saving.mutate({ mutedTypes: isEnabled ? otherTypes : [...otherTypes, type] });
+    preferencesMutation.mutate({ mutedTypes: isEnabled ? otherTypes : [...otherTypes, type] });
   }
 
   return (
@@ -41,7 +42,10 @@ export function NotificationPreferencesScreen() {
           onPress={() => Linking.openSettings()}
         />
       )}
-      <QueryView query={preferencesQuery}>
+      <QueryView
+        query={preferencesQuery}
+        skeleton={<CardsSkeleton heights={MUTABLE_TYPES.map(() => 64)} />}
+      >
         {() => (
           <Section title="Tell me about">
             {MUTABLE_TYPES.map(({ type, ...textProps }) => (

@@ -4,7 +4,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
-import { BackButton } from '../../components/BackButton';
 import { IconButton } from '../../components/IconButton';
 import { useIsFollowing } from '../../hooks/discovery/useFollow';
 import { shareProfile } from '../../hooks/discovery/useProfile';
@@ -43,7 +42,6 @@ export function CreatorProfile({ profile, onRefresh }) {
     <ProfileLayout
       profile={{ ...profile, followerCount }}
       onRefresh={onRefresh}
-      leftButton={<BackButton variant="overlay" />}
       rightButton={
         <IconButton icon={Ellipsis} label="Profile options" variant="overlay" onPress={openMenu} />
       }

@@ -6,7 +6,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet, View } from 'react-native';
-import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ShortcutTile } from '../../components/profile/ShortcutTile';
@@ -22,8 +21,8 @@ const SHORTCUTS = [
   { routeName: 'SavedPosts', label: 'Saved', icon: Bookmark },
 ];
 
-/** Draws from the user's live document, so edits and counts show at once, offline too. */
-export function OwnProfileScreen({ navigation, hasBackButton = false }) {
+/** Reads the user's listened document, so edits and counts show at once, offline too. */
+export function OwnProfileScreen({ navigation }) {
   const user = useOwnProfile();
   const profileQuery = useProfile({ userId: user.id });
   const profile = {
@@ -37,7 +36,6 @@ export function OwnProfileScreen({ navigation, hasBackButton = false }) {
     <ProfileLayout
       profile={profile}
       onRefresh={profileQuery.refetch}
-      leftButton={hasBackButton && <BackButton variant="overlay" />}
       rightButton={
         <IconButton
           icon={Settings}
@@ -75,6 +73,6 @@ export function OwnProfileScreen({ navigation, hasBackButton = false }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,5 +1,6 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { EmptyView } from '../../components/EmptyView';
+import { ProfileFrame } from '../../components/profile/ProfileFrame';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -26,12 +27,14 @@ export function ProfileScreen({ navigation, route }) {
     );
   }
   if (!profile) {
-    return (
-      <ScreenLayout title="Profile">
-        <QueryPlaceholder query={profileQuery} skeleton={<ProfileSkeleton />} />
-      </ScreenLayout>
+    // Only the skeleton has a hero that extends under the status bar.
+    const placeholder = <QueryPlaceholder query={profileQuery} skeleton={<ProfileSkeleton />} />;
+    return profileQuery.isLoading ? (
+      <ProfileFrame>{placeholder}</ProfileFrame>
+    ) : (
+      <ScreenLayout title="Profile">{placeholder}</ScreenLayout>
     );
   }
-  if (profile.isOwn) return <OwnProfileScreen navigation={navigation} hasBackButton />;
+  if (profile.isOwn) return <OwnProfileScreen navigation={navigation} />;
   return <CreatorProfile key={profile.id} profile={profile} onRefresh={profileQuery.refetch} />;
 }

@@ -1,20 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { ProfileHero } from '../../components/profile/ProfileHero';
+import { Scrim } from '../../components/post/Scrim';
+import { PANEL_OVERLAP, ProfilePanel } from '../../components/profile/ProfilePanel';
+import { ProfilePhoto } from '../../components/profile/ProfilePhoto';
 import { ProfileStat } from '../../components/profile/ProfileStat';
-import { colors, radii, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 
 /** The hero and the panel that overlaps it. `children` continue the panel. */
-export function ProfileSummary({ profile, children }) {
+export function ProfileSummary({ profile, heroHeight, children }) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const { id: userId, handle, subscriberCount, followerCount, followingCount } = profile;
   const openFollows = (relation) => navigation.push('Follows', { userId, handle, relation });
 
   return (
     <View>
-      <ProfileHero profile={profile} />
-      <View style={styles.panel}>
+      <ProfilePhoto
+        user={profile}
+        initialsSize={96}
+        style={{ height: heroHeight, paddingTop: insets.top, paddingBottom: PANEL_OVERLAP }}
+      />
+      <Scrim edge="top" height={insets.top + spacing.xxl} />
+      <ProfilePanel>
         <View>
           <AppText variant="title" role="heading" align="left">
             {profile.displayName}
@@ -42,23 +51,16 @@ export function ProfileSummary({ profile, children }) {
           />
         </View>
         {children}
-      </View>
+      </ProfilePanel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.md,
-    marginTop: -radii.sheet,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.background,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
   stats: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderBottomWidth: 1,

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { MINUTE_MS } from '../../../functions/common/time';
+import { SnapCarousel } from '../../components/explore/SnapCarousel';
+import { TrendingTopics } from '../../components/explore/TrendingTopics';
+import { SessionRow } from '../../components/live/SessionRow';
+import { Section } from '../../components/Section';
+import { useCurrentTime } from '../../hooks/time';
+import { spacing } from '../../theme';
+import { addTopicCovers } from '../../utils/topicCovers';
+
+/** The sections above Explore's grid. `firstPage` is the first response of `getExplore`. */
+export function ExploreHighlights({ firstPage: { trendingTopics, liveSessions, items } }) {
+  const navigation = useNavigation();
+  const now = useCurrentTime(MINUTE_MS);
+
+  return (
+    <View style={styles.sections}>
+      <TrendingTopics
+        topics={addTopicCovers(trendingTopics, items)}
+        onOpenTopic={(tag) => navigation.push('Hashtag', { tag })}
+      />
+      <SnapCarousel
+        title="Live and upcoming"
+        items={liveSessions}
+        renderItem={(session) => (
+          <SessionRow
+            session={session}
+            now={now}
+            onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+            style={styles.session}
+          />
+        )}
+      />
+      {items.length > 0 && <Section title="Popular now" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg, paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
+  session: { flexGrow: 1 },
+});

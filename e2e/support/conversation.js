@@ -22,6 +22,15 @@ export function dropNextResponse(page, callableName) {
   return page.route(getCallableUrl(callableName), dropResponse, { times: 1 });
 }
 
+/** Replaces `fields` in the results of a callable. */
+export function patchResponse(page, callableName, fields) {
+  return page.route(getCallableUrl(callableName), async (route) => {
+    const response = await route.fetch();
+    const { result } = await response.json();
+    await route.fulfill({ response, json: { result: { ...result, ...fields } } });
+  });
+}
+
 /** Returns everything that the app has persisted, as one text. */
 export function readStorage(page) {
   return page.evaluate(() => JSON.stringify({ ...localStorage }));

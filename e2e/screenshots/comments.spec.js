@@ -1,0 +1,61 @@
+import { fixtures, navigate, test } from '../support/app.js';
+import { getButton, postComment } from '../support/conversation.js';
+import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import { LONG_NAME, takeScreenshotsAt } from '../support/socialScreenshots.js';
+
+const getScreen = (post) => ({ route: 'Comments', params: { postId: post.id } });
+
+async function createCommentedPost() {
+  const [author, subscriber, viewer] = await Promise.all([
+    fixtures.createUser({ displayName: 'Lena Brandt', avatarPhoto: 'rocket', subPriceCents: 499 }),
+    fixtures.createUser({ displayName: LONG_NAME }),
+    fixtures.createUser({ displayName: 'Tomás Silva', avatarPhoto: 'two-dogs' }),
+  ]);
+  const post = await fixtures.createPublishedPost({ author });
+  await fixtures.subscribe(subscriber, author.id);
+  await fixtures.createComment(viewer, post.id, 'How early did you have to leave for this? 😍');
+  await fixtures.createComment(author, post.id, '3:40, with a headlamp and bad coffee. #hiking');
+  await fixtures.createComment(subscriber, post.id, 'يا له من منظر رائع! أين التُقطت هذه الصورة؟');
+  return { post, viewer };
+}
+
+test('comments', async ({ openApp }) => {
+  const { post, viewer } = await createCommentedPost();
+  const page = await openApp(viewer);
+  await takeStateScreenshots(page, 'comments/list', {
+    ...getScreen(post),
+    callable: 'listComments',
+  });
+  await takeScreenshotsAt(page, LONG_NAME, 'comments/list');
+
+  await navigate(page, 'PostDetail', { postId: post.id });
+  await getButton(page, 'Add a comment').scrollIntoViewIfNeeded();
+  await takeScreenshots(page, 'comments/preview');
+});
+
+test('comments that are pending, too long or refused', async ({ openApp }) => {
+  const { post, viewer } = await createCommentedPost();
+  const page = await openApp(viewer, getScreen(post));
+  await page.getByText(LONG_NAME).waitFor();
+  await page.context().setOffline(true);
+  await postComment(page, 'Saving this for the weekend.');
+  await page.getByRole('textbox').fill('Far too long. '.repeat(37));
+  await takeScreenshots(page, 'comments/pending');
+
+  await page.getByRole('textbox').clear();
+  await fixtures.updateDocument(`posts/${post.id}`, { areCommentsEnabled: false });
+  await page.context().setOffline(false);
+  await takeScreenshotsAt(page, 'Not posted.', 'comments/refused');
+});
+
+for (const [name, postOptions, expectedText] of [
+  ['empty', {}, 'Start the conversation.'],
+  ['locked', { access: 'exclusive' }, 'Subscribe to read'],
+  ['disabled', { areCommentsEnabled: false }, 'Comments are turned off'],
+]) {
+  test(`comments that are ${name}`, async ({ openApp }) => {
+    const post = await fixtures.createPublishedPost(postOptions);
+    const page = await openApp(await fixtures.createUser(), getScreen(post));
+    await takeScreenshotsAt(page, expectedText, `comments/${name}`);
+  });
+}

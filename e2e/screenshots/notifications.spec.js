@@ -1,0 +1,133 @@
+import { fixtures, getCallableUrl, navigate, test } from '../support/app.js';
+import { getButton } from '../support/conversation.js';
+import { suspendCallable } from '../support/discovery.js';
+import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import { ARABIC_NAME, LONG_NAME, takeScreenshotsAt } from '../support/socialScreenshots.js';
+
+const NOTIFICATIONS_TAB = { route: 'Tabs', params: { screen: 'Notifications' } };
+
+const setAddresses = (page, addresses) =>
+  page.evaluate((value) => globalThis.fondlyDev.adapters.contacts.setAddresses(value), addresses);
+
+test('notifications of every type', async ({ openApp }) => {
+  const creator = await fixtures.createUser({ subPriceCents: 499 });
+  const post = await fixtures.createPublishedPost({ author: creator });
+  const [follower, subscriber, host] = await Promise.all(
+    ['Ada Lovelace', LONG_NAME, ARABIC_NAME].map((displayName) =>
+      fixtures.createUser({ displayName, credits: 1 }),
+    ),
+  );
+  const notice = {
+    type: 'payout',
+    title: 'Your payout is on its way',
+    body: 'We sent you $1,221.40.',
+  };
+  await fixtures.publishEvent('noticeRequested', {
+    ...notice,
+    recipientId: creator.id,
+    target: null,
+  });
+  await fixtures.followUser(creator, host.id);
+  const session = await fixtures.startSession({ host, title: 'Questions about the road' });
+  await fixtures.subscribe(subscriber, creator.id);
+  await fixtures.createComment(host, post.id, 'يا له من منظر رائع! أين التُقطت هذه الصورة؟');
+  for (const sender of [host, subscriber, follower]) {
+    await fixtures.call(sender, 'lovePost', { postId: post.id });
+  }
+  await fixtures.followUser(follower, creator.id);
+
+  const page = await openApp(creator, NOTIFICATIONS_TAB);
+  await takeScreenshotsAt(page, /^Today$/, 'notifications/new');
+  await takeScreenshotsAt(page, 'We sent you', 'notifications/new-end');
+  await fixtures.call(host, 'endSession', { sessionId: session.id });
+});
+
+test('notifications of an established creator', async ({ openApp }) => {
+  const page = await openApp({ id: 'maya' }, NOTIFICATIONS_TAB);
+  await page.getByText('loved your').first().waitFor();
+  await takeScreenshots(page, 'notifications/list');
+});
+
+test('notifications of a new account', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await takeStateScreenshots(page, 'notifications/list', {
+    ...NOTIFICATIONS_TAB,
+    callable: 'listNotifications',
+  });
+  await takeScreenshotsAt(page, 'Nothing here yet', 'notifications/list-empty');
+});
+
+test('notification preferences', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await page.evaluate(() => {
+    globalThis.fondlyDev.adapters.push.isDenied = async () => true;
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await navigate(page, 'NotificationPreferences');
+  await page.getByRole('switch', { name: 'New followers' }).click();
+  await takeScreenshots(page, 'notifications/preferences');
+});
+
+test('notification preferences that do not load', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await page.getByText('Suggested creators').waitFor();
+  const { promise: failure, resolve: failListener } = createDeferred();
+  // The rules deny the renamed collection, which fails the listener.
+  await page.route(/Listen\/channel/, async (route) => {
+    const body = route.request().postData();
+    if (!body?.includes('preferences%2Fnotifications')) return route.continue();
+    await failure;
+    return route.continue({ postData: body.replace('preferences%2F', 'unknown%2F') });
+  });
+
+  await navigate(page, 'NotificationPreferences');
+  await page.getByLabel('Loading').last().waitFor();
+  await takeScreenshots(page, 'notifications/preferences-loading');
+  failListener();
+  await takeScreenshotsAt(page, 'Retry', 'notifications/preferences-error');
+  await page.context().setOffline(true);
+  await takeScreenshotsAt(page, 'back online', 'notifications/preferences-offline');
+});
+
+function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve) => {
+    deferred.resolve = resolve;
+  });
+  return deferred;
+}
+
+test('find friends', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser(), { route: 'FindFriends' });
+  await takeScreenshotsAt(page, 'I sign in with', 'notifications/friends');
+
+  const resumeRequests = await suspendCallable(page, 'matchContacts');
+  await getButton(page, 'Check my contacts').click();
+  await takeScreenshots(page, 'notifications/friends-loading');
+
+  resumeRequests();
+  await takeScreenshotsAt(page, 'contacts on Fondly', 'notifications/friends-results');
+});
+
+test('find friends without a result', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser(), { route: 'FindFriends' });
+  await setAddresses(page, null);
+  await getButton(page, 'Check my contacts').click();
+  await takeScreenshotsAt(page, 'Contacts access is off', 'notifications/friends-denied');
+
+  await setAddresses(page, { emails: ['nobody@example.com'], phoneNumbers: [] });
+  await page.route(getCallableUrl('matchContacts'), (request) => request.abort(), { times: 1 });
+  await getButton(page, 'Check my contacts').click();
+  await takeScreenshotsAt(page, 'Retry', 'notifications/friends-error');
+
+  await getButton(page, 'Retry').click();
+  await takeScreenshotsAt(page, 'No friends found yet', 'notifications/friends-empty');
+});
+
+test('find friends offline', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await page.getByText('Suggested creators').waitFor();
+  await page.context().setOffline(true);
+  await navigate(page, 'FindFriends');
+  await takeScreenshotsAt(page, 'back online', 'notifications/friends-offline');
+});

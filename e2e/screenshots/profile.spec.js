@@ -1,0 +1,97 @@
+import { fixtures, navigate, test } from '../support/app.js';
+import { getButton } from '../support/conversation.js';
+import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import {
+  createExtremeCreator,
+  LONG_NAME,
+  takeScreenshotsAt,
+} from '../support/socialScreenshots.js';
+
+const OWN_PROFILE = { route: 'Tabs', params: { screen: 'OwnProfile' } };
+
+test('own profile', async ({ openApp }) => {
+  const page = await openApp({ id: 'maya' }, OWN_PROFILE);
+  await page.getByRole('tab', { name: 'Audio' }).waitFor();
+  await takeScreenshots(page, 'profile/own');
+
+  await page.getByRole('heading', { name: 'Maya Okafor' }).hover();
+  await page.mouse.wheel(0, 400);
+  await takeScreenshots(page, 'profile/own-scrolled');
+});
+
+test('own profile of a new account', async ({ openApp }) => {
+  const page = await openApp(
+    await fixtures.createUser({ displayName: 'Ada Lovelace' }),
+    OWN_PROFILE,
+  );
+  await page.getByText('No free posts yet').waitFor();
+  await takeScreenshots(page, 'profile/own-empty');
+
+  await page.context().setOffline(true);
+  await takeScreenshots(page, 'profile/own-offline');
+});
+
+test("a creator's profile", async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await takeStateScreenshots(page, 'profile/creator', {
+    route: 'Profile',
+    params: { userId: 'theo_paints' },
+    callable: 'getProfile',
+  });
+  await takeScreenshotsAt(page, 'Subscribe ·', 'profile/creator');
+
+  await page.getByRole('tab', { name: 'Exclusive' }).click();
+  await takeScreenshots(page, 'profile/creator-exclusive');
+});
+
+test('a profile with extreme data', async ({ openApp }) => {
+  const [creator, viewer] = [await createExtremeCreator(), await fixtures.createUser()];
+  const page = await openApp(viewer, { route: 'Profile', params: { userId: creator.id } });
+  await takeScreenshotsAt(page, 'Subscribe ·', 'profile/extreme');
+
+  await fixtures.subscribe(viewer, creator.id);
+  await page.getByText('Subscribed').waitFor();
+  await page.getByRole('heading', { name: creator.displayName }).hover();
+  await page.mouse.wheel(0, 1000);
+  await takeScreenshots(page, 'profile/extreme-subscribed');
+});
+
+test('a profile that does not exist', async ({ openApp }) => {
+  const page = await openApp(
+    { id: 'sam' },
+    { route: 'Profile', params: { handle: 'no_such_handle' } },
+  );
+  await takeScreenshotsAt(page, 'This account isn’t available', 'profile/missing');
+});
+
+test('follow lists', async ({ openApp }) => {
+  const user = await fixtures.createUser();
+  const followers = [
+    await createExtremeCreator(),
+    await fixtures.createUser({ displayName: LONG_NAME }),
+  ];
+  followers.push(await fixtures.createUser({ displayName: 'Hana Kim', avatarPhoto: 'cat' }));
+  for (const follower of followers) await fixtures.followUser(follower, user.id);
+  const page = await openApp(user);
+  const params = { userId: user.id, handle: user.handle, relation: 'following' };
+  await takeStateScreenshots(page, 'profile/follows', {
+    route: 'Follows',
+    params,
+    callable: 'listFollows',
+  });
+  await takeScreenshotsAt(page, 'Not following anyone', 'profile/follows-empty');
+
+  await navigate(page, 'Follows', { ...params, relation: 'followers' });
+  await page.getByText(LONG_NAME).waitFor();
+  await getButton(page, 'Follow').first().click();
+  await takeScreenshots(page, 'profile/follows');
+});
+
+test('edit profile', async ({ openApp }) => {
+  const page = await openApp({ id: 'maya' }, { route: 'EditProfile' });
+  await takeScreenshotsAt(page, 'Change photo', 'profile/edit');
+
+  await page.getByLabel('Name', { exact: true }).clear();
+  await page.getByLabel('Bio').fill('Far too long. '.repeat(22));
+  await takeScreenshotsAt(page, 'Use at most', 'profile/edit-invalid');
+});

@@ -4,8 +4,8 @@ import { createFollowedPost } from '../support/discovery.js';
 test("a follower's view and love appear in the Reach report", async ({ openApp }) => {
   const { author, viewer, post } = await createFollowedPost();
   await fixtures.call(viewer, 'lovePost', { postId: post.id });
-  const viewerPage = await openApp(viewer);
-  await viewerPage.waitForResponse(getCallableUrl('recordViews'));
+  await openApp(viewer);
+  await expect.poll(() => fixtures.getDocument(`postViews/${post.id}_${viewer.id}`)).not.toBeNull();
 
   const page = await openApp(author, { route: 'ReachReport', params: { postId: post.id } });
 
@@ -23,6 +23,21 @@ test('a For You card explains why it is shown', async ({ openApp }) => {
   await page.getByText('Why am I seeing this?').click();
 
   await expect(page.getByText('You’re interested in books and film')).toBeVisible();
+});
+
+test('For You reloads after a change of interests', async ({ openApp }) => {
+  await fixtures.createPublishedPost();
+  const page = await openApp(await fixtures.createUser());
+  await page.getByRole('tab', { name: 'For You' }).click();
+  await page.getByRole('button', { name: 'Post options' }).first().click();
+  await page.getByText('Why am I seeing this?').click();
+  await page.getByRole('button', { name: 'Change my interests' }).click();
+  const feedRequest = page.waitForRequest(getCallableUrl('getFeed'));
+
+  await page.getByRole('button', { name: 'Pets', exact: true }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).last().click();
+
+  expect((await feedRequest).postDataJSON().data).toEqual({ feed: 'forYou', cursor: null });
 });
 
 test('the Subscriptions filter keeps only creators whom the user pays', async ({ openApp }) => {

@@ -11,7 +11,7 @@ test('following a suggested creator fills the feed', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Post options' }).first()).toBeVisible();
 });
 
-test('a warm launch draws the stored feed before the server answers', async ({ openApp }) => {
+test('a warm launch renders the stored feed before the server responds', async ({ openApp }) => {
   const { viewer, post } = await createFollowedPost();
   const page = await openApp(viewer);
   await waitUntilStored(page, post.caption);
@@ -22,7 +22,7 @@ test('a warm launch draws the stored feed before the server answers', async ({ o
   await expect(page.getByText(post.caption)).toBeVisible();
 });
 
-test('Home draws its feed and story bar from one request', async ({ openApp }) => {
+test('Home renders its feed and story bar from one request', async ({ openApp }) => {
   const { author, viewer, post } = await createFollowedPost();
   await fixtures.createPublishedPost({ author, kind: 'story' });
   const page = await openApp();

@@ -1,6 +1,6 @@
-import { expect, fixtures, navigate, signInAs, test } from '../support/app.js';
+import { expect, fixtures, getCallableUrl, navigate, signInAs, test } from '../support/app.js';
 import {
-  dropNextResponse,
+  dropResponse,
   expectCredits,
   getButton,
   postComment,
@@ -16,11 +16,11 @@ const listComments = (post) => fixtures.listDocuments(`posts/${post.id}/comments
 
 /** Opens Home and waits until its feed and the wallet are persisted. */
 async function openCachedFeed(openApp) {
-  const arrangement = await createFollowedPost({ credits: 5, caption: CAPTION });
-  const page = await openApp(arrangement.viewer);
+  const followedPost = await createFollowedPost({ credits: 5, caption: CAPTION });
+  const page = await openApp(followedPost.viewer);
   await waitUntilStored(page, CAPTION);
   await waitUntilStored(page, 'credits');
-  return { ...arrangement, page };
+  return { ...followedPost, page };
 }
 
 test('a cold start without a network shows the cached feed, and no signed link was stored', async ({
@@ -70,7 +70,7 @@ test('a queued love that is refused returns its credit with a message', async ({
 
 test('a love whose response is lost is debited once', async ({ openApp }) => {
   const { page, viewer } = await openCachedFeed(openApp);
-  await dropNextResponse(page, 'lovePost');
+  await page.route(getCallableUrl('lovePost'), dropResponse, { times: 1 });
   const repeatedResponse = page.waitForResponse(/lovePost/);
 
   await getButton(page, 'Love, 0 loves').click();
@@ -84,7 +84,7 @@ test('a love whose response is lost is debited once', async ({ openApp }) => {
 test('a comment whose response is lost is posted once', async ({ openApp }) => {
   const { viewer, post } = await createFollowedPost();
   const page = await openApp(viewer, { route: 'Comments', params: { postId: post.id } });
-  await dropNextResponse(page, 'createComment');
+  await page.route(getCallableUrl('createComment'), dropResponse, { times: 1 });
   const repeatedResponse = page.waitForResponse(/createComment/);
 
   await postComment(page, 'Only once');
@@ -92,6 +92,23 @@ test('a comment whose response is lost is posted once', async ({ openApp }) => {
   expect((await (await repeatedResponse).json()).result.commentCount).toBe(1);
   await expect(page.getByText('Only once')).toHaveCount(1);
   expect(await listComments(post)).toHaveLength(1);
+});
+
+test('deleting a pending comment whose response was lost deletes it on the server', async ({
+  openApp,
+}) => {
+  const { viewer, post } = await createFollowedPost();
+  const page = await openApp(viewer, { route: 'Comments', params: { postId: post.id } });
+  await page.getByText('No comments yet').waitFor();
+  await page.route(getCallableUrl('createComment'), dropResponse);
+  await postComment(page, 'Sent by mistake');
+  await expect.poll(() => listComments(post)).toHaveLength(1);
+
+  await page.getByRole('button', { name: /Options for .* comment/ }).click();
+  await page.getByRole('menuitem', { name: 'Delete comment' }).click();
+  await getButton(page, 'Delete').click();
+
+  await expect.poll(() => listComments(post)).toEqual([]);
 });
 
 test('the next account on a device inherits no cache, search or queue', async ({ openApp }) => {

@@ -13,13 +13,10 @@ export async function postComment(page, text) {
   await getButton(page, 'Post comment').click();
 }
 
-/** Lets the server commit the next request of a callable, and drops its response. */
-export function dropNextResponse(page, callableName) {
-  const dropResponse = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  return page.route(getCallableUrl(callableName), dropResponse, { times: 1 });
+/** A `page.route` handler that lets the server commit the request, and drops its response. */
+export async function dropResponse(route) {
+  await route.fetch();
+  await route.abort();
 }
 
 /** Replaces `fields` in the results of a callable. */

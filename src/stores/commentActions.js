@@ -1,6 +1,6 @@
-import { createComment } from '../services/commentService';
+import { createComment, deleteComment } from '../services/commentService';
 import { getErrorMessage } from '../utils/errorMessages';
-import { removeAction, updateAction } from './offlineQueueStore';
+import { enqueueAction, findAction, removeAction, updateAction } from './offlineQueueStore';
 import { showToast } from './overlayStore';
 import { updateCachedPost } from './postCache';
 import { queryClient } from './queryClient';
@@ -10,7 +10,10 @@ export function getCommentsQueryKey(postId) {
 }
 
 export const commentActionHandler = {
-  send: ({ id, postId, text }) => createComment({ postId, requestId: id, text }),
+  send({ id, postId, text }) {
+    updateAction(id, { wasSent: true });
+    return createComment({ postId, requestId: id, text });
+  },
 
   onSuccess({ id, postId }, { comment, commentCount }) {
     if (comment) {
@@ -28,6 +31,31 @@ export const commentActionHandler = {
     if (reason === 'post-not-found') removeAction(id);
     else updateAction(id, { refusal });
     showToast(`Your comment wasn’t posted. ${getErrorMessage(refusal)}`, { isError: true });
+  },
+};
+
+/** Drops a queued comment. If the server may have stored it already, its deletion is queued. */
+export function discardQueuedComment({ id, postId }) {
+  const action = findAction(id);
+  removeAction(id);
+  if (!action || (action.wasSent && !action.refusal)) {
+    enqueueAction({ id: `delete_${id}`, type: 'commentDeletion', postId, commentId: id });
+  }
+}
+
+export const commentDeletionHandler = {
+  send: ({ postId, commentId }) => deleteComment({ postId, commentId }),
+
+  onSuccess({ id, postId, commentId }) {
+    const pages = queryClient.getQueryData(getCommentsQueryKey(postId))?.pages ?? [];
+    const isListed = pages.some(({ items }) => items.some((comment) => comment.id === commentId));
+    if (isListed) removeCachedComment({ id: commentId, postId });
+    removeAction(id);
+  },
+
+  onRefusal({ id }, error) {
+    removeAction(id);
+    showToast(`Your comment wasn’t deleted. ${getErrorMessage(error)}`, { isError: true });
   },
 };
 

@@ -3,6 +3,7 @@ import { getErrorMessage } from '../utils/errorMessages';
 import { createAccountStore } from './createAccountStore';
 import {
   enqueueAction,
+  findAction,
   MAX_QUEUED_ACTION_COUNT,
   removeAction,
   updateAction,
@@ -15,7 +16,7 @@ export const WALLET_QUERY_KEY = ['wallet'];
 
 /**
  * The account's latest loves as `{ postId, loveCount }`, where `loveCount` includes that love. They
- * are laid over post cards, because the server folds a love into a card's count seconds later.
+ * override post cards, because the server folds a love into a card's count seconds later.
  */
 export const useOwnLovesStore = createAccountStore('ownLoves', { loves: [] });
 
@@ -55,9 +56,7 @@ export const loveActionHandler = {
 
   onSuccess({ id }, { credits }) {
     // The response can precede the wallet listener; a wallet that has changed is already newer.
-    const { creditsAtSend } = useOfflineQueueStore
-      .getState()
-      .actions.find((action) => action.id === id);
+    const { creditsAtSend } = findAction(id);
     queryClient.setQueryData(WALLET_QUERY_KEY, (wallet) =>
       wallet && wallet.credits === creditsAtSend ? { ...wallet, credits } : wallet,
     );

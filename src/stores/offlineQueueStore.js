@@ -17,6 +17,10 @@ export function enqueueAction(action) {
   setActions((actions) => [...actions, { ...action, isDelayed: false }]);
 }
 
+export function findAction(id) {
+  return useOfflineQueueStore.getState().actions.find((action) => action.id === id);
+}
+
 export function updateAction(id, fields) {
   setActions((actions) =>
     actions.map((action) => (action.id === id ? { ...action, ...fields } : action)),

@@ -5,12 +5,12 @@ export async function getContactDiscovery({ db }, caller) {
   return { isEnabled: (await getContactHashesRef(db, caller.id).get()).exists };
 }
 
-/** Opting in stores keyed hashes of the caller's own sign-in addresses; opting out deletes them. */
+/** Opting in stores keyed hashes of the caller's verified addresses; opting out deletes them. */
 export async function setContactDiscovery(context, caller, { isEnabled }) {
   if (!isEnabled) return deleteContactHashes(context, { userId: caller.id });
 
-  const { email, phoneNumber } = await context.auth.getUser(caller.id);
-  const hashes = [email, phoneNumber]
+  const { email, emailVerified, phoneNumber } = await context.auth.getUser(caller.id);
+  const hashes = [emailVerified && email, phoneNumber]
     .filter(Boolean)
     .map((address) => toStoredHash(context, createHash('sha256').update(address).digest('hex')));
   await getContactHashesRef(context.db, caller.id).set({ hashes });

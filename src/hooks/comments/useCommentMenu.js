@@ -4,8 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { deleteComment } from '../../services/commentService';
-import { removeCachedComment } from '../../stores/commentActions';
-import { removeAction, updateAction } from '../../stores/offlineQueueStore';
+import { discardQueuedComment, removeCachedComment } from '../../stores/commentActions';
+import { updateAction } from '../../stores/offlineQueueStore';
 import { confirmAction, showActionMenu } from '../../stores/overlayStore';
 import { useUserId } from '../useAccount';
 
@@ -27,7 +27,7 @@ export function useCommentMenu(postAuthorId) {
 
   async function confirmDeletion(comment) {
     if (!(await confirmAction(DELETE_DIALOG))) return;
-    if (comment.delivery) removeAction(comment.id);
+    if (comment.delivery) discardQueuedComment(comment);
     else deleteMutation.mutate(comment);
   }
 

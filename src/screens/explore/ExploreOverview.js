@@ -6,6 +6,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { useExplorePosts } from '../../hooks/discovery/useExplore';
 import { useOwnProfile } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
+import { INTEREST_ICONS } from '../../theme/interestIcons';
 import { capitalizeWord } from '../../utils/format';
 import { PostGrid } from '../post/PostGrid';
 import { ExploreHighlights } from './ExploreHighlights';
@@ -22,7 +23,7 @@ export function ExploreOverview() {
 
   const firstPage = interest === ALL_INTERESTS ? postsQuery.firstPage : undefined;
   const interestOptions = [...new Set([ALL_INTERESTS, ...ownInterests, ...INTERESTS])].map(
-    (value) => ({ value, label: capitalizeWord(value) || 'All' }),
+    (value) => ({ value, label: capitalizeWord(value) || 'All', icon: INTEREST_ICONS[value] }),
   );
 
   return (

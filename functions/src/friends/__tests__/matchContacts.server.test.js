@@ -38,6 +38,13 @@ describe('a user who has opted in', () => {
     expect(await matchUserIds('+14155550123')).toEqual([friend.id]);
   });
 
+  test('is not found by an unverified email', async () => {
+    await backend.context.auth.updateUser(friend.id, { emailVerified: false });
+    await setDiscovery(friend, true);
+
+    expect(await matchUserIds(friend.email)).toEqual([]);
+  });
+
   test('is not found after opting out', async () => {
     await setDiscovery(friend, false);
 

@@ -114,7 +114,7 @@ test('denied contacts access is explained with a Settings link', async () => {
 test('a push that launched the app opens its target', async () => {
   const user = await fixtures.createUser();
   const push = createPushStub();
-  push.onMessage = (onOpen) => onOpen({ recipientId: user.id, target: { route: 'FindFriends' } });
+  push.onMessage = (onOpen) => onOpen({ target: { route: 'FindFriends' } });
 
   await renderApp({ user, adapters: { push } });
 

@@ -1,6 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { fixtures, renderApp } from '../../../../test/support/renderApp';
+import { MINUTE_MS } from '../../../../functions/common/time';
+import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
+import { useConnectionStore } from '../../../stores/connectionStore';
+import { queryClient } from '../../../stores/queryClient';
+
+const EXPLORE_TAB = { route: 'Tabs', params: { screen: 'Explore' } };
+const FOR_YOU_QUERY_KEY = ['posts', 'feed', 'forYou'];
 
 let user;
 let post;
@@ -12,6 +18,46 @@ beforeAll(async () => {
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
+function typeSearch(text) {
+  fireEvent(screen.getByLabelText('Search'), 'focus');
+  fireEvent.changeText(screen.getByLabelText('Search'), text);
+}
+
+async function renderForYou(adapters) {
+  const params = { screen: 'Home', params: { screen: 'ForYou' } };
+  await renderApp({ user, route: 'Tabs', params, adapters });
+  await screen.findAllByRole('button', { name: 'Post options' });
+}
+
+const isForYouFetching = () => queryClient.isFetching({ queryKey: FOR_YOU_QUERY_KEY }) > 0;
+
+test.each([
+  [29, false],
+  [30, true],
+])('after %i minutes in the background, For You reloads: %s', async (minutes, expected) => {
+  let now = Date.now();
+  await renderForYou({ clock: { now: () => now } });
+  act(() => useConnectionStore.setState({ isForeground: false }));
+
+  now += minutes * MINUTE_MS;
+  act(() => useConnectionStore.setState({ isForeground: true }));
+
+  expect(isForYouFetching()).toBe(expected);
+});
+
+test('a reconnection does not reorder a feed that has several pages', async () => {
+  await renderForYou();
+  const [page] = queryClient.getQueryData(FOR_YOU_QUERY_KEY).pages;
+  const pages = [page, { items: [], nextCursor: null }];
+  queryClient.setQueryData(FOR_YOU_QUERY_KEY, { pages, pageParams: [null, {}] }, { updatedAt: 1 });
+
+  await setOnline(false);
+  await setOnline(true);
+
+  expect(isForYouFetching()).toBe(false);
+  expect(queryClient.getQueryState(FOR_YOU_QUERY_KEY).dataUpdatedAt).toBe(1);
+});
+
 test('an empty Following feed suggests creators', async () => {
   await renderApp({ user });
 
@@ -19,13 +65,36 @@ test('an empty Following feed suggests creators', async () => {
 });
 
 test('a search leads to a hashtag page', async () => {
-  await renderApp({ user, route: 'Tabs', params: { screen: 'Explore' } });
+  await renderApp({ user, ...EXPLORE_TAB });
 
-  fireEvent.changeText(screen.getByLabelText('Search'), 'FIG');
+  typeSearch('FIG');
   await screen.findByText('Hashtags');
   await pressButton(/^#figs,/);
 
   expect(await screen.findByText('Newest first')).toBeOnTheScreen();
+});
+
+test('cancelling a search returns to the selected interest', async () => {
+  await renderApp({ user, ...EXPLORE_TAB });
+  await pressButton('Music');
+  typeSearch('FIG');
+
+  await pressButton('Cancel search');
+
+  expect(screen.getByRole('button', { name: 'Music' })).toBeSelected();
+});
+
+test('one recent search can be removed', async () => {
+  await renderApp({ user, ...EXPLORE_TAB });
+  for (const text of ['tea', 'figs']) {
+    typeSearch(text);
+    fireEvent(screen.getByLabelText('Search'), 'submitEditing');
+  }
+  await pressButton('Clear search');
+
+  await pressButton('Remove “tea” from recent searches');
+
+  expect(screen.getAllByRole('button', { name: /^Remove “/ })).toHaveLength(1);
 });
 
 test('a profile without followers says so', async () => {
@@ -66,6 +135,12 @@ test('the Reach report of a post without followers has no delivery', async () =>
   await renderApp({ user: post.author, route: 'ReachReport', params: { postId: post.id } });
 
   expect(await screen.findByText('0 of 0 followers')).toBeOnTheScreen();
+});
+
+test('the Reach report of a deleted post is explained', async () => {
+  await renderApp({ user, route: 'ReachReport', params: { postId: 'deleted' } });
+
+  expect(await screen.findByText('This post isn’t available')).toBeOnTheScreen();
 });
 
 test('a post after the ranked ones is explained by its date', async () => {

@@ -5,13 +5,25 @@ import { LONG_NAME, takeScreenshotsAt } from '../support/socialScreenshots.js';
 
 const getScreen = (post) => ({ route: 'Comments', params: { postId: post.id } });
 
+let createdPost;
+
+async function createPost(options) {
+  createdPost = await fixtures.createPublishedPost(options);
+  return createdPost;
+}
+
+// Keeps the post out of the pictures of feeds.
+test.afterEach(() =>
+  fixtures.call({ id: createdPost.authorId }, 'deletePost', { postId: createdPost.id }),
+);
+
 async function createCommentedPost() {
   const [author, subscriber, viewer] = await Promise.all([
     fixtures.createUser({ displayName: 'Lena Brandt', avatarPhoto: 'rocket', subPriceCents: 499 }),
     fixtures.createUser({ displayName: LONG_NAME }),
     fixtures.createUser({ displayName: 'Tomás Silva', avatarPhoto: 'two-dogs' }),
   ]);
-  const post = await fixtures.createPublishedPost({ author });
+  const post = await createPost({ author });
   await fixtures.subscribe(subscriber, author.id);
   await fixtures.createComment(viewer, post.id, 'How early did you have to leave for this? 😍');
   await fixtures.createComment(author, post.id, '3:40, with a headlamp and bad coffee. #hiking');
@@ -54,7 +66,7 @@ for (const [name, postOptions, expectedText] of [
   ['disabled', { areCommentsEnabled: false }, 'Comments are turned off'],
 ]) {
   test(`comments that are ${name}`, async ({ openApp }) => {
-    const post = await fixtures.createPublishedPost(postOptions);
+    const post = await createPost(postOptions);
     const page = await openApp(await fixtures.createUser(), getScreen(post));
     await takeScreenshotsAt(page, expectedText, `comments/${name}`);
   });

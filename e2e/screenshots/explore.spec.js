@@ -32,7 +32,7 @@ test('search', async ({ openApp }) => {
   await createExtremeCreator();
   const page = await openApp({ id: 'sam' }, EXPLORE);
   await page.getByRole('searchbox').focus();
-  await takeScreenshotsAt(page, 'Search Fondly', 'explore/search-start');
+  await takeScreenshotsAt(page, 'Start with @', 'explore/search-start');
 
   for (const [text, expectedText, name] of [
     ['zzz', 'No results for', 'search-empty'],

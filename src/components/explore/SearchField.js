@@ -15,7 +15,7 @@ export function SearchField({ isActive, onCancel, ...fieldProps }) {
       label="Search"
       isLabelHidden
       role="searchbox"
-      placeholder="Creators, hashtags, topics"
+      placeholder="Search Fondly"
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -10,6 +10,11 @@ export function TopicRow({ topic: { tag, postCount, cover, rank }, onPress }) {
   const postCountText = formatPostCount(postCount);
   return (
     <PressableScale aria-label={`#${tag}, ${postCountText}`} onPress={onPress} style={styles.row}>
+      {Boolean(rank) && (
+        <AppText variant="barLabel" color="accent" align="center" style={styles.rank}>
+          {rank}
+        </AppText>
+      )}
       <TopicCover link={cover} />
       <View style={styles.text}>
         <AppText weight="bold" align="left" numberOfLines={1}>
@@ -19,11 +24,6 @@ export function TopicRow({ topic: { tag, postCount, cover, rank }, onPress }) {
           {postCountText}
         </AppText>
       </View>
-      {Boolean(rank) && (
-        <AppText variant="barTitle" color="accent" style={styles.rank}>
-          {rank}
-        </AppText>
-      )}
     </PressableScale>
   );
 }
@@ -31,5 +31,5 @@ export function TopicRow({ topic: { tag, postCount, cover, rank }, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  rank: { paddingRight: spacing.sm },
+  rank: { minWidth: spacing.xl, marginRight: -spacing.xs },
 });

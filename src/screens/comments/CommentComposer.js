@@ -32,7 +32,7 @@ export function CommentComposer({ postId, isAutoFocused, onSent }) {
           rows={text === '' ? 1 : undefined}
           aria-label="Comment"
           autoFocus={isAutoFocused}
-          placeholder="Add a comment…"
+          placeholder="Comment…"
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"

@@ -5,15 +5,27 @@ import { SnapCarousel } from '../../components/explore/SnapCarousel';
 import { TrendingTopics } from '../../components/explore/TrendingTopics';
 import { SessionRow } from '../../components/live/SessionRow';
 import { Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
 import { useCurrentTime } from '../../hooks/time';
 import { spacing } from '../../theme';
 import { addTopicCovers } from '../../utils/topicCovers';
 
-/** The sections above Explore's grid. `firstPage` is the first response of `getExplore`. */
-export function ExploreHighlights({ firstPage: { trendingTopics, liveSessions, items } }) {
+/** The sections above Explore's grid. `query` is the paged query of `getExplore`. */
+export function ExploreHighlights({ query }) {
   const navigation = useNavigation();
   const now = useCurrentTime(MINUTE_MS);
 
+  if (query.isLoading) {
+    return (
+      <View style={styles.sections}>
+        <Skeleton width="35%" height={12} />
+        <Skeleton height={122} radius="card" />
+      </View>
+    );
+  }
+  if (!query.firstPage) return null;
+
+  const { trendingTopics, liveSessions, items } = query.firstPage;
   return (
     <View style={styles.sections}>
       <TrendingTopics

@@ -21,7 +21,6 @@ export function ExploreOverview() {
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
-  const firstPage = interest === ALL_INTERESTS ? postsQuery.firstPage : undefined;
   const interestOptions = [...new Set([ALL_INTERESTS, ...ownInterests, ...INTERESTS])].map(
     (value) => ({ value, label: capitalizeWord(value) || 'All', icon: INTEREST_ICONS[value] }),
   );
@@ -39,7 +38,9 @@ export function ExploreOverview() {
         ref={listRef}
         query={postsQuery}
         source="explore"
-        ListHeaderComponent={firstPage && <ExploreHighlights firstPage={firstPage} />}
+        ListHeaderComponent={
+          interest === ALL_INTERESTS ? <ExploreHighlights query={postsQuery} /> : null
+        }
         emptyView={<NoTopicPosts tag={interest} />}
       />
     </>

@@ -28,7 +28,7 @@ export function RecentSearches({ onSelect }) {
         <EmptyView
           icon={Search}
           tone="neutral"
-          title="Search Fondly"
+          title="Creators, hashtags and topics"
           message="Start with @ for creators only, or with # for hashtags."
         />
       ) : (

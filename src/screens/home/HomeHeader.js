@@ -15,6 +15,7 @@ export function HomeHeader({ feedName, onSelectFeed }) {
   return (
     <View style={styles.header}>
       <View style={styles.logo}>
+        <View style={styles.firstLine} />
         <Logo size={LOGO_SIZE} />
       </View>
       <TextTabs
@@ -37,8 +38,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },
-  // Takes spare width until it balances the credit pill, which centers the tabs.
-  logo: { flex: 100, minWidth: LOGO_SIZE, maxWidth: SIDE_WIDTH },
-  tabs: { flexGrow: 1, flexShrink: 1 },
+  // Takes spare width until it balances the credit pill, which centers the tabs. When large text
+  // leaves too little, the logo wraps below `firstLine` and is clipped.
+  logo: {
+    flex: 100,
+    maxWidth: SIDE_WIDTH,
+    height: LOGO_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+  },
+  firstLine: { width: 1, height: LOGO_SIZE },
+  tabs: { flexGrow: 1, marginHorizontal: -spacing.sm },
   credits: { minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
 });

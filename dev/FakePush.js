@@ -17,9 +17,9 @@ export function createFakePush({ fixtures }) {
     unregister: () => AsyncStorage.removeItem(TOKEN_STORAGE_KEY),
     isDenied: async () => false,
     onMessage(onOpen, recipientId) {
-      const listener = (data) => data.recipientId === recipientId && onOpen(data);
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      const handleMessage = (data) => data.recipientId === recipientId && onOpen(data);
+      listeners.add(handleMessage);
+      return () => listeners.delete(handleMessage);
     },
 
     listMessages: async () => fixtures.listPushMessages(await getToken()),

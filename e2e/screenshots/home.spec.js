@@ -5,6 +5,7 @@ import {
   createExtremeCreator,
   LONG_NAME,
   takeScreenshotsAt,
+  takeScreenshotsFrom,
 } from '../support/socialScreenshots.js';
 
 const FOR_YOU = { route: 'Tabs', params: { screen: 'Home', params: { screen: 'ForYou' } } };
@@ -92,8 +93,8 @@ test('Reach report', async ({ openApp }) => {
   });
   await getButton(page, 'Refresh').click();
   await takeScreenshotsAt(page, 'on its way to the rest', 'home/reach');
-  await takeScreenshotsAt(page, 'from subscriptions', 'home/reach-results');
-  await takeScreenshotsAt(page, 'Nothing else counts', 'home/reach-score');
+  await takeScreenshotsFrom(page, 'What it brought you', 'home/reach-results');
+  await takeScreenshotsFrom(page, 'For You score', 'home/reach-score');
 
   await page.unroute(getCallableUrl('getReachReport'));
   await fixtures.call(author, 'deletePost', { postId: post.id });

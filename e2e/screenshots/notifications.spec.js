@@ -2,7 +2,12 @@ import { fixtures, getCallableUrl, navigate, test } from '../support/app.js';
 import { getButton } from '../support/conversation.js';
 import { suspendCallable } from '../support/discovery.js';
 import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
-import { ARABIC_NAME, LONG_NAME, takeScreenshotsAt } from '../support/socialScreenshots.js';
+import {
+  ARABIC_NAME,
+  LONG_NAME,
+  takeScreenshotsAt,
+  takeScreenshotsFrom,
+} from '../support/socialScreenshots.js';
 
 const NOTIFICATIONS_TAB = { route: 'Tabs', params: { screen: 'Notifications' } };
 
@@ -38,8 +43,9 @@ test('notifications of every type', async ({ openApp }) => {
 
   const page = await openApp(creator, NOTIFICATIONS_TAB);
   await takeScreenshotsAt(page, /^Today$/, 'notifications/new');
-  await takeScreenshotsAt(page, 'We sent you', 'notifications/new-end');
+  await takeScreenshotsFrom(page, 'subscribed to you', 'notifications/new-end');
   await fixtures.call(host, 'endSession', { sessionId: session.id });
+  await fixtures.call(creator, 'deletePost', { postId: post.id });
 });
 
 test('notifications of an established creator', async ({ openApp }) => {

@@ -5,6 +5,7 @@ import {
   createExtremeCreator,
   LONG_NAME,
   takeScreenshotsAt,
+  takeScreenshotsFrom,
 } from '../support/socialScreenshots.js';
 
 const OWN_PROFILE = { route: 'Tabs', params: { screen: 'OwnProfile' } };
@@ -14,9 +15,7 @@ test('own profile', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Audio' }).waitFor();
   await takeScreenshots(page, 'profile/own');
 
-  await page.getByRole('heading', { name: 'Maya Okafor' }).hover();
-  await page.mouse.wheel(0, 400);
-  await takeScreenshots(page, 'profile/own-scrolled');
+  await takeScreenshotsFrom(page, /^Subscribers$/, 'profile/own-scrolled');
 });
 
 test('own profile of a new account', async ({ openApp }) => {
@@ -48,12 +47,10 @@ test('a profile with extreme data', async ({ openApp }) => {
   const [creator, viewer] = [await createExtremeCreator(), await fixtures.createUser()];
   const page = await openApp(viewer, { route: 'Profile', params: { userId: creator.id } });
   await takeScreenshotsAt(page, 'Subscribe ·', 'profile/extreme');
+  await takeScreenshotsFrom(page, '98.7K', 'profile/extreme-scrolled');
 
   await fixtures.subscribe(viewer, creator.id);
-  await page.getByText('Subscribed').waitFor();
-  await page.getByRole('heading', { name: creator.displayName }).hover();
-  await page.mouse.wheel(0, 1000);
-  await takeScreenshots(page, 'profile/extreme-subscribed');
+  await takeScreenshotsAt(page, 'Subscribed', 'profile/extreme-subscribed');
 });
 
 test('a profile that does not exist', async ({ openApp }) => {

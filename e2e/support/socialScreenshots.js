@@ -1,4 +1,5 @@
 import { fixtures } from './app.js';
+import { DEVICES, emulateDevice } from './devices.js';
 import { takeScreenshots } from './screenshot.js';
 import { createUniqueHandle } from './signUp.js';
 
@@ -8,6 +9,14 @@ export const ARABIC_NAME = 'عبد الرحمن بن محمد بن خلدون ا
 /** Waits for the last visible element with `text`, scrolls it into view and takes the screenshots. */
 export async function takeScreenshotsAt(page, text, name) {
   await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  await takeScreenshots(page, name);
+}
+
+/** Scrolls the element with `text` to the top of its list, where it stays on every device. */
+export async function takeScreenshotsFrom(page, text, name) {
+  await emulateDevice(page, DEVICES['large-text']);
+  const element = page.getByText(text).filter({ visible: true }).last();
+  await element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
   await takeScreenshots(page, name);
 }
 

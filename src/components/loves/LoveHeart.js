@@ -37,7 +37,7 @@ export function LoveHeart({ size, color, isLoved, isPending, progress }) {
       )}
       {isLoved && (
         <Animated.View style={[styles.floatingLabel, labelStyle]}>
-          <AppText variant="label" color="credit" style={styles.amount}>
+          <AppText variant="badge" color="credit" style={styles.amount}>
             +1¢
           </AppText>
         </Animated.View>

@@ -68,13 +68,16 @@ export function NotificationRow({ notification, now, trailing, onPress }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.card,
   },
   newRow: { backgroundColor: colors.surface },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // At large text sizes `trailing` wraps below, which keeps this width for the text.
+  content: { flex: 1, minWidth: 210, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   age: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   newDot: { width: 6, height: 6, backgroundColor: colors.accent, borderRadius: radii.full },

@@ -12,7 +12,7 @@ export const PROFILE_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 /**
  * Replaces `ScreenLayout` for content that starts under the status bar. The top bar is transparent
- * until it has a `title`.
+ * until it has a `title`, and the connection banner is at the bottom, clear of the hero.
  */
 export function ProfileFrame({ title, rightButton, children }) {
   const insets = useSafeAreaInsets();
@@ -36,9 +36,9 @@ export function ProfileFrame({ title, rightButton, children }) {
           </View>
           <View style={styles.side}>{rightButton}</View>
         </View>
-        <ConnectionBanner />
       </View>
-      {children}
+      <View style={styles.content}>{children}</View>
+      <ConnectionBanner />
     </View>
   );
 }
@@ -46,6 +46,7 @@ export function ProfileFrame({ title, rightButton, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   top: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1 },
   backdrop: {
     backgroundColor: colors.background,
     borderBottomWidth: 1,

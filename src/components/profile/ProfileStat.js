@@ -14,7 +14,7 @@ export function ProfileStat({ count, label, onPress }) {
       {...(onPress && { onPress })}
     >
       <AppText variant="heading">{formatCount(count)}</AppText>
-      <AppText variant="caption" color="textMuted" align="center">
+      <AppText variant="badge" color="textMuted" align="center">
         {label}
       </AppText>
     </Container>
@@ -22,5 +22,5 @@ export function ProfileStat({ count, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget, alignItems: 'center' },
+  stat: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center' },
 });

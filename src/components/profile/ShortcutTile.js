@@ -8,7 +8,7 @@ export function ShortcutTile({ icon, tone, label, onPress }) {
   return (
     <PressableScale aria-label={label} onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} tone={tone} size={36} />
-      <AppText variant="caption" weight="bold">
+      <AppText variant="caption" weight="bold" align="center" style={styles.label}>
         {label}
       </AppText>
     </PressableScale>
@@ -17,9 +17,7 @@ export function ShortcutTile({ icon, tone, label, onPress }) {
 
 const styles = StyleSheet.create({
   tile: {
-    // The minimum gives four equal tiles. A label that is wider makes the row wrap.
     flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
@@ -29,4 +27,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  // Makes the tiles equally wide. Larger text exceeds it, and the row wraps.
+  label: { minWidth: 68 },
 });

@@ -40,7 +40,7 @@ export function RankingFactors({ ranking, interestTitle, interestSubtitle }) {
 
 function renderFactor(factor) {
   return (
-    <AppText variant="label" color={factor > 1 ? 'earnings' : 'textMuted'}>
+    <AppText variant="barLabel" color={factor > 1 ? 'earnings' : 'textMuted'}>
       ×{factor.toFixed(2)}
     </AppText>
   );

@@ -1,33 +1,42 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Heart from 'lucide-react-native/icons/heart';
 import Star from 'lucide-react-native/icons/star';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import { formatCents, formatInteger } from '../../utils/format';
-import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
 import { Section } from '../Section';
+import { ResultCard } from './ResultCard';
 
 export function ResultsSection({ earnings, subscriptionCount }) {
-  const renderValue = (text) => <AppText variant="heading">{text}</AppText>;
+  const { totalCents, loveCents, subscriptionCents, loveCount } = earnings;
   return (
     <Section title="What it brought you">
-      <ListRow
-        icon={Heart}
-        title="Loves"
-        trailing={renderValue(formatInteger(earnings.loveCount))}
-      />
-      <ListRow
-        icon={Star}
-        tone="credit"
-        title="Subscriptions started"
-        trailing={renderValue(formatInteger(subscriptionCount))}
-      />
-      <ListRow
+      <ResultCard
         icon={Banknote}
         tone="earnings"
-        title="Earned"
-        subtitle={`${formatCents(earnings.loveCents)} from loves, ${formatCents(earnings.subscriptionCents)} from subscriptions`}
-        trailing={renderValue(formatCents(earnings.totalCents))}
+        value={formatCents(totalCents)}
+        label={`${formatCents(loveCents)} from loves, ${formatCents(subscriptionCents)} from subscriptions`}
       />
+      <View style={styles.counts}>
+        <ResultCard
+          icon={Heart}
+          value={formatInteger(loveCount)}
+          label="Loves"
+          style={styles.count}
+        />
+        <ResultCard
+          icon={Star}
+          tone="credit"
+          value={formatInteger(subscriptionCount)}
+          label="Subscriptions started"
+          style={styles.count}
+        />
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  count: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -30,6 +30,11 @@ export function useFeed(feed) {
   });
 }
 
+/** Returns a feed's first response if it is cached, without loading it. */
+export function getCachedFirstPage(feed) {
+  return queryClient.getQueryData(getFeedKey(feed))?.pages[0];
+}
+
 /** Resolves when every feed request that is in flight has succeeded or failed. */
 export function waitForFeedRequests() {
   const filters = { queryKey: FEEDS_QUERY_KEY, fetchStatus: 'fetching' };

@@ -19,7 +19,7 @@ export function CommentsScreen({ navigation, route }) {
 
   if (error?.reason === 'post-not-found') {
     return (
-      <ScreenLayout title="Comments">
+      <ScreenLayout title="Comments" isScrollable>
         <EmptyView icon={MessageCircleOff} tone="neutral" title={getErrorMessage(error)} />
       </ScreenLayout>
     );

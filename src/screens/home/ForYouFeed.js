@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { EmptyView } from '../../components/EmptyView';
-import { useFeed } from '../../hooks/discovery/useFeed';
+import { getCachedFirstPage, useFeed } from '../../hooks/discovery/useFeed';
 import { HomeFeed } from './HomeFeed';
 
 export function ForYouFeed({ navigation }) {
@@ -10,7 +10,7 @@ export function ForYouFeed({ navigation }) {
     <HomeFeed
       query={feedQuery}
       source="forYou"
-      storyBarPage={feedQuery.firstPage}
+      storyBarPage={feedQuery.firstPage ?? getCachedFirstPage('following')}
       emptyView={
         <EmptyView
           icon={Sparkles}

@@ -1,6 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet } from 'react-native';
+import { truncateText } from '../../../functions/common/text';
 import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
@@ -16,6 +17,8 @@ import { useReachReport } from '../../hooks/discovery/useReachReport';
 import { refreshQuery } from '../../hooks/refreshQuery';
 import { radii } from '../../theme';
 import { capitalizeWord, formatDate } from '../../utils/format';
+
+const MAX_TITLE_LENGTH = 50;
 
 export function ReachReportScreen({ navigation, route }) {
   const reportQuery = useReachReport(route.params.postId);
@@ -55,7 +58,7 @@ export function ReachReportScreen({ navigation, route }) {
           <>
             <ListRow
               leading={renderThumbnail(post)}
-              title={post.caption || 'No caption'}
+              title={summarizeCaption(post.caption)}
               subtitle={`${capitalizeWord(post.access)} · ${formatDate(post.publishedAt)}`}
             />
             <DeliveryCard {...report} />
@@ -67,6 +70,12 @@ export function ReachReportScreen({ navigation, route }) {
       </QueryView>
     </ScreenLayout>
   );
+}
+
+function summarizeCaption(caption) {
+  const text = caption.replace(/\s+/g, ' ');
+  if (text.length <= MAX_TITLE_LENGTH) return text || 'No caption';
+  return `${truncateText(text, MAX_TITLE_LENGTH).trimEnd()}…`;
 }
 
 function renderThumbnail({ media: [{ feed }], access }) {

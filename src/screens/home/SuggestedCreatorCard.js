@@ -5,7 +5,6 @@ import { Card } from '../../components/Card';
 import { PressableScale } from '../../components/PressableScale';
 import { ProfilePhoto } from '../../components/profile/ProfilePhoto';
 import { spacing } from '../../theme';
-import { formatQuantity } from '../../utils/format';
 import { FollowButton } from '../profile/FollowButton';
 
 export function SuggestedCreatorCard({ creator, style }) {
@@ -23,7 +22,7 @@ export function SuggestedCreatorCard({ creator, style }) {
             {creator.displayName}
           </AppText>
           <AppText variant="caption" color="textMuted" align="left" numberOfLines={2}>
-            {creator.bio || formatQuantity(creator.followerCount, 'follower')}
+            {creator.bio || `@${creator.handle}`}
           </AppText>
         </View>
       </PressableScale>

@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -13,12 +13,16 @@ import { useOwnProfile } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { SuggestedCreatorCard } from './SuggestedCreatorCard';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
+
 /** Fills an empty Following feed. It stays after a follow, so that several can be made in a row. */
 export function SuggestedCreators({ feedQuery }) {
   const navigation = useNavigation();
   const { followingCount } = useOwnProfile();
   const [initialFollowingCount] = useState(followingCount);
   const isFollowPending = useIsFollowPending();
+  const { fontScale } = useWindowDimensions();
+  const cardStyle = { width: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '48.8%' };
   const creators = feedQuery.firstPage.suggestedCreators;
 
   if (creators.length === 0) {
@@ -56,7 +60,7 @@ export function SuggestedCreators({ feedQuery }) {
       </View>
       <View style={styles.grid}>
         {creators.map((creator) => (
-          <SuggestedCreatorCard key={creator.id} creator={creator} style={styles.card} />
+          <SuggestedCreatorCard key={creator.id} creator={creator} style={cardStyle} />
         ))}
       </View>
       <ListRow
@@ -85,5 +89,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
-  card: { width: '48.8%' },
 });

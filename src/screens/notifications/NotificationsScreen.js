@@ -36,14 +36,14 @@ export function NotificationsScreen({ navigation }) {
     <ScreenLayout
       title="Notifications"
       headerRight={
-        <>
+        <View style={styles.headerButtons}>
           <IconButton icon={UserPlus} label="Find friends" onPress={openFindFriends} />
           <IconButton
             icon={SlidersHorizontal}
             label="Notification preferences"
             onPress={() => navigation.navigate('NotificationPreferences')}
           />
-        </>
+        </View>
       }
     >
       <ChipRow options={FILTERS} value={filter} onChange={setFilter} />
@@ -72,8 +72,9 @@ export function NotificationsScreen({ navigation }) {
   );
 }
 
-// A row's own padding completes the gutter, so that its highlight extends past its content.
 const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  // A row's own padding completes the gutter, so that its highlight extends past its content.
   list: { paddingHorizontal: spacing.sm },
   skeleton: { paddingHorizontal: spacing.sm },
 });

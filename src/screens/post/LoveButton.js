@@ -10,15 +10,15 @@ import { formatCount, formatQuantity } from '../../utils/format';
 const ANIMATION_MS = 900;
 
 const VARIANTS = {
-  inline: { heartSize: sizes.icon, color: 'text' },
-  overlay: { heartSize: 30, color: 'white' },
+  inline: { heartSize: sizes.icon, color: 'text', textVariant: 'label' },
+  overlay: { heartSize: 30, color: 'white', textVariant: 'badge' },
 };
 
 /** The heart and count of a post card. `overlay` is the stacked form for use over media. */
 export function LoveButton({ post, variant = 'inline' }) {
   const { isLoved, isPending, loveCount, sendLove } = useLove(post);
   const progress = useSharedValue(1);
-  const { heartSize, color } = VARIANTS[variant];
+  const { heartSize, color, textVariant } = VARIANTS[variant];
 
   function handlePress() {
     if (!sendLove()) return;
@@ -48,7 +48,7 @@ export function LoveButton({ post, variant = 'inline' }) {
         isPending={isPending}
         progress={progress}
       />
-      <AppText variant="label" color={color}>
+      <AppText variant={textVariant} color={color}>
         {formatCount(loveCount)}
       </AppText>
     </PressableScale>

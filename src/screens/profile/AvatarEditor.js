@@ -10,11 +10,11 @@ const AVATAR_SIZE = 96;
 
 /** `photo` is a picked photo, null when the avatar is to be removed, or undefined when unchanged. */
 export function AvatarEditor({ user, photo, onChange }) {
-  const avatarPicker = usePickAvatar();
+  const pickMutation = usePickAvatar();
   const avatarKey = photo === undefined ? user.avatarKey : null;
   const hasPhoto = Boolean(photo ?? avatarKey);
   const pickPhoto = () =>
-    avatarPicker.mutate(undefined, { onSuccess: (picked) => picked && onChange(picked) });
+    pickMutation.mutate(undefined, { onSuccess: (picked) => picked && onChange(picked) });
 
   return (
     <View style={styles.editor}>
@@ -45,7 +45,13 @@ export function AvatarEditor({ user, photo, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  editor: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  editor: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
   photo: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: radii.full },
-  actions: { flex: 1 },
+  actions: { flexGrow: 1 },
 });

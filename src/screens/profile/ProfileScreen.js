@@ -14,7 +14,7 @@ export function ProfileScreen({ navigation, route }) {
 
   if (profileQuery.error?.reason === 'user-not-found') {
     return (
-      <ScreenLayout title="Profile">
+      <ScreenLayout title="Profile" isScrollable>
         <EmptyView
           icon={UserRoundX}
           tone="neutral"
@@ -32,7 +32,9 @@ export function ProfileScreen({ navigation, route }) {
     return profileQuery.isLoading ? (
       <ProfileFrame>{placeholder}</ProfileFrame>
     ) : (
-      <ScreenLayout title="Profile">{placeholder}</ScreenLayout>
+      <ScreenLayout title="Profile" isScrollable>
+        {placeholder}
+      </ScreenLayout>
     );
   }
   if (profile.isOwn) return <OwnProfileScreen navigation={navigation} />;

@@ -59,8 +59,6 @@ export function ProfileSummary({ profile, heroHeight, children }) {
 const styles = StyleSheet.create({
   stats: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderBottomWidth: 1,

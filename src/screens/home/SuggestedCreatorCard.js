@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { PressableScale } from '../../components/PressableScale';
 import { ProfilePhoto } from '../../components/profile/ProfilePhoto';
 import { spacing } from '../../theme';
+import { formatQuantity } from '../../utils/format';
 import { FollowButton } from '../profile/FollowButton';
 
 export function SuggestedCreatorCard({ creator, style }) {
@@ -22,7 +23,7 @@ export function SuggestedCreatorCard({ creator, style }) {
             {creator.displayName}
           </AppText>
           <AppText variant="caption" color="textMuted" align="left" numberOfLines={2}>
-            {creator.bio || `@${creator.handle}`}
+            {creator.bio || formatQuantity(creator.followerCount, 'follower')}
           </AppText>
         </View>
       </PressableScale>

@@ -2,11 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { MINUTE_MS } from '../../../../functions/common/time';
 import { fixtures, renderApp, setOnline } from '../../../../test/support/renderApp';
+import * as feedService from '../../../services/feedService';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { queryClient } from '../../../stores/queryClient';
 
 const EXPLORE_TAB = { route: 'Tabs', params: { screen: 'Explore' } };
-const FOR_YOU_QUERY_KEY = ['posts', 'feed', 'forYou'];
+const EMPTY_PAGE = { items: [], nextCursor: null, suggestedCreators: [] };
 
 let user;
 let post;
@@ -23,39 +24,56 @@ function typeSearch(text) {
   fireEvent.changeText(screen.getByLabelText('Search'), text);
 }
 
-async function renderForYou(adapters) {
-  const params = { screen: 'Home', params: { screen: 'ForYou' } };
-  await renderApp({ user, route: 'Tabs', params, adapters });
-  await screen.findAllByRole('button', { name: 'Post options' });
-}
+describe('For You', () => {
+  let now;
+  let getFeed;
 
-const isForYouFetching = () => queryClient.isFetching({ queryKey: FOR_YOU_QUERY_KEY }) > 0;
+  const setForeground = (isForeground) =>
+    act(async () => useConnectionStore.setState({ isForeground }));
+  const countFirstPageRequests = () =>
+    getFeed.mock.calls.filter(([feed, cursor]) => feed === 'forYou' && !cursor).length;
 
-test.each([
-  [29, false],
-  [30, true],
-])('after %i minutes in the background, For You reloads: %s', async (minutes, expected) => {
-  let now = Date.now();
-  await renderForYou({ clock: { now: () => now } });
-  act(() => useConnectionStore.setState({ isForeground: false }));
+  beforeEach(async () => {
+    now = Date.now();
+    getFeed = jest.spyOn(feedService, 'getFeed').mockResolvedValue(EMPTY_PAGE);
+    await renderApp({
+      user: await fixtures.createUser(),
+      route: 'Tabs',
+      params: { screen: 'Home', params: { screen: 'ForYou' } },
+      adapters: { clock: { now: () => now } },
+    });
+    await screen.findByText('Nothing here yet');
+  });
 
-  now += minutes * MINUTE_MS;
-  act(() => useConnectionStore.setState({ isForeground: true }));
+  afterEach(() => getFeed.mockRestore());
 
-  expect(isForYouFetching()).toBe(expected);
-});
+  test.each([
+    ['is kept', 29, 1],
+    ['reloads', 30, 2],
+  ])('%s after %i minutes in the background', async (_outcome, minutes, expectedCount) => {
+    await setForeground(false);
 
-test('a reconnection does not reorder a feed that has several pages', async () => {
-  await renderForYou();
-  const [page] = queryClient.getQueryData(FOR_YOU_QUERY_KEY).pages;
-  const pages = [page, { items: [], nextCursor: null }];
-  queryClient.setQueryData(FOR_YOU_QUERY_KEY, { pages, pageParams: [null, {}] }, { updatedAt: 1 });
+    now += minutes * MINUTE_MS;
+    await setForeground(true);
 
-  await setOnline(false);
-  await setOnline(true);
+    expect(countFirstPageRequests()).toBe(expectedCount);
+  });
 
-  expect(isForYouFetching()).toBe(false);
-  expect(queryClient.getQueryState(FOR_YOU_QUERY_KEY).dataUpdatedAt).toBe(1);
+  test.each([
+    ['reloads', 1, 2],
+    ['is kept', 2, 1],
+  ])('%s on reconnection when %i pages are loaded', async (_outcome, pageCount, expectedCount) => {
+    const data = {
+      pages: Array(pageCount).fill(EMPTY_PAGE),
+      pageParams: Array(pageCount).fill(null),
+    };
+    queryClient.setQueryData(['posts', 'feed', 'forYou'], data, { updatedAt: 1 });
+
+    await setOnline(false);
+    await setOnline(true);
+
+    expect(countFirstPageRequests()).toBe(expectedCount);
+  });
 });
 
 test('an empty Following feed suggests creators', async () => {
@@ -85,7 +103,7 @@ test('cancelling a search returns to the selected interest', async () => {
 });
 
 test('one recent search can be removed', async () => {
-  await renderApp({ user, ...EXPLORE_TAB });
+  await renderApp({ user: await fixtures.createUser(), ...EXPLORE_TAB });
   for (const text of ['tea', 'figs']) {
     typeSearch(text);
     fireEvent(screen.getByLabelText('Search'), 'submitEditing');

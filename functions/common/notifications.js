@@ -1,3 +1,7 @@
+import { hasRightToLeftText, isolateText } from './isolateText.js';
+
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 /** Messages from Fondly itself. They cannot be muted. */
 const NOTICE_TYPES = ['removal', 'report', 'payout', 'billing', 'account', 'reminder'];
 
@@ -32,11 +36,17 @@ export function formatNotificationHeadline(item) {
 }
 
 function formatActors({ actors: [firstActor, secondActor], actorCount }) {
-  if (actorCount === 1) return firstActor.displayName;
-  if (actorCount === 2) {
-    return `${firstActor.displayName} and ${secondActor?.displayName ?? '1 other'}`;
-  }
-  return `${firstActor.displayName} and ${(actorCount - 1).toLocaleString('en-US')} others`;
+  const firstName = formatName(firstActor);
+  if (actorCount === 1) return firstName;
+  if (actorCount === 2)
+    return `${firstName} and ${secondActor ? formatName(secondActor) : '1 other'}`;
+  return `${firstName} and ${(actorCount - 1).toLocaleString('en-US')} others`;
+}
+
+/** A line takes the direction of its first letter, so a right-to-left name would reverse the headline. */
+function formatName({ displayName }) {
+  if (!hasRightToLeftText(displayName)) return displayName;
+  return `${LEFT_TO_RIGHT_MARK}${isolateText(displayName)}`;
 }
 
 function getPostNoun(post) {

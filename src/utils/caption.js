@@ -1,6 +1,6 @@
 import { findHashtags } from '../../functions/common/hashtags';
 import { normalizeHandle, validateHandle } from '../../functions/common/handle';
-import { hasRightToLeftText, isolateText } from './isolateText';
+import { hasRightToLeftText, isolateText } from '../../functions/common/isolateText';
 
 // The lookbehind excludes email addresses and URL paths.
 const MENTION_PATTERN = /(?<![\p{L}\p{N}_/@])@[\p{L}\p{N}_]+/gu;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Easing, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { LoveHeart } from '../../components/loves/LoveHeart';
-import { PressableScale } from '../../components/PressableScale';
+import { TouchTarget } from '../../components/post/TouchTarget';
 import { useLove } from '../../hooks/loves/useLove';
 import { sizes, spacing } from '../../theme';
 import { formatCount, formatQuantity } from '../../utils/format';
@@ -32,14 +32,14 @@ export function LoveButton({ post, variant = 'inline' }) {
 
   const stateLabel = getStateLabel({ isOwn: post.isOwn, isLoved, isPending });
   return (
-    <PressableScale
+    <TouchTarget
       aria-label={`${stateLabel}, ${formatQuantity(loveCount, 'love')}`}
       accessibilityHint={
         isLoved || post.isOwn ? undefined : 'Spends one love and pays the creator 1¢'
       }
       disabled={post.isOwn}
       onPress={handlePress}
-      style={[styles.button, styles[variant]]}
+      style={styles[variant]}
     >
       <LoveHeart
         size={heartSize}
@@ -51,7 +51,7 @@ export function LoveButton({ post, variant = 'inline' }) {
       <AppText variant={textVariant} color={color}>
         {formatCount(loveCount)}
       </AppText>
-    </PressableScale>
+    </TouchTarget>
   );
 }
 
@@ -62,7 +62,6 @@ function getStateLabel({ isOwn, isLoved, isPending }) {
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center' },
-  inline: { flexDirection: 'row', gap: 6, paddingRight: spacing.sm },
-  overlay: { justifyContent: 'center', gap: 2 },
+  inline: { flexDirection: 'row', justifyContent: 'flex-start', gap: 6, paddingRight: spacing.sm },
+  overlay: { gap: 2 },
 });

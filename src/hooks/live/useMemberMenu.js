@@ -10,7 +10,7 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { confirmAction, showActionMenu, showToast } from '../../stores/overlayStore';
-import { isolateText } from '../../utils/isolateText';
+import { isolateText } from '../../../functions/common/isolateText';
 import { listHostActions } from '../../utils/sessionStatus';
 import { useBlockUser } from '../safety/useBlockUser';
 import { useModerateMember } from './useRoomActions';

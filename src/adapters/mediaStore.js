@@ -41,22 +41,22 @@ export function createMediaStore({ callFunction, sendPart }) {
   return {
     /**
      * Sends the parts that storage lacks, so calling it again with the same request resumes.
-     * Resolves when the post has left `uploading`.
+     * Resolves with the id of the post's attempt once the post has left `uploading`.
      *
      * @param {object} request The input of the `startUpload` callable, with an `id` on each file.
      * @param {() => void} [options.onStart] Reports that the post exists on the server.
      * @param {(fraction: number) => void} [options.onProgress]
      */
     async upload({ files, ...request }, { onStart, onProgress = () => {}, signal } = {}) {
-      const { status, missingPartNumbers } = await callFunction('startUpload', {
+      const { status, attemptId, missingPartNumbers } = await callFunction('startUpload', {
         ...request,
         files: files.map(({ id: _id, ...description }) => description),
       });
-      if (status !== 'uploading') return;
+      if (status !== 'uploading') return attemptId;
       assertNotAborted(signal);
       onStart?.();
 
-      const attempt = { postId: request.postId, attemptId: request.attemptId };
+      const attempt = { postId: request.postId, attemptId };
       const missingParts = files.map((file, fileIndex) => {
         const fileParts = listFileParts(file.sizeBytes);
         return missingPartNumbers[fileIndex].map((partNumber) => fileParts[partNumber - 1]);
@@ -79,6 +79,7 @@ export function createMediaStore({ callFunction, sendPart }) {
       }
       assertNotAborted(signal);
       await callFunction('completeUpload', attempt);
+      return attemptId;
     },
 
     /** Deletes a post that is not published yet, with its parts and files. */

@@ -24,7 +24,7 @@ export async function sendDraft(draft, signal) {
   const onProgress = (fraction) => setProgress(attemptId, { fraction, isReconnecting: false });
   const onStart = () => updateDraft(draft.id, { upload: { ...draft.upload, hasStarted: true } });
   try {
-    await retryTransientErrors(
+    const completedAttemptId = await retryTransientErrors(
       () => uploadDraft(getDraft(draft.id), { onStart, onProgress, signal }),
       {
         signal,
@@ -32,8 +32,8 @@ export async function sendDraft(draft, signal) {
       },
     );
     if (signal.aborted) return;
-    setProgress(attemptId, { fraction: 0, isReconnecting: false });
-    updateDraft(draft.id, { upload: { attemptId, phase: 'processing' } });
+    setProgress(completedAttemptId, { fraction: 0, isReconnecting: false });
+    updateDraft(draft.id, { upload: { attemptId: completedAttemptId, phase: 'processing' } });
   } catch (error) {
     if (signal.aborted) return;
     const reason = error.reason === 'post-not-found' ? 'upload-deleted' : error.reason;

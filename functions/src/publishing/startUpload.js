@@ -14,7 +14,8 @@ const REPLACEABLE_STATUSES = ['uploading', 'failed'];
 /**
  * Creates the post, or resumes it when `attemptId` is known. A new `attemptId` restarts a post that
  * failed or is still uploading. With `isResume`, a post that has been deleted is not created again.
- * @returns {Promise<{ status: string, missingPartNumbers: number[][] }>} One list for each file.
+ * @returns {Promise<{ status: string, attemptId: string, missingPartNumbers: number[][] }>} One list
+ *   for each file. `attemptId` is an earlier attempt's if that one has already been completed.
  */
 export async function startUpload(context, caller, input) {
   if (!isPostIdOf(caller.id, input.postId)) throw createPostNotFoundRefusal(input.postId);
@@ -25,6 +26,7 @@ export async function startUpload(context, caller, input) {
     : storedPost;
   return {
     status: post.status,
+    attemptId: post.attemptId,
     missingPartNumbers:
       post.status === 'uploading' ? await listMissingPartNumbers(context, post) : [],
   };

@@ -52,6 +52,13 @@ test('details', async ({ openApp }) => {
   await takeScreenshots(page, 'composer/alt-text');
 });
 
+test('invalid details', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  const caption = Array.from({ length: 31 }, (_, index) => `#tag${index}`).join(' ');
+  await composePost(page, 'Image', PHOTO_PATHS[0], caption);
+  await takeScreenshots(page, 'composer/details-invalid');
+});
+
 test('scheduling an exclusive post', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser({ subPriceCents: 9900 }));
   await composePost(page, 'Image', PHOTO_PATHS[0], 'مرحبا بالجميع من الجبال');
@@ -67,6 +74,7 @@ test('trimming a video', async ({ openApp }) => {
   await openComposer(page, 'Short Video');
   await chooseFiles(page, 'dev/seed/media/two-dogs-vertical.mp4');
   await dragBy(page, page.getByRole('slider', { name: 'Start' }), 70);
+  await page.getByTestId('timeline-track').locator('img').first().waitFor();
   await takeScreenshots(page, 'composer/trim');
 
   await page.getByRole('tab', { name: 'Cover' }).click();

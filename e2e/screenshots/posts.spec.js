@@ -38,6 +38,25 @@ test('an own post, its menu and its caption editor', async ({ openApp }) => {
   await takeScreenshots(page, 'posts/edit-caption');
 });
 
+test('an own post that is processing', async ({ openApp }) => {
+  const author = await fixtures.createUser();
+  const { id: postId } = await fixtures.createPublishedPost({
+    author,
+    kind: 'long_video',
+    caption: 'The whole route',
+  });
+  const upload = { processingProgress: 0.4 };
+  await fixtures.updateDocument(`posts/${postId}`, {
+    status: 'processing',
+    upload,
+    media: [],
+    publishedAt: null,
+  });
+  const page = await openApp(author, { route: 'PostDetail', params: { postId } });
+  await page.getByText('Processing · 40%').waitFor();
+  await takeScreenshots(page, 'posts/detail-processing');
+});
+
 test('a locked post', async ({ openApp }) => {
   const post = await createLongTextPost({ kind: 'audio', access: 'exclusive' });
   const params = { postId: post.id };

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     overflow: 'hidden',
   },
-  fullScreen: { flex: 1, paddingTop: 96, paddingBottom: 232 },
+  fullScreen: { flex: 1, paddingTop: 80, paddingBottom: 248 },
   scrim: { flex: 1, backgroundColor: colors.scrimLight },
   summary: { alignItems: 'center', gap: 2 },
   lock: {

@@ -46,7 +46,7 @@ export function StoryRing({ user, name, state, label, onPress }) {
 
 const styles = StyleSheet.create({
   item: { width: RING_SIZE + spacing.sm, alignItems: 'center', gap: spacing.xs },
-  name: { width: RING_SIZE + spacing.lg },
+  name: { minWidth: RING_SIZE + spacing.lg },
   ring: { padding: RING_WIDTH, borderRadius: radii.full },
   gap: { backgroundColor: colors.background },
   plus: {

@@ -67,13 +67,9 @@ export function PendingPostCard({ pendingPost, hasThumbnail = true }) {
           color={state === 'uploading' ? 'accent' : 'textMuted'}
         />
       )}
+      {/* Only a split transcode reports progress. Until then the bar stays at the finished upload. */}
       {state === 'processing' && (
-        <ProgressBar
-          label="Processing progress"
-          fraction={fraction}
-          color="earnings"
-          trackColor="accent"
-        />
+        <ProgressBar label="Processing progress" fraction={fraction || 1} color="accent" />
       )}
       {state === 'failed' && (
         <View style={styles.row}>

@@ -45,12 +45,13 @@ export function useRoomMedia({ room, member, admission, initialFacingMode }) {
 function usePublicationAnnouncement(sessionId, member, publication) {
   const { publicationId, isMuted, isCameraPaused } = publication;
   const isStored = Object.entries(publication).every(([name, value]) => member[name] === value);
+  const storedVersion = `${member.joinedAt}:${member.publicationId}`;
   const [announcer] = useState(createPublicationAnnouncer);
   useEffect(() => {
     if (!publicationId || isStored) return undefined;
     announcer.announce({ sessionId, publicationId, isMuted, isCameraPaused });
     return announcer.cancel;
-  }, [announcer, sessionId, member.joinedAt, isStored, publicationId, isMuted, isCameraPaused]);
+  }, [announcer, sessionId, storedVersion, isStored, publicationId, isMuted, isCameraPaused]);
 }
 
 function useAudioSession(title, usesMicrophone) {

@@ -99,5 +99,5 @@ test('Reach report', async ({ openApp }) => {
   await page.unroute(getCallableUrl('getReachReport'));
   await fixtures.call(author, 'deletePost', { postId: post.id });
   await getButton(page, 'Refresh').click();
-  await takeScreenshotsAt(page, 'for as long as it’s published', 'home/reach-deleted');
+  await takeScreenshotsAt(page, 'It may have been deleted', 'home/reach-deleted');
 });

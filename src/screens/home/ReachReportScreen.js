@@ -1,13 +1,10 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet } from 'react-native';
 import { truncateText } from '../../../functions/common/text';
 import { CardsSkeleton } from '../../components/CardsSkeleton';
-import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { MediaImage } from '../../components/MediaImage';
-import { QueryView } from '../../components/QueryView';
 import { DeliveryCard } from '../../components/reach/DeliveryCard';
 import { ResultsSection } from '../../components/reach/ResultsSection';
 import { ScoreSection } from '../../components/reach/ScoreSection';
@@ -17,33 +14,21 @@ import { useReachReport } from '../../hooks/discovery/useReachReport';
 import { refreshQuery } from '../../hooks/refreshQuery';
 import { radii } from '../../theme';
 import { capitalizeWord, formatDate } from '../../utils/format';
+import { PostQueryView } from '../post/PostQueryView';
 
 const MAX_TITLE_LENGTH = 50;
 
-export function ReachReportScreen({ navigation, route }) {
+export function ReachReportScreen({ route }) {
   const reportQuery = useReachReport(route.params.postId);
-
-  if (reportQuery.error?.reason === 'post-not-found') {
-    return (
-      <ScreenLayout title="Reach" isScrollable>
-        <EmptyView
-          icon={ImageOff}
-          tone="neutral"
-          title="This post isn’t available"
-          message="A post has a Reach report for as long as it’s published."
-          actionLabel="Go back"
-          onAction={navigation.goBack}
-        />
-      </ScreenLayout>
-    );
-  }
+  const isGone = reportQuery.error?.reason === 'post-not-found';
 
   return (
     <ScreenLayout
       title="Reach"
       isScrollable
       headerRight={
-        reportQuery.data && (
+        reportQuery.data &&
+        !isGone && (
           <IconButton
             icon={RefreshCw}
             label="Refresh"
@@ -53,7 +38,10 @@ export function ReachReportScreen({ navigation, route }) {
         )
       }
     >
-      <QueryView query={reportQuery} skeleton={<CardsSkeleton heights={[80, 140, 280]} />}>
+      <PostQueryView
+        query={{ ...reportQuery, isGone }}
+        skeleton={<CardsSkeleton heights={[80, 140, 280]} />}
+      >
         {({ post, ...report }) => (
           <>
             <ListRow
@@ -67,7 +55,7 @@ export function ReachReportScreen({ navigation, route }) {
             <ScoreSection ranking={report.ranking} />
           </>
         )}
-      </QueryView>
+      </PostQueryView>
     </ScreenLayout>
   );
 }

@@ -18,8 +18,9 @@ test('a For You card explains why it is shown', async ({ openApp }) => {
   await fixtures.createPublishedPost({ caption: '#books #film' });
   const page = await openApp(await fixtures.createUser({ interests: ['books', 'film'] }));
   await page.getByRole('tab', { name: 'For You' }).click();
+  const card = page.getByRole('article').filter({ hasText: '#books #film' }).first();
 
-  await page.getByRole('button', { name: 'Post options' }).first().click();
+  await card.getByRole('button', { name: 'Post options' }).click();
   await page.getByText('Why am I seeing this?').click();
 
   await expect(page.getByText('You’re interested in books and film')).toBeVisible();

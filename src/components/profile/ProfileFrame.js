@@ -7,6 +7,7 @@ import { colors, motion, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { BackButton } from '../BackButton';
 import { ConnectionBanner } from '../ConnectionBanner';
+import { Scrim } from '../post/Scrim';
 
 export const PROFILE_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
@@ -21,6 +22,7 @@ export function ProfileFrame({ title, rightButton, children }) {
   return (
     <View style={[styles.screen, { paddingBottom: isTab ? 0 : insets.bottom }]}>
       <View style={[styles.top, { paddingTop: insets.top }]}>
+        <Scrim edge="top" height={insets.top + spacing.xxl} />
         {Boolean(title) && (
           <Animated.View
             entering={FadeIn.duration(motion.fadeMs)}

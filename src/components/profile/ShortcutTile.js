@@ -21,12 +21,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surface,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
   },
   // Makes the tiles equally wide. Larger text exceeds it, and the row wraps.
-  label: { minWidth: 68 },
+  label: { minWidth: 65 },
 });

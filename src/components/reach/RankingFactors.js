@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { formatDateTime, formatQuantity } from '../../utils/format';
+import { formatDate, formatQuantity } from '../../utils/format';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 
@@ -16,7 +16,7 @@ export function RankingFactors({ ranking, interestTitle, interestSubtitle }) {
     <View style={styles.factors}>
       <ListRow
         icon={Clock}
-        title={`Posted ${formatDateTime(ranking.publishedAt)}`}
+        title={`Posted ${formatDate(ranking.publishedAt)}`}
         subtitle="Newer posts come first. This halves every day."
         trailing={renderFactor(ranking.recencyFactor)}
       />

@@ -24,7 +24,7 @@ export function ExploreScreen() {
         />
       }
     >
-      <View aria-hidden={search.isActive} style={styles.overview}>
+      <View aria-hidden={search.isActive} collapsable={false} style={styles.overview}>
         <ExploreOverview />
       </View>
       {search.isActive && (

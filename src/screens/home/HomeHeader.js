@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   firstLine: { width: 1, height: LOGO_SIZE },
-  tabs: { flexGrow: 1, marginHorizontal: -spacing.sm },
+  tabs: { flexGrow: 1, marginLeft: -spacing.sm },
   credits: { minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
 });

@@ -61,5 +61,5 @@ export function CreatorProfile({ profile, onRefresh }) {
 const styles = StyleSheet.create({
   // Wrapping keeps a price whole at large text sizes.
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { Scrim } from '../../components/post/Scrim';
 import { PANEL_OVERLAP, ProfilePanel } from '../../components/profile/ProfilePanel';
 import { ProfilePhoto } from '../../components/profile/ProfilePhoto';
 import { ProfileStat } from '../../components/profile/ProfileStat';
@@ -22,7 +21,6 @@ export function ProfileSummary({ profile, heroHeight, children }) {
         initialsSize={96}
         style={{ height: heroHeight, paddingTop: insets.top, paddingBottom: PANEL_OVERLAP }}
       />
-      <Scrim edge="top" height={insets.top + spacing.xxl} />
       <ProfilePanel>
         <View>
           <AppText variant="title" role="heading" align="left">

@@ -29,7 +29,7 @@ test('a creator is warned before blocking a subscriber, and can unblock them', a
     .click();
   await expect(page.getByText('They subscribe to you')).toBeVisible();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
-  await expect(page.getByText(`${subscriber.displayName} is blocked`)).toBeVisible();
+  await expect(page.getByText(`You blocked ${subscriber.displayName}`)).toBeVisible();
 
   await navigate(page, 'BlockedUsers');
   await page.getByRole('button', { name: `Unblock ${subscriber.displayName}` }).click();

@@ -65,6 +65,16 @@ test('love store', async ({ openApp }) => {
   await captureWhenShown(page, 'Reconnect to buy', 'love-store-offline');
 });
 
+test('love store in a build without a billing library', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUser());
+  await page.evaluate(() => {
+    const { billing } = globalThis.fondlyDev.adapters;
+    billing.getProducts = () => Promise.reject({ reason: 'billing-unavailable' });
+  });
+  await navigate(page, 'LoveStore');
+  await captureWhenShown(page, 'Purchases aren’t available', 'love-store-unavailable');
+});
+
 for (const [outcome, text] of [
   ['interrupted', 'Waiting for the store'],
   ['outage', 'Confirming your payment'],

@@ -1,17 +1,16 @@
 import { fixtures, navigate, test } from '../support/app.js';
 import { takeStateScreenshots } from '../support/screenshot.js';
 import {
+  clickButton,
   createScreenshotSteps,
   LONG_NAME,
+  MODERATOR,
   RIGHT_TO_LEFT_NAME,
   stubEmptyPage,
 } from '../support/screenshotSteps.js';
 
 const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('creator');
-const MODERATOR = { id: 'robin', role: 'moderator' };
 const LARGE_BALANCE_CENTS = 123_456_789;
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function openWithStates(openApp, user, { name, route, callable }) {
   const page = await openApp(user);
@@ -50,6 +49,11 @@ test('dashboard with a large balance', async ({ openApp }) => {
   const page = await openApp(creator, { route: 'Dashboard' });
   await captureWhenShown(page, 'Last 30 days', 'dashboard-large-balance');
   await captureScrolledTo(page, 'All time', 'dashboard-large-totals');
+});
+
+test('dashboard with a negative balance', async ({ openApp }) => {
+  const page = await openApp(await fixtures.createUserWithBalance(-296), { route: 'Dashboard' });
+  await captureWhenShown(page, 'below zero', 'dashboard-negative');
 });
 
 test('subscribers', async ({ openApp }) => {

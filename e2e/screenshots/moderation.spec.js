@@ -1,11 +1,14 @@
 import { fixtures, navigate, test } from '../support/app.js';
 import { takeStateScreenshots } from '../support/screenshot.js';
-import { createScreenshotSteps, LONG_NAME, stubEmptyPage } from '../support/screenshotSteps.js';
+import {
+  clickButton,
+  createScreenshotSteps,
+  LONG_NAME,
+  MODERATOR,
+  stubEmptyPage,
+} from '../support/screenshotSteps.js';
 
 const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('moderation');
-const MODERATOR = { id: 'robin', role: 'moderator' };
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 /** Reports a seeded post. A report changes nothing that its author or a viewer sees. */
 async function reportSeededPost(kind) {

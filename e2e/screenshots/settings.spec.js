@@ -1,15 +1,15 @@
 import { fixtures, navigate, test } from '../support/app.js';
+import { takeListenerStateScreenshots } from '../support/listenerScreenshots.js';
 import { takeStateScreenshots } from '../support/screenshot.js';
 import {
+  clickButton,
   createScreenshotSteps,
   LONG_NAME,
+  MODERATOR,
   RIGHT_TO_LEFT_NAME,
 } from '../support/screenshotSteps.js';
 
 const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('settings');
-const MODERATOR = { id: 'robin', role: 'moderator' };
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function createSanctionedUser(sanctionType) {
   const user = await fixtures.createUser({
@@ -55,6 +55,14 @@ test('hidden words', async ({ openApp }) => {
     .fill(`scam, free followers, 🤮, احتيال, ${'very long '.repeat(8)}`);
   await clickButton(page, /^Add$/);
   await captureWhenShown(page, '5 hidden', 'hidden-words');
+});
+
+test('hidden words before they load', async ({ openApp }) => {
+  await takeListenerStateScreenshots(await openApp(), 'settings/hidden-words', {
+    user: await fixtures.createUser(),
+    route: 'HiddenWords',
+    collectionName: 'preferences',
+  });
 });
 
 test('blocked accounts', async ({ openApp }) => {

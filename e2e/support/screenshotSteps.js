@@ -2,8 +2,11 @@ import { getCallableUrl } from './app.js';
 import { DEVICES, emulateDevice } from './devices.js';
 import { takeScreenshots } from './screenshot.js';
 
+export const MODERATOR = { id: 'robin', role: 'moderator' };
 export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley III';
 export const RIGHT_TO_LEFT_NAME = 'عبد الرحمن بن محمد الحسيني للتصوير الفوتوغرافي';
+
+export const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 const findText = (page, text) => page.getByText(text).filter({ visible: true }).last();
 

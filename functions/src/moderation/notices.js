@@ -1,5 +1,5 @@
 import { describeSanction, GUIDELINES, TARGET_NOUNS } from '../../common/moderation.js';
-import { truncateText } from '../../common/text.js';
+import { shortenText } from '../../common/shortenText.js';
 
 const MAX_QUOTE_LENGTH = 60;
 
@@ -18,7 +18,9 @@ export function createReportOutcomeNotice(recipientId, { state, targetType }) {
 }
 
 export function createSanctionNotice(sanction) {
-  const quote = sanction.excerpt ? `“${shortenText(sanction.excerpt)}” ` : '';
+  // A body that started with a right-to-left excerpt would be laid out right to left.
+  const excerpt = shortenText(sanction.excerpt, MAX_QUOTE_LENGTH);
+  const quote = excerpt && `Reported: “${excerpt}” `;
   return createAuthorNotice(
     sanction,
     describeSanction(sanction),
@@ -44,8 +46,4 @@ function createAuthorNotice({ userId, type }, title, body) {
     body,
     target: { route: 'AccountStatus', params: {} },
   };
-}
-
-function shortenText(text) {
-  return text.length > MAX_QUOTE_LENGTH ? `${truncateText(text, MAX_QUOTE_LENGTH)}…` : text;
 }

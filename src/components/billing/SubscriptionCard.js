@@ -41,7 +41,7 @@ export function SubscriptionCard({
           <Badge label={label} tone={tone} />
         </View>
         <AppText variant="caption" color="textMuted">
-          {message} {isStoreNameShown && storeName}
+          {isStoreNameShown ? `${message}\n${storeName}` : message}
         </AppText>
       </View>
       {Boolean(actionLabel) && (

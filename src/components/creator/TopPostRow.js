@@ -1,5 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { StyleSheet } from 'react-native';
+import { shortenText } from '../../../functions/common/shortenText';
 import { colors, radii } from '../../theme';
 import { formatCents, formatQuantity } from '../../utils/format';
 import { AppText } from '../AppText';
@@ -8,6 +9,7 @@ import { ListRow } from '../ListRow';
 import { MediaImage } from '../MediaImage';
 
 const THUMBNAIL_SIZE = 48;
+const MAX_TITLE_LENGTH = 36;
 
 export function TopPostRow({ post, onPress }) {
   const isExclusive = post.access === 'exclusive';
@@ -20,7 +22,7 @@ export function TopPostRow({ post, onPress }) {
           <IconTile icon={AudioLines} size={THUMBNAIL_SIZE} />
         )
       }
-      title={post.caption || 'No caption'}
+      title={shortenText(post.caption.split('\n')[0], MAX_TITLE_LENGTH) || 'No caption'}
       subtitle={`${formatQuantity(post.loveCount, 'love')}${isExclusive ? ' · Exclusive' : ''}`}
       trailing={
         <AppText weight="bold" color="earnings">

@@ -28,6 +28,6 @@ async function confirmAndBlock({ id, displayName }) {
 
   await blockUser(id);
   invalidateBlockedUsers();
-  showToast(`${displayName} is blocked`);
+  showToast(`You blocked ${displayName}`);
   return true;
 }

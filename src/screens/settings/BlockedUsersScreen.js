@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { PagedList } from '../../components/PagedList';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -12,6 +13,7 @@ export function BlockedUsersScreen() {
     <ScreenLayout title="Blocked accounts">
       <PagedList
         query={blockedUsersQuery}
+        skeleton={<CardsSkeleton heights={[74, 74, 74]} />}
         renderItem={({ item }) => <BlockedUserRow key={item.id} user={item} />}
         emptyView={
           <EmptyView

@@ -10,13 +10,14 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { confirmAction } from '../../hooks/overlays';
 import { useDeleteAccount, useDeletionSummary } from '../../hooks/safety/useAccountDeletion';
+import { formatUnspentLoves } from '../../utils/earningsFormat';
 import { formatCents, formatQuantity } from '../../utils/format';
 import { DeletionMoneySections } from './DeletionMoneySections';
 
 function describeLosses({ balanceCents, credits, subscriptions }) {
   const losses = [
     balanceCents > 0 && `${formatCents(balanceCents)} in earnings`,
-    credits > 0 && formatQuantity(credits, 'unspent love'),
+    credits > 0 && formatUnspentLoves(credits),
   ].filter(Boolean);
   return [
     'This can’t be undone.',

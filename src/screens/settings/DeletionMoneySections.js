@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useAccount } from '../../hooks/useAccount';
+import { formatUnspentLoves } from '../../utils/earningsFormat';
 import { formatCents, formatQuantity } from '../../utils/format';
 
 /** Shows the amounts and subscriptions that a deletion affects. A suspended account cannot open the linked screens. */
@@ -57,7 +58,7 @@ export function DeletionMoneySections({ summary }) {
             <ListRow
               icon={Heart}
               tone="credit"
-              title={formatQuantity(credits, 'unspent love')}
+              title={formatUnspentLoves(credits)}
               subtitle="Loves aren’t refunded or moved to a new account."
             />
           )}

@@ -3,7 +3,7 @@ import { GUIDELINES, TARGET_NOUNS } from '../../../functions/common/moderation';
 import { AppText } from '../../components/AppText';
 import { GuidelineRow } from '../../components/safety/GuidelineRow';
 import { SheetLayout } from '../../components/SheetLayout';
-import { spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 
 /** `route.params` is `{ targetType, targetId, parentId?, userId }`, where `userId` is the author. */
 export function ReportSheet({ navigation, route }) {
@@ -27,5 +27,11 @@ export function ReportSheet({ navigation, route }) {
 
 const styles = StyleSheet.create({
   reasons: { gap: spacing.xs },
-  reason: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Without a card, so that every reason fits on a small phone.
+  reason: {
+    minHeight: sizes.control,
+    padding: 0,
+    borderWidth: 0,
+    backgroundColor: colors.transparent,
+  },
 });

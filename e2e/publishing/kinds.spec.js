@@ -169,7 +169,10 @@ test('audio is recorded with a level meter and published', async ({ openApp }) =
   await clickButton(page, 'Record audio');
 
   await clickButton(page, 'Start recording');
-  await page.locator('[aria-label="Microphone level"]:not([aria-valuenow="0"])').waitFor();
+  // The fake microphone beeps every 500 ms. A locator polls at that interval and can miss every beep.
+  await page.waitForFunction(
+    () => document.querySelector('[aria-label="Microphone level"]').ariaValueNow > 0,
+  );
   await clickButton(page, 'Done');
   await publishFromEditStep(page);
 

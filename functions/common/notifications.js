@@ -44,7 +44,7 @@ function formatActors({ actors: [firstActor, secondActor], actorCount }) {
 }
 
 /** A line takes the direction of its first letter, so a right-to-left name would reverse the headline. */
-function formatName({ displayName }) {
+export function formatName({ displayName }) {
   if (!hasRightToLeftText(displayName)) return displayName;
   return `${LEFT_TO_RIGHT_MARK}${isolateText(displayName)}`;
 }

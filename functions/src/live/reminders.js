@@ -1,4 +1,5 @@
 import { REMINDER_LEAD_MS } from '../../common/liveSessions.js';
+import { formatName } from '../../common/notifications.js';
 import { HOUR_MS } from '../../common/time.js';
 import { getRecord, getRecordsById, queryRecords } from '../core/records.js';
 import { createRefusal } from '../core/refusal.js';
@@ -59,7 +60,7 @@ export async function sendReminders(context, { sessionId, reminderType }) {
 
   const host = await getRecord(db.doc(`users/${session.hostId}`));
   const excludedIds = await getExcludedUserIds(context, session, reminderType, docs);
-  const title = NOTICE_TITLES[reminderType](host.displayName);
+  const title = NOTICE_TITLES[reminderType](formatName(host));
   const batch = db.batch();
   for (const { id, ref, updateTime } of docs) {
     if (isUpcoming) batch.update(ref, { isUpcomingSent: true }, { lastUpdateTime: updateTime });

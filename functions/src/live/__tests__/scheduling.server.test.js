@@ -64,6 +64,14 @@ test('a follower with a reminder is notified of the start once', async () => {
   expect(await listNotifications(viewer)).toMatchObject([{ type: 'live' }]);
 });
 
+test('a right-to-left name does not reverse the notice', async () => {
+  await fixtures.updateDocument(`users/${host.id}`, { displayName: 'نور' });
+
+  await fixtures.call(host, 'startSession', { sessionId });
+
+  expect(await listNoticeTitles(viewer)).toEqual(['\u200e\u2068نور\u2069 is live now']);
+});
+
 test('a cancellation is announced', async () => {
   await fixtures.call(host, 'endSession', { sessionId });
 

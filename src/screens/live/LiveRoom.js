@@ -30,7 +30,7 @@ export function LiveRoom({ card, room, member, admission, initialFacingMode }) {
       <RoomBadges room={room} />
       <ConnectionBanner />
       <Pressable accessible={false} tabIndex={-1} onPress={Keyboard.dismiss} style={styles.stage}>
-        {!hasVideo && <HostAvatar user={card.host} size={96} />}
+        {!hasVideo && !room.isHost && <HostAvatar user={card.host} size={96} />}
         <RoomStatus status={status} />
       </Pressable>
       <View style={styles.overlay}>

@@ -33,7 +33,7 @@ export function SessionDetailsFields({ details, titleRef, titleError, capacity, 
       <TextField
         ref={titleRef}
         label="Title"
-        placeholder="What’s happening?"
+        placeholder="Your topic"
         value={details.title}
         limit={MAX_SESSION_TITLE_LENGTH}
         hint={capacity && `Up to ${capacity} people can join at a time.`}

@@ -196,8 +196,10 @@ test('a love without credits opens the Love Store', async () => {
 
 test('a removed viewer can join again', async () => {
   const session = await fixtures.startSession();
+  await fixtures.sendChatMessage({ id: session.hostId }, session.id, 'welcome');
   const viewer = await renderSession(session);
-  await findButton('Send a love');
+  // The emulator can drop a write that commits while the room's listeners are registering.
+  await screen.findByText('welcome');
   const removal = { sessionId: session.id, userId: viewer.id, action: 'remove' };
   await fixtures.call({ id: session.hostId }, 'moderateMember', removal);
 

@@ -38,11 +38,12 @@ export function AppNavigator({ navigationRef }) {
       linking={stage === 'main' ? mainLinking : undefined}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {ROUTES_BY_STAGE[stage].map(({ name, component, presentation, options }) => (
+        {ROUTES_BY_STAGE[stage].map(({ name, component, presentation, options, getId }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
+            getId={getId}
             options={{ ...OPTIONS_BY_PRESENTATION[presentation], ...options }}
           />
         ))}

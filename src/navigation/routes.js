@@ -16,8 +16,8 @@ import { storyRoutes } from '../screens/stories/routes';
 import { MainTabs } from './MainTabs';
 
 /**
- * A route is `{ name, component, presentation?, path?, options? }`. `presentation` is `sheet` or
- * `fullScreen`; `path` makes it reachable as `fondly://<path>`. The first route of a stage opens first.
+ * A route is `{ name, component, presentation?, path?, options?, getId? }`. `presentation` is `sheet`
+ * or `fullScreen`; `path` makes it reachable as `fondly://<path>`. The first route of a stage opens first.
  */
 export const ROUTES_BY_STAGE = {
   signedOut: signedOutRoutes,

@@ -19,6 +19,10 @@ const EXITS = {
     message: 'A spot opens up as soon as someone leaves.',
     rejoinLabel: 'Try again',
   },
+  hosting: {
+    title: 'You’re live right now',
+    message: 'Go back and end your own room to join this one.',
+  },
   locked: {
     title: 'For subscribers only',
     message: 'Subscribe to join this room and unlock every exclusive post.',

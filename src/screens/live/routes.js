@@ -9,6 +9,8 @@ export const liveRoutes = [
     component: SessionScreen,
     presentation: 'fullScreen',
     path: 'live/:sessionId',
+    // A link to another session would otherwise replace the open one's params.
+    getId: ({ params }) => params.sessionId,
   },
   { name: 'SessionViewers', component: SessionViewersSheet, presentation: 'sheet' },
 ];

@@ -130,6 +130,19 @@ test('ending a stream releases the camera and shows the summary', async () => {
   expect(InCallManager.stop).toHaveBeenCalled();
 });
 
+test('a host who opens another room stays live in their own', async () => {
+  const [session, otherSession] = [await fixtures.startSession(), await fixtures.startSession()];
+  const options = { route: 'Session', params: { sessionId: session.id } };
+  const { navigate } = await renderApp({ user: { id: session.hostId }, ...options });
+  await findButton('End');
+
+  await navigate('Session', { sessionId: otherSession.id });
+  await screen.findByText('You’re live right now');
+  await pressButton('Go back');
+
+  expect(await findButton('End')).toBeOnTheScreen();
+});
+
 test('the chat field and Send are inside the view that avoids the keyboard', async () => {
   await renderSession(await fixtures.startSession());
   await findButton('Send');

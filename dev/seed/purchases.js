@@ -28,7 +28,9 @@ export async function seedPurchases({ fixtures, setHoursAgo, users, posts }) {
   for (const { subscriber, creator, ageDays } of SUBSCRIPTIONS) {
     setDaysAgo(ageDays);
     const sourcePostId = findLatestExclusivePost(posts, creator, await fixtures.getTime())?.id;
-    const transaction = await fixtures.subscribe(users[subscriber], creator, { sourcePostId });
+    const transaction = await fixtures.buySubscription(users[subscriber], creator, {
+      sourcePostId,
+    });
     if (ageDays <= PERIOD_DAYS) continue;
 
     // An hour early, as the stores do; at the period's end the fake store would renew by itself.

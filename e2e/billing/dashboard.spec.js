@@ -5,7 +5,10 @@ test('a subscription appears in the Dashboard, the subscribers list and the expo
   openApp,
 }) => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.subscribe(await fixtures.createUser({ displayName: '=SUM(A1)' }), creator.id);
+  await fixtures.buySubscription(
+    await fixtures.createUser({ displayName: '=SUM(A1)' }),
+    creator.id,
+  );
   const page = await openApp(creator, { route: 'Dashboard' });
   await expect(page.getByLabel('Balance $2.96')).toBeVisible();
 

@@ -18,7 +18,7 @@ test(
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const { viewer, post } = await createViewerAndExclusivePost();
-    const transaction = await fixtures.subscribe(viewer, post.authorId);
+    const transaction = await fixtures.buySubscription(viewer, post.authorId);
     const page = await openApp(viewer, { route: 'Subscriptions' });
     await expect(page.getByText('Active', { exact: true })).toBeVisible();
 
@@ -51,7 +51,7 @@ test('a declined purchase, then a valid one, unlocks the post', async ({ openApp
 
 test('a refund locks the open post again', async ({ openApp }) => {
   const { viewer, post } = await createViewerAndExclusivePost();
-  const transaction = await fixtures.subscribe(viewer, post.authorId);
+  const transaction = await fixtures.buySubscription(viewer, post.authorId);
   const page = await openPost(openApp, viewer, post);
   await expect(getPhoto(page, post)).toBeVisible();
 

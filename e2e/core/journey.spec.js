@@ -1,6 +1,7 @@
 import { getBuyPackButton, getSubscribeButton } from '../billing/purchaseActions.js';
-import { clickButton, composePost } from '../publishing/composer.js';
+import { composePost } from '../publishing/composer.js';
 import { expect, getCallableUrl, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 import { createUniqueHandle, signUp } from '../support/signUp.js';
 
 const PHOTO_PATH = `${import.meta.dirname}/../../dev/seed/photos/summit-sunset.jpg`;

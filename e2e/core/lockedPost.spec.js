@@ -1,7 +1,8 @@
 import { getSubscribeButton } from '../billing/purchaseActions.js';
 import { expect, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { createFollowedPost } from '../support/discovery.js';
-import { getButton, getPostImage, openNewPost } from '../support/playback.js';
+import { getPostImage, openNewPost } from '../support/playback.js';
 
 test(
   'a non-subscriber who opens an exclusive post sees a blurred preview and the Subscribe sheet',

@@ -1,5 +1,6 @@
 import { expect, fixtures, getCallableUrl, test } from '../support/app.js';
-import { expectCredits, getButton } from '../support/conversation.js';
+import { getButton } from '../support/buttons.js';
+import { expectCredits } from '../support/conversation.js';
 import { createFollowedPost } from '../support/discovery.js';
 
 const getStoredLoveCount = async (post) =>

@@ -1,5 +1,6 @@
-import { clickButton, composePost } from '../publishing/composer.js';
+import { composePost } from '../publishing/composer.js';
 import { expect, fixtures, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 
 const PHOTO_PATH = `${import.meta.dirname}/../../dev/seed/photos/cat.jpg`;
 

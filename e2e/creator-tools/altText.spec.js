@@ -1,6 +1,7 @@
 import { generatePhoto, removeTemporaryFiles } from '../../test/support/mediaFiles.js';
-import { clickButton, composePost, waitForOnlyPost } from '../publishing/composer.js';
+import { composePost, waitForOnlyPost } from '../publishing/composer.js';
 import { expect, fixtures, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 
 test.afterAll(removeTemporaryFiles);
 

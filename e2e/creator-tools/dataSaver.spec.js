@@ -1,8 +1,9 @@
 import { generatePhoto, removeTemporaryFiles } from '../../test/support/mediaFiles.js';
 import { composePost, listPosts, waitForOnlyPost } from '../publishing/composer.js';
 import { expect, fixtures, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { createFollowedPost } from '../support/discovery.js';
-import { getButton, listVideos, waitUntilPlaying } from '../support/playback.js';
+import { listVideos, waitUntilPlaying } from '../support/playback.js';
 
 test.afterAll(removeTemporaryFiles);
 

@@ -1,7 +1,8 @@
 import { DAY_MS } from '../../functions/common/time.js';
 import { generatePhoto, removeTemporaryFiles } from '../../test/support/mediaFiles.js';
-import { clickButton, composePost, listPosts, waitForOnlyPost } from '../publishing/composer.js';
+import { composePost, listPosts, waitForOnlyPost } from '../publishing/composer.js';
 import { advanceClock, expect, fixtures, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 
 test.afterAll(removeTemporaryFiles);
 

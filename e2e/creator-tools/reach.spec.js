@@ -44,7 +44,7 @@ test('For You reloads after a change of interests', async ({ openApp }) => {
 test('the Subscriptions filter keeps only creators whom the user pays', async ({ openApp }) => {
   const { viewer, post: followedPost } = await createFollowedPost();
   const paidPost = await fixtures.createPublishedPost({ caption: 'From a subscription' });
-  await fixtures.subscribe(viewer, paidPost.authorId);
+  await fixtures.buySubscription(viewer, paidPost.authorId);
   const page = await openApp(viewer);
   await page.getByText(followedPost.caption).waitFor();
 

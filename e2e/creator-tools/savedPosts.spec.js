@@ -1,6 +1,6 @@
 import { expect, fixtures, navigate, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { createFollowedPost } from '../support/discovery.js';
-import { getButton } from '../support/playback.js';
 
 test('a post saved from the feed is listed in Saved posts', async ({ openApp }) => {
   const { author, viewer } = await createFollowedPost();

@@ -1,5 +1,6 @@
 import { expect, fixtures, test } from '../support/app.js';
-import { getButton, postComment } from '../support/conversation.js';
+import { getButton } from '../support/buttons.js';
+import { postComment } from '../support/conversation.js';
 import { createFollowedPost } from '../support/discovery.js';
 
 const openComments = (openApp, user, post) =>
@@ -18,7 +19,7 @@ test('markup in a caption and a comment stays text', async ({ openApp }) => {
 
 test("a post's author deletes a subscriber's comment", async ({ openApp }) => {
   const { author, viewer, post } = await createFollowedPost({ access: 'exclusive' });
-  await fixtures.subscribe(viewer, author.id);
+  await fixtures.buySubscription(viewer, author.id);
   await fixtures.createComment(viewer, post.id);
   const page = await openComments(openApp, author, post);
   await expect(page.getByText('Subscriber', { exact: true })).toBeVisible();
@@ -37,7 +38,7 @@ test('the comments of a locked post open after subscribing', async ({ openApp })
   const page = await openComments(openApp, viewer, post);
   await expect(page.getByRole('heading', { name: 'For subscribers' })).toBeVisible();
 
-  await fixtures.subscribe(viewer, author.id);
+  await fixtures.buySubscription(viewer, author.id);
 
   await expect(page.getByText('Only for you')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, fixtures, test } from '../support/app.js';
-import { getButton } from '../support/conversation.js';
+import { getButton } from '../support/buttons.js';
 
 test('a friend who opts in is found in contacts, and only hashes are sent', async ({ openApp }) => {
   const [friend, privateFriend] = [await fixtures.createUser(), await fixtures.createUser()];

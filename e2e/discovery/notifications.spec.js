@@ -1,5 +1,6 @@
 import { expect, fixtures, navigate, test } from '../support/app.js';
-import { getButton, postComment } from '../support/conversation.js';
+import { getButton } from '../support/buttons.js';
+import { postComment } from '../support/conversation.js';
 import { createFollowedPost } from '../support/discovery.js';
 
 const getTab = (page, name) => page.getByRole('tab', { name, exact: true });

@@ -1,8 +1,8 @@
 import { expect, fixtures, getCallableUrl, navigate, signInAs, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import {
   dropResponse,
   expectCredits,
-  getButton,
   postComment,
   readStorage,
   restartOffline,

@@ -1,7 +1,7 @@
 import { expect, fixtures, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import {
   chooseMemberAction,
-  getButton,
   goLive,
   openDevice,
   startRoom,

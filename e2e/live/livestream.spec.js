@@ -1,8 +1,8 @@
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../functions/common/limits.js';
 import { expect, fixtures, navigate, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import {
   chooseMemberAction,
-  getButton,
   goLive,
   joinSimultaneously,
   openDevice,
@@ -89,7 +89,7 @@ test('an exclusive stream gives no media or chat until the viewer subscribes', a
   expect(await page.evaluate(() => globalThis.recordedPeers.length)).toBe(0);
 
   await getButton(page, 'Subscribe · $4.99/month').click();
-  await fixtures.subscribe(viewer, host.id);
+  await fixtures.buySubscription(viewer, host.id);
   await getButton(page, 'Close').last().click();
   await expect(page.getByText('just for subscribers')).toBeVisible();
   await expectMedia(page);

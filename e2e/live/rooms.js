@@ -1,9 +1,8 @@
 import { fixtures, navigate } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { expectMedia, recordMedia } from './webRtc.js';
 
 const START_LABELS = { video: 'Go live', audio: 'Start room' };
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Opens the app as `user`, with a fake camera and microphone and with its WebRTC objects recorded. */
 export async function openDevice(openApp, user, options) {

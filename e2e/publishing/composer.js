@@ -1,11 +1,7 @@
 import { expect, fixtures } from '../support/app.js';
-import { getButton } from '../support/playback.js';
+import { clickButton } from '../support/buttons.js';
 
 const PART_URL_PATTERN = /\/original-\d+\?/;
-
-export function clickButton(page, name) {
-  return getButton(page, name).click();
-}
 
 /** @param {string} tileName The name on a tile of the Create sheet, such as `Short Video`. */
 export async function openComposer(page, tileName) {

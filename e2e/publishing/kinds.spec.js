@@ -9,10 +9,10 @@ import {
   removeTemporaryFiles,
 } from '../../test/support/mediaFiles.js';
 import { expect, fixtures, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 import { dragBy, pinchOut } from '../support/gestures.js';
 import {
   chooseFiles,
-  clickButton,
   composePost,
   getCurrentRoute,
   getFirstMedia,

@@ -3,8 +3,8 @@ import { createMediaStore } from '../../src/adapters/mediaStore.js';
 import { generateVideo, removeTemporaryFiles } from '../../test/support/mediaFiles.js';
 import { createUploadRequest, sendPartFromDisk } from '../../test/support/nodeUploads.js';
 import { advanceClock, expect, fixtures, navigate, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import {
-  getButton,
   listPlayingVideos,
   listVideos,
   openNewPost,
@@ -36,7 +36,7 @@ test('a seek to minute 11 of an exclusive video uses a renewed link and keeps it
 }) => {
   const post = await publishExclusiveVideo(MINUTE_11_SEC + 60);
   const viewer = await fixtures.createUser();
-  await fixtures.subscribe(viewer, post.authorId);
+  await fixtures.buySubscription(viewer, post.authorId);
   const page = await openApp(viewer, { route: 'PostDetail', params: { postId: post.id } });
   const { url: firstUrl } = await waitUntilPlaying(page, post);
   await getButton(page, 'Show controls').click();

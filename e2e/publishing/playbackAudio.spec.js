@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '../../functions/common/time.js';
 import { advanceClock, expect, fixtures, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { createFollowedPost } from '../support/discovery.js';
-import { getButton, listVideos, openNewPost, waitUntilPlaying } from '../support/playback.js';
+import { listVideos, openNewPost, waitUntilPlaying } from '../support/playback.js';
 
 async function getPositionSec(page) {
   return Number(await page.getByRole('slider', { name: 'Position' }).getAttribute('aria-valuenow'));

@@ -1,6 +1,7 @@
 import { expect, fixtures, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { pinchOut } from '../support/gestures.js';
-import { chooseMenuItem, getButton, getPostImage, openNewPost } from '../support/playback.js';
+import { chooseMenuItem, getPostImage, openNewPost } from '../support/playback.js';
 
 async function openOwnPost(openApp, postOptions) {
   const author = await fixtures.createUser({ subPriceCents: 499 });

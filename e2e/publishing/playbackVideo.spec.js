@@ -1,8 +1,8 @@
 import { getSubscribeButton } from '../billing/purchaseActions.js';
 import { expect, fixtures, navigate, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { createFollowedPost } from '../support/discovery.js';
 import {
-  getButton,
   isCaptureBlocked,
   listVideos,
   openNewPost,

@@ -1,8 +1,9 @@
 import { DAY_MS } from '../../functions/common/time.js';
 import { getSubscribeButton } from '../billing/purchaseActions.js';
 import { advanceClock, expect, fixtures, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { createFollowedPost } from '../support/discovery.js';
-import { getButton, getPostImage, waitUntilPlaying } from '../support/playback.js';
+import { getPostImage, waitUntilPlaying } from '../support/playback.js';
 
 const getRing = (page, author, state = 'new') =>
   getButton(page, `${author.displayName}’s story, ${state}`);

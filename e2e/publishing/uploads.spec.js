@@ -6,9 +6,9 @@ import {
   writeTemporaryFile,
 } from '../../test/support/mediaFiles.js';
 import { expect, fixtures, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 import {
   chooseFiles,
-  clickButton,
   composePost,
   suspendUploadAtPart,
   listPosts,

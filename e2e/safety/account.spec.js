@@ -5,7 +5,7 @@ test('deleting an account names the losses, signs out and removes its posts', as
 }) => {
   const user = await fixtures.createUserWithBalance(750, { credits: 40 });
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.subscribe(user, creator.id);
+  await fixtures.buySubscription(user, creator.id);
   const post = await fixtures.createPublishedPost({ author: user });
   const page = await openApp(user, { route: 'Settings' });
 

@@ -19,7 +19,7 @@ test('a creator is warned before blocking a subscriber, and can unblock them', a
 }) => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
   const subscriber = await fixtures.createUser();
-  await fixtures.subscribe(subscriber, creator.id);
+  await fixtures.buySubscription(subscriber, creator.id);
   const page = await openApp(creator, { route: 'Profile', params: { userId: subscriber.id } });
 
   await page.getByRole('button', { name: 'Profile options' }).click();

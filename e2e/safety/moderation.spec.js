@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, fixtures, navigate, test } from '../support/app.js';
+import { clickLastButton } from '../support/buttons.js';
 import { isCaptureBlocked, waitUntilPlaying } from '../support/playback.js';
-
-const getButton = (page, name) => page.getByRole('button', { name }).last();
 
 async function createReportedPost(postOptions) {
   const author = await fixtures.createUser();
@@ -22,10 +21,10 @@ test('a viewer reports a post and blocks its author in the same step', async ({ 
   const params = { targetType: 'post', targetId: post.id, userId: post.authorId };
   const page = await openApp(viewer, { route: 'Report', params });
 
-  await getButton(page, 'Spam or scams').click();
+  await clickLastButton(page, 'Spam or scams');
   await page.getByRole('switch', { name: 'Also block this account' }).click();
   await page.getByLabel('Anything we should know?').fill('Sells followers');
-  await getButton(page, 'Report and block').click();
+  await clickLastButton(page, 'Report and block');
 
   await expect(page.getByText('Report sent and account blocked')).toBeVisible();
   expect(await fixtures.listDocuments('reports')).toContainEqual(
@@ -39,14 +38,14 @@ test('a moderator removes a reported post, and its author reads why', async ({ o
   const moderator = await fixtures.createUser({ role: 'moderator' });
   const page = await openApp(moderator, { route: 'Settings' });
 
-  await getButton(page, 'Moderation').click();
+  await clickLastButton(page, 'Moderation');
   await page.getByText(post.caption).last().click();
-  await getButton(page, 'Show media').click();
+  await clickLastButton(page, 'Show media');
   await expect(page.getByRole('img', { name: 'Reported image' })).toBeVisible();
-  await getButton(page, 'Remove post').click();
+  await clickLastButton(page, 'Remove post');
   await page.getByLabel('Note to the author').fill('Selling followers is a scam');
-  await getButton(page, 'Confirm and notify').click();
-  await expect(getButton(page, 'Restore post')).toBeVisible();
+  await clickLastButton(page, 'Confirm and notify');
+  await expect(page.getByRole('button', { name: 'Restore post' }).last()).toBeVisible();
 
   const authorPage = await openApp(author, { route: 'AccountStatus' });
   await expect(authorPage.getByText('Your post was removed')).toBeVisible();
@@ -57,7 +56,7 @@ test('a moderator plays a reported exclusive video', async ({ openApp }) => {
   const { post, caseId } = await createReportedPost({ kind: 'long_video', access: 'exclusive' });
   const moderator = await fixtures.createUser({ role: 'moderator' });
   const page = await openApp(moderator, { route: 'ModerationCase', params: { caseId } });
-  await getButton(page, 'Show media').click();
+  await clickLastButton(page, 'Show media');
 
   await page.locator(`video[src*="${post.id}"]`).press('Space');
 
@@ -74,15 +73,15 @@ test('a suspended user appeals, and returns when a moderator agrees', async ({ o
   await expect(
     authorPage.getByRole('heading', { name: 'Your account is suspended' }),
   ).toBeVisible();
-  await getButton(authorPage, 'Appeal').click();
+  await clickLastButton(authorPage, 'Appeal');
   await authorPage.getByLabel('Why was this a mistake?').fill('It was satire');
-  await getButton(authorPage, 'Send appeal').click();
+  await clickLastButton(authorPage, 'Send appeal');
   await expect(authorPage.getByText('Appeal in review')).toBeVisible();
 
   await navigate(moderatorPage, 'ModerationCase', { caseId });
   await expect(moderatorPage.getByText('It was satire')).toBeVisible();
-  await getButton(moderatorPage, 'Lift suspension').click();
-  await getButton(moderatorPage, 'Reverse decision').click();
+  await clickLastButton(moderatorPage, 'Lift suspension');
+  await clickLastButton(moderatorPage, 'Reverse decision');
 
   await expect(authorPage.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

@@ -1,19 +1,17 @@
 import { getBuyPackButton, getSubscribeButton } from '../billing/purchaseActions.js';
 import { fixtures, navigate, test } from '../support/app.js';
-import { takeStateScreenshots } from '../support/screenshot.js';
 import {
-  createScreenshotSteps,
-  LONG_NAME,
-  RIGHT_TO_LEFT_NAME,
-} from '../support/screenshotSteps.js';
-
-const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('billing');
+  takeScreenshotsFromText,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from './sampleData.js';
 
 const createCreator = (displayName, subPriceCents = 499) =>
   fixtures.createUser({ displayName, subPriceCents });
 
 async function subscribeAndApplyAction(viewer, creator, action) {
-  await fixtures.applyStoreAction(await fixtures.subscribe(viewer, creator.id), action);
+  await fixtures.applyStoreAction(await fixtures.buySubscription(viewer, creator.id), action);
 }
 
 test('subscribe sheet before a purchase', async ({ openApp }) => {
@@ -24,16 +22,16 @@ test('subscribe sheet before a purchase', async ({ openApp }) => {
     params: { creatorId: 'maya' },
     callable: 'getSubscriptionOffer',
   });
-  await captureWhenShown(page, 'Renews every month', 'subscribe');
+  await takeScreenshotsWithText(page, 'Renews every month', 'billing/subscribe');
 
   const textByOutcome = { cancel: 'Purchase cancelled', refusal: 'The store declined' };
   for (const [outcome, text] of Object.entries(textByOutcome)) {
     await fixtures.setNextPurchaseOutcome(viewer.id, outcome);
     await getSubscribeButton(page).click();
-    await captureWhenShown(page, text, `subscribe-${outcome}`);
+    await takeScreenshotsWithText(page, text, `billing/subscribe-${outcome}`);
   }
   await navigate(page, 'Subscribe', { creatorId: 'sam' });
-  await captureWhenShown(page, 'No subscription here', 'subscribe-unavailable');
+  await takeScreenshotsWithText(page, 'No subscription here', 'billing/subscribe-unavailable');
 });
 
 test('subscribe sheet through the states of a subscription', async ({ openApp }) => {
@@ -42,7 +40,7 @@ test('subscribe sheet through the states of a subscription', async ({ openApp })
   const page = await openApp(viewer, { route: 'Subscribe', params: { creatorId } });
   await fixtures.setNextPurchaseOutcome(viewer.id, 'pending');
   await getSubscribeButton(page).click();
-  await captureWhenShown(page, 'Payment pending', 'subscribe-pending');
+  await takeScreenshotsWithText(page, 'Payment pending', 'billing/subscribe-pending');
 
   const [order] = await fixtures.listStoreOrders(viewer.id);
   for (const [action, text, name] of [
@@ -51,7 +49,7 @@ test('subscribe sheet through the states of a subscription', async ({ openApp })
     ['hold', 'On hold', 'on-hold'],
   ]) {
     await fixtures.applyStoreAction(order, action);
-    await captureWhenShown(page, text, `subscribe-${name}`);
+    await takeScreenshotsWithText(page, text, `billing/subscribe-${name}`);
   }
 });
 
@@ -59,10 +57,10 @@ test('love store', async ({ openApp }) => {
   const viewer = await fixtures.createUser({ credits: 1_234_567 });
   const page = await openApp(viewer, { route: 'LoveStore' });
   await page.getByRole('radio').last().click();
-  await captureWhenShown(page, 'never expires', 'love-store');
+  await takeScreenshotsWithText(page, 'never expires', 'billing/love-store');
 
   await page.context().setOffline(true);
-  await captureWhenShown(page, 'Reconnect to buy', 'love-store-offline');
+  await takeScreenshotsWithText(page, 'Reconnect to buy', 'billing/love-store-offline');
 });
 
 test('love store in a build without a billing library', async ({ openApp }) => {
@@ -72,7 +70,11 @@ test('love store in a build without a billing library', async ({ openApp }) => {
     billing.getProducts = () => Promise.reject({ reason: 'billing-unavailable' });
   });
   await navigate(page, 'LoveStore');
-  await captureWhenShown(page, 'Purchases aren’t available', 'love-store-unavailable');
+  await takeScreenshotsWithText(
+    page,
+    'Purchases aren’t available',
+    'billing/love-store-unavailable',
+  );
 });
 
 for (const [outcome, text] of [
@@ -84,7 +86,7 @@ for (const [outcome, text] of [
     const page = await openApp(viewer, { route: 'LoveStore' });
     await fixtures.setNextPurchaseOutcome(viewer.id, outcome);
     await getBuyPackButton(page).click();
-    await captureWhenShown(page, text, `love-store-${outcome}`);
+    await takeScreenshotsWithText(page, text, `billing/love-store-${outcome}`);
   });
 }
 
@@ -94,23 +96,23 @@ test('wallet', async ({ openApp }) => {
     route: 'Wallet',
     callable: 'listPurchases',
   });
-  await captureWhenShown(page, 'Love pack ·', 'wallet');
+  await takeScreenshotsWithText(page, 'Love pack ·', 'billing/wallet');
   await page.getByRole('button', { name: 'Loves sent' }).click();
   await page.getByText('Post ·').first().waitFor();
-  await captureScrolledTo(page, 'Love packs this month', 'wallet-loves');
+  await takeScreenshotsFromText(page, 'Love packs this month', 'billing/wallet-loves');
 });
 
 test('wallet without purchases, and then with refunds', async ({ openApp }) => {
   const viewer = await fixtures.createUser();
   const page = await openApp(viewer, { route: 'Wallet' });
-  await captureWhenShown(page, 'No purchases yet', 'wallet-empty');
+  await takeScreenshotsWithText(page, 'No purchases yet', 'billing/wallet-empty');
 
   await subscribeAndApplyAction(viewer, await createCreator(RIGHT_TO_LEFT_NAME), 'refundHalf');
   const pack = await fixtures.buyLovePack(viewer, 2000);
   await fixtures.updateDocument(`loveWallets/${viewer.id}`, { credits: 1880 });
   await fixtures.applyStoreAction(pack, 'refund');
   await page.getByText('had already been spent').waitFor();
-  await captureWhenShown(page, /^Refunded/, 'wallet-refunds');
+  await takeScreenshotsWithText(page, /^Refunded/, 'billing/wallet-refunds');
 });
 
 test('spending limit', async ({ openApp }) => {
@@ -122,15 +124,15 @@ test('spending limit', async ({ openApp }) => {
     callable: 'getSpending',
   });
   await page.getByRole('button', { name: '$10', exact: true }).click();
-  await captureWhenShown(page, 'Save limit', 'spending-limit');
+  await takeScreenshotsWithText(page, 'Save limit', 'billing/spending-limit');
 
   await page.getByRole('button', { name: 'Save limit' }).click();
   await page.getByText('Limit saved').waitFor();
   await navigate(page, 'Wallet');
   await page.getByText('Limit saved').waitFor({ state: 'hidden' });
-  await captureWhenShown(page, 'Edit limit', 'wallet-limit');
+  await takeScreenshotsWithText(page, 'Edit limit', 'billing/wallet-limit');
   await page.getByRole('button', { name: 'Get loves' }).click();
-  await captureWhenShown(page, 'would go over it', 'love-store-limit');
+  await takeScreenshotsWithText(page, 'would go over it', 'billing/love-store-limit');
 });
 
 test('subscriptions', async ({ openApp }) => {
@@ -140,17 +142,17 @@ test('subscriptions', async ({ openApp }) => {
     route: 'Subscriptions',
     callable: 'listSubscriptions',
   });
-  await captureWhenShown(page, 'No subscriptions yet', 'subscriptions-empty');
+  await takeScreenshotsWithText(page, 'No subscriptions yet', 'billing/subscriptions-empty');
 
   await subscribeAndApplyAction(viewer, await createCreator('Ines Duarte', 299), 'refund');
   await subscribeAndApplyAction(viewer, await createCreator(RIGHT_TO_LEFT_NAME), 'cancel');
   await subscribeAndApplyAction(viewer, await createCreator('Nadia Petrova', 999), 'renew');
-  await captureWhenShown(page, 'Renews on', 'subscriptions');
+  await takeScreenshotsWithText(page, 'Renews on', 'billing/subscriptions');
 
   const blockedCreator = await createCreator('Tomás Ferreira');
-  await fixtures.subscribe(viewer, blockedCreator.id);
+  await fixtures.buySubscription(viewer, blockedCreator.id);
   await fixtures.blockUser(blockedCreator, viewer.id);
   await subscribeAndApplyAction(viewer, await createCreator('Kenji Mori'), 'hold');
   await subscribeAndApplyAction(viewer, await createCreator(LONG_NAME, 9900), 'failRenewal');
-  await captureWhenShown(page, 'Payment due', 'subscriptions-urgent');
+  await takeScreenshotsWithText(page, 'Payment due', 'billing/subscriptions-urgent');
 });

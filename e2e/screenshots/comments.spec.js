@@ -1,7 +1,12 @@
 import { fixtures, navigate, test } from '../support/app.js';
-import { getButton, postComment } from '../support/conversation.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
-import { LONG_NAME, takeScreenshotsAt } from '../support/socialScreenshots.js';
+import { getButton } from '../support/buttons.js';
+import { postComment } from '../support/conversation.js';
+import {
+  takeScreenshots,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { LONG_NAME } from './sampleData.js';
 
 const getScreen = (post) => ({ route: 'Comments', params: { postId: post.id } });
 
@@ -24,7 +29,7 @@ async function createCommentedPost() {
     fixtures.createUser({ displayName: 'Tomás Silva', avatarPhoto: 'two-dogs' }),
   ]);
   const post = await createPost({ author });
-  await fixtures.subscribe(subscriber, author.id);
+  await fixtures.buySubscription(subscriber, author.id);
   await fixtures.createComment(viewer, post.id, 'How early did you have to leave for this? 😍');
   await fixtures.createComment(author, post.id, '3:40, with a headlamp and bad coffee. #hiking');
   await fixtures.createComment(subscriber, post.id, 'يا له من منظر رائع! أين التُقطت هذه الصورة؟');
@@ -38,7 +43,7 @@ test('comments', async ({ openApp }) => {
     ...getScreen(post),
     callable: 'listComments',
   });
-  await takeScreenshotsAt(page, LONG_NAME, 'comments/list');
+  await takeScreenshotsWithText(page, LONG_NAME, 'comments/list');
 
   await navigate(page, 'PostDetail', { postId: post.id });
   await getButton(page, 'Add a comment').scrollIntoViewIfNeeded();
@@ -57,7 +62,7 @@ test('comments that are pending, too long or refused', async ({ openApp }) => {
   await page.getByRole('textbox').clear();
   await fixtures.updateDocument(`posts/${post.id}`, { areCommentsEnabled: false });
   await page.context().setOffline(false);
-  await takeScreenshotsAt(page, 'Not posted.', 'comments/refused');
+  await takeScreenshotsWithText(page, 'Not posted.', 'comments/refused');
 });
 
 for (const [name, postOptions, expectedText] of [
@@ -68,6 +73,6 @@ for (const [name, postOptions, expectedText] of [
   test(`comments that are ${name}`, async ({ openApp }) => {
     const post = await createPost(postOptions);
     const page = await openApp(await fixtures.createUser(), getScreen(post));
-    await takeScreenshotsAt(page, expectedText, `comments/${name}`);
+    await takeScreenshotsWithText(page, expectedText, `comments/${name}`);
   });
 }

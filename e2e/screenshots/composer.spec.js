@@ -1,6 +1,7 @@
 import { removeTemporaryFiles, writeTemporaryFile } from '../../test/support/mediaFiles.js';
-import { chooseFiles, clickButton, composePost, openComposer } from '../publishing/composer.js';
+import { chooseFiles, composePost, openComposer } from '../publishing/composer.js';
 import { fixtures, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 import { dragBy } from '../support/gestures.js';
 import { takeScreenshots } from '../support/screenshot.js';
 

@@ -1,8 +1,13 @@
 import { fixtures, getCallableUrl, navigate, test } from '../support/app.js';
-import { getButton, patchResponse } from '../support/conversation.js';
+import { getButton } from '../support/buttons.js';
+import { patchResponse } from '../support/conversation.js';
 import { suspendCallable } from '../support/discovery.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
-import { createExtremeCreator, takeScreenshotsAt } from '../support/socialScreenshots.js';
+import {
+  takeScreenshots,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { createExtremeCreator } from './sampleData.js';
 
 const EXPLORE = { route: 'Tabs', params: { screen: 'Explore' } };
 
@@ -11,7 +16,7 @@ const typeSearch = (page, text) => page.getByRole('searchbox').fill(text);
 test('Explore', async ({ openApp }) => {
   const page = await openApp({ id: 'sam' });
   await takeStateScreenshots(page, 'explore/explore', { ...EXPLORE, callable: 'getExplore' });
-  await takeScreenshotsAt(page, 'Trending today', 'explore/explore');
+  await takeScreenshotsWithText(page, 'Trending today', 'explore/explore');
 
   await getButton(page, 'Travel').click();
   await takeScreenshots(page, 'explore/interest');
@@ -25,14 +30,14 @@ test('Explore with extreme topics', async ({ openApp }) => {
 
   await navigate(page, EXPLORE.route, EXPLORE.params);
 
-  await takeScreenshotsAt(page, 'Trending today', 'explore/explore-extreme');
+  await takeScreenshotsWithText(page, 'Trending today', 'explore/explore-extreme');
 });
 
 test('search', async ({ openApp }) => {
   await createExtremeCreator();
   const page = await openApp({ id: 'sam' }, EXPLORE);
   await page.getByRole('searchbox').focus();
-  await takeScreenshotsAt(page, 'Start with @', 'explore/search-start');
+  await takeScreenshotsWithText(page, 'Start with @', 'explore/search-start');
 
   for (const [text, expectedText, name] of [
     ['zzz', 'No results for', 'search-empty'],
@@ -41,11 +46,11 @@ test('search', async ({ openApp }) => {
   ]) {
     await typeSearch(page, text);
     await page.keyboard.press('Enter');
-    await takeScreenshotsAt(page, new RegExp(`^${expectedText}`), `explore/${name}`);
+    await takeScreenshotsWithText(page, new RegExp(`^${expectedText}`), `explore/${name}`);
   }
 
   await getButton(page, 'Clear search').click();
-  await takeScreenshotsAt(page, 'Recent searches', 'explore/search-recent');
+  await takeScreenshotsWithText(page, 'Recent searches', 'explore/search-recent');
 });
 
 test('search that does not load', async ({ openApp }) => {
@@ -58,11 +63,11 @@ test('search that does not load', async ({ openApp }) => {
 
   await page.route(getCallableUrl('searchContent'), (request) => request.abort());
   await typeSearch(page, 'maya');
-  await takeScreenshotsAt(page, 'Retry', 'explore/search-error');
+  await takeScreenshotsWithText(page, 'Retry', 'explore/search-error');
 
   await page.context().setOffline(true);
   await typeSearch(page, 'maya okafor');
-  await takeScreenshotsAt(page, 'back online', 'explore/search-offline');
+  await takeScreenshotsWithText(page, 'back online', 'explore/search-offline');
 });
 
 test('hashtag page', async ({ openApp }) => {
@@ -72,8 +77,8 @@ test('hashtag page', async ({ openApp }) => {
     params: { tag: 'ज़िंदगी' },
     callable: 'listHashtagPosts',
   });
-  await takeScreenshotsAt(page, 'Be the first to post with', 'explore/hashtag-empty');
+  await takeScreenshotsWithText(page, 'Be the first to post with', 'explore/hashtag-empty');
 
   await navigate(page, 'Hashtag', { tag: 'hiking' });
-  await takeScreenshotsAt(page, 'Newest first', 'explore/hashtag');
+  await takeScreenshotsWithText(page, 'Newest first', 'explore/hashtag');
 });

@@ -1,12 +1,13 @@
 import { fixtures, getCallableUrl, test } from '../support/app.js';
-import { getButton, patchResponse } from '../support/conversation.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import { getButton } from '../support/buttons.js';
+import { patchResponse } from '../support/conversation.js';
 import {
-  createExtremeCreator,
-  LONG_NAME,
-  takeScreenshotsAt,
-  takeScreenshotsFrom,
-} from '../support/socialScreenshots.js';
+  takeScreenshots,
+  takeScreenshotsFromText,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { createExtremeCreator, LONG_NAME } from './sampleData.js';
 
 const FOR_YOU = { route: 'Tabs', params: { screen: 'Home', params: { screen: 'ForYou' } } };
 
@@ -18,7 +19,7 @@ test('Following', async ({ openApp }) => {
   await takeScreenshots(page, 'home/following');
 
   await page.context().setOffline(true);
-  await takeScreenshotsAt(page, 'You’re offline', 'home/following-offline');
+  await takeScreenshotsWithText(page, 'You’re offline', 'home/following-offline');
 });
 
 test('Following with extreme data and a pending love', async ({ openApp }) => {
@@ -39,14 +40,14 @@ test('Following with extreme data and a pending love', async ({ openApp }) => {
 
 test('Following of a new account', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser({ displayName: 'Ada Lovelace' }));
-  await takeScreenshotsAt(page, 'Suggested creators', 'home/suggestions');
+  await takeScreenshotsWithText(page, 'Suggested creators', 'home/suggestions');
 
   await getButton(page, 'Follow').first().click();
-  await takeScreenshotsAt(page, 'See posts', 'home/suggestions-followed');
-  await takeScreenshotsAt(page, 'See which of your contacts', 'home/suggestions-end');
+  await takeScreenshotsWithText(page, 'See posts', 'home/suggestions-followed');
+  await takeScreenshotsWithText(page, 'See which of your contacts', 'home/suggestions-end');
 
   await getButton(page, 'Subscriptions').click();
-  await takeScreenshotsAt(page, 'No posts from subscriptions', 'home/subscriptions-empty');
+  await takeScreenshotsWithText(page, 'No posts from subscriptions', 'home/subscriptions-empty');
 });
 
 test('For You', async ({ openApp }) => {
@@ -58,7 +59,7 @@ test('For You', async ({ openApp }) => {
 
   await getPostMenuButton(page).click();
   await page.getByText('Why am I seeing this?').click();
-  await takeScreenshotsAt(page, 'Newer posts come first', 'home/ranking-reasons');
+  await takeScreenshotsWithText(page, 'Newer posts come first', 'home/ranking-reasons');
 });
 
 test('For You without posts', async ({ openApp }) => {
@@ -67,7 +68,7 @@ test('For You without posts', async ({ openApp }) => {
 
   await page.getByRole('tab', { name: 'For You' }).click();
 
-  await takeScreenshotsAt(page, 'Nothing here yet', 'home/for-you-empty');
+  await takeScreenshotsWithText(page, 'Nothing here yet', 'home/for-you-empty');
 });
 
 test('Reach report', async ({ openApp }) => {
@@ -77,7 +78,7 @@ test('Reach report', async ({ openApp }) => {
   const page = await openApp(author);
   const screen = { route: 'ReachReport', params: { postId: post.id } };
   await takeStateScreenshots(page, 'home/reach', { ...screen, callable: 'getReachReport' });
-  await takeScreenshotsAt(page, 'Delivered to', 'home/reach-empty');
+  await takeScreenshotsWithText(page, 'Delivered to', 'home/reach-empty');
 
   await patchResponse(page, 'getReachReport', {
     deliveredCount: 1_200_000,
@@ -92,12 +93,12 @@ test('Reach report', async ({ openApp }) => {
     subscriptionCount: 3326,
   });
   await getButton(page, 'Refresh').click();
-  await takeScreenshotsAt(page, 'on its way to the rest', 'home/reach');
-  await takeScreenshotsFrom(page, 'What it brought you', 'home/reach-results');
-  await takeScreenshotsFrom(page, 'For You score', 'home/reach-score');
+  await takeScreenshotsWithText(page, 'on its way to the rest', 'home/reach');
+  await takeScreenshotsFromText(page, 'What it brought you', 'home/reach-results');
+  await takeScreenshotsFromText(page, 'For You score', 'home/reach-score');
 
   await page.unroute(getCallableUrl('getReachReport'));
   await fixtures.call(author, 'deletePost', { postId: post.id });
   await getButton(page, 'Refresh').click();
-  await takeScreenshotsAt(page, 'It may have been deleted', 'home/reach-deleted');
+  await takeScreenshotsWithText(page, 'It may have been deleted', 'home/reach-deleted');
 });

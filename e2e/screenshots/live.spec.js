@@ -1,16 +1,16 @@
-import { getButton, goLive, openDevice, sendChat } from '../live/rooms.js';
+import { goLive, openDevice, sendChat } from '../live/rooms.js';
 import { expectMedia } from '../live/webRtc.js';
 import { fixtures, navigate } from '../support/app.js';
-import { takeScreenshots } from '../support/screenshot.js';
+import { getButton } from '../support/buttons.js';
+import { takeScreenshots, takeScreenshotsWithText } from '../support/screenshot.js';
 import {
   addAudience,
   liveTest as test,
-  LONG_NAME,
   LONG_TITLE,
   makeCaptureFail,
   openCameraDevice,
-  takeScreenshotsWithText,
 } from './liveSetup.js';
+import { LONG_NAME } from './sampleData.js';
 
 const createViewer = () => fixtures.createUser({ displayName: 'Sam Okoro', credits: 120 });
 
@@ -18,9 +18,9 @@ test('livestream', async ({ openApp, createHost }) => {
   const hostPage = await openCameraDevice(openApp, await createHost());
   const page = await openDevice(openApp, await createViewer());
   const sessionId = await goLive(hostPage, { title: LONG_TITLE });
-  await takeScreenshotsWithText(hostPage, 'Messages from your audience', 'room-host-empty');
+  await takeScreenshotsWithText(hostPage, 'Messages from your audience', 'live/room-host-empty');
   await getButton(hostPage, '0 viewers').click();
-  await takeScreenshotsWithText(hostPage, 'Nobody’s here yet', 'viewers-empty');
+  await takeScreenshotsWithText(hostPage, 'Nobody’s here yet', 'live/viewers-empty');
   await getButton(hostPage, 'Close').click();
 
   await navigate(page, 'Session', { sessionId });
@@ -40,31 +40,31 @@ test('livestream', async ({ openApp, createHost }) => {
   await getButton(hostPage, 'Options for Sam Okoro').click();
   await takeScreenshots(hostPage, 'live/member-menu');
   await hostPage.getByRole('menuitem', { name: 'Remove from room' }).click();
-  await takeScreenshotsWithText(page, 'You were removed', 'removed');
+  await takeScreenshotsWithText(page, 'You were removed', 'live/removed');
 
   await getButton(hostPage, 'Close').click();
   await getButton(hostPage, 'End').click();
-  await takeScreenshotsWithText(hostPage, 'End your stream?', 'end-confirmation');
+  await takeScreenshotsWithText(hostPage, 'End your stream?', 'live/end-confirmation');
   await getButton(hostPage, 'End now').click();
-  await takeScreenshotsWithText(hostPage, 'Earned', 'summary');
+  await takeScreenshotsWithText(hostPage, 'Earned', 'live/summary');
 });
 
 test('livestream without media', async ({ openApp, createHost }) => {
   const host = await createHost({ displayName: LONG_NAME });
   const viewer = await fixtures.createUser({ credits: 125_000 });
-  await fixtures.subscribe(viewer, host.id);
+  await fixtures.buySubscription(viewer, host.id);
   const { id: sessionId } = await fixtures.startSession({ host, access: 'exclusive' });
   const page = await openApp(viewer, { route: 'Session', params: { sessionId } });
-  await takeScreenshotsWithText(page, 'Connecting…', 'connecting');
+  await takeScreenshotsWithText(page, 'Connecting…', 'live/connecting');
 
   await page.context().setOffline(true);
-  await takeScreenshotsWithText(page, 'Reconnecting…', 'reconnecting');
+  await takeScreenshotsWithText(page, 'Reconnecting…', 'live/reconnecting');
   await page.context().setOffline(false);
 
   await fixtures.updateDocument(`sessions/${sessionId}/members/${host.id}`, { status: 'left' });
   await fixtures.updateDocument(`sessions/${sessionId}`, { loveCount: 1_250_000 });
   await page.getByLabel('Chat message').fill('So glad I caught this one live! '.repeat(7));
-  await takeScreenshotsWithText(page, 'The host will be right back', 'host-away');
+  await takeScreenshotsWithText(page, 'The host will be right back', 'live/host-away');
 });
 
 for (const type of ['video', 'audio']) {
@@ -77,7 +77,7 @@ for (const type of ['video', 'audio']) {
 
     await navigate(page, 'Session', { sessionId });
 
-    await takeScreenshotsWithText(page, 'didn’t start', `${type}-capture-failed`);
+    await takeScreenshotsWithText(page, 'didn’t start', `live/${type}-capture-failed`);
   });
 }
 
@@ -90,7 +90,7 @@ test('audio room', async ({ openApp, createHost }) => {
   const sessionId = await goLive(hostPage, { type: 'audio', title: 'Grooves for a lunch break' });
   const moderateUser = ({ id: userId }, action) =>
     fixtures.call(host, 'moderateMember', { sessionId, userId, action });
-  await takeScreenshotsWithText(hostPage, 'People who join', 'audio-empty');
+  await takeScreenshotsWithText(hostPage, 'People who join', 'live/audio-empty');
 
   await navigate(page, 'Session', { sessionId });
   await getButton(page, 'Raise hand').click();
@@ -102,7 +102,7 @@ test('audio room', async ({ openApp, createHost }) => {
   await takeScreenshots(page, 'live/audio-listener');
 
   await moderateUser(viewer, 'invite');
-  await takeScreenshotsWithText(page, 'invited you to speak', 'audio-invited');
+  await takeScreenshotsWithText(page, 'invited you to speak', 'live/audio-invited');
   await getButton(page, 'Join as speaker').click();
-  await takeScreenshotsWithText(page, 'Stop speaking', 'audio-speaker');
+  await takeScreenshotsWithText(page, 'Stop speaking', 'live/audio-speaker');
 });

@@ -1,15 +1,14 @@
 import { HOUR_MS } from '../../functions/common/time.js';
-import { getButton, openDevice } from '../live/rooms.js';
+import { goLive, openDevice } from '../live/rooms.js';
 import { fixtures, getCallableUrl, navigate } from '../support/app.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import { getButton } from '../support/buttons.js';
 import {
-  liveTest as test,
-  LONG_NAME,
-  LONG_TITLE,
-  makeCaptureFail,
-  openCameraDevice,
+  takeScreenshots,
   takeScreenshotsWithText,
-} from './liveSetup.js';
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { liveTest as test, LONG_TITLE, makeCaptureFail, openCameraDevice } from './liveSetup.js';
+import { LONG_NAME } from './sampleData.js';
 
 const getStartTime = () => Date.now() + 3 * HOUR_MS;
 
@@ -27,7 +26,7 @@ test('go live', async ({ openApp, createHost }) => {
   await takeScreenshots(page, 'live/go-live');
 
   await getButton(page, 'Go live').click();
-  await takeScreenshotsWithText(page, 'Add a title', 'go-live-invalid');
+  await takeScreenshotsWithText(page, 'Add a title', 'live/go-live-invalid');
 
   await page.getByLabel('Title').fill(LONG_TITLE);
   await page.route(getCallableUrl('createSession'), (route) => route.abort());
@@ -36,33 +35,39 @@ test('go live', async ({ openApp, createHost }) => {
   await takeScreenshots(page, 'live/go-live-error');
 
   await page.context().setOffline(true);
-  await takeScreenshotsWithText(page, 'You’re offline', 'go-live-offline');
+  await takeScreenshotsWithText(page, 'You’re offline', 'live/go-live-offline');
 });
 
 test('go live without a camera', async ({ openApp }) => {
   const user = await fixtures.createUser();
   const deniedPage = await openApp(user, { route: 'GoLive', params: { type: 'video' } });
-  await takeScreenshotsWithText(deniedPage, 'Camera access is off', 'go-live-denied');
+  await takeScreenshotsWithText(deniedPage, 'Camera access is off', 'live/go-live-denied');
 
   const page = await openDevice(openApp, user);
   await makeCaptureFail(page);
   await navigate(page, 'GoLive', { type: 'video' });
-  await takeScreenshotsWithText(page, 'didn’t start', 'go-live-capture-failed');
+  await takeScreenshotsWithText(page, 'didn’t start', 'live/go-live-capture-failed');
+});
+
+test('audio room without a microphone', async ({ openApp }) => {
+  const user = await fixtures.createUser();
+  const page = await openApp(user, { route: 'GoLive', params: { type: 'audio' } });
+  await takeScreenshotsWithText(page, 'Microphone access is off', 'live/go-live-audio-denied');
 });
 
 test('scheduling an audio room', async ({ openApp, createHost }) => {
   const page = await openDevice(openApp, await createHost());
   await navigate(page, 'GoLive', { type: 'audio' });
-  await takeScreenshotsWithText(page, 'Your microphone is ready', 'go-live-audio');
+  await takeScreenshotsWithText(page, 'Your microphone is ready', 'live/go-live-audio');
 
   await page.getByLabel('Title').fill('قصص من الطريق');
   await getButton(page, 'Later').click();
   await takeScreenshots(page, 'live/go-live-schedule');
   await getButton(page, 'Schedule').click();
-  await takeScreenshotsWithText(page, 'Start now', 'scheduled-host');
+  await takeScreenshotsWithText(page, 'Start now', 'live/scheduled-host');
 
   await getButton(page, 'Start now').click();
-  await takeScreenshotsWithText(page, 'Your microphone is ready', 'go-live-scheduled');
+  await takeScreenshotsWithText(page, 'Your microphone is ready', 'live/go-live-scheduled');
 });
 
 test('scheduled session', async ({ openApp, createHost }) => {
@@ -72,23 +77,23 @@ test('scheduled session', async ({ openApp, createHost }) => {
   const page = await openApp(await fixtures.createUser());
   const target = { route: 'Session', params: { sessionId }, callable: 'getSession' };
   await takeStateScreenshots(page, 'live/session', target);
-  await takeScreenshotsWithText(page, 'Remind me', 'scheduled');
+  await takeScreenshotsWithText(page, 'Remind me', 'live/scheduled');
 
   await fixtures.call(host, 'endSession', { sessionId });
-  await takeScreenshotsWithText(page, 'was cancelled', 'cancelled');
+  await takeScreenshotsWithText(page, 'was cancelled', 'live/cancelled');
 });
 
 test('refused session', async ({ openApp, createHost }) => {
   const host = await createHost({ displayName: LONG_NAME, subPriceCents: 9900 });
   const session = await fixtures.startSession({ host, title: LONG_TITLE, access: 'exclusive' });
   const page = await openSession(openApp, session);
-  await takeScreenshotsWithText(page, 'For subscribers only', 'locked');
+  await takeScreenshotsWithText(page, 'For subscribers only', 'live/locked');
 
   await fixtures.updateDocument(`sessions/${session.id}`, { capacity: 0 });
-  await takeScreenshotsWithText(await openSession(openApp, session), 'is full', 'locked-full');
+  await takeScreenshotsWithText(await openSession(openApp, session), 'is full', 'live/locked-full');
 
   await navigate(page, 'Session', { sessionId: 'missing' });
-  await takeScreenshotsWithText(page, 'This room isn’t available', 'unavailable');
+  await takeScreenshotsWithText(page, 'This room isn’t available', 'live/unavailable');
 });
 
 test('leaving a session', async ({ openApp, createHost }) => {
@@ -99,19 +104,19 @@ test('leaving a session', async ({ openApp, createHost }) => {
 
   await setCapacity(0);
   const page = await openSession(openApp, session, viewer);
-  await takeScreenshotsWithText(page, 'This room is full', 'full');
+  await takeScreenshotsWithText(page, 'This room is full', 'live/full');
 
   await setCapacity(1);
   await getButton(page, 'Try again').click();
   await page.getByText('Connecting…').waitFor();
   await fixtures.joinSession(viewer, sessionId);
-  await takeScreenshotsWithText(page, 'You left this room', 'superseded');
+  await takeScreenshotsWithText(page, 'You left this room', 'live/superseded');
 
   await fixtures.call(host, 'moderateMember', { sessionId, userId: viewer.id, action: 'block' });
-  await takeScreenshotsWithText(page, 'The host has blocked you', 'blocked');
+  await takeScreenshotsWithText(page, 'The host has blocked you', 'live/blocked');
 
   await fixtures.call(host, 'endSession', { sessionId });
-  await takeScreenshotsWithText(await openSession(openApp, session), 'has ended', 'ended');
+  await takeScreenshotsWithText(await openSession(openApp, session), 'has ended', 'live/ended');
 });
 
 test('sessions in lists', async ({ openApp, createHost }) => {
@@ -134,3 +139,28 @@ test('sessions in lists', async ({ openApp, createHost }) => {
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await takeScreenshots(page, 'live/profile-rows');
 });
+
+test('another session, opened while hosting', async ({ openApp, createHost }) => {
+  const { id: sessionId } = await fixtures.startSession({ host: await createHost() });
+  const page = await openCameraDevice(openApp, await createHost());
+  await goLive(page);
+  await navigate(page, 'Session', { sessionId });
+  await takeScreenshotsWithText(page, 'You’re live right now', 'live/hosting-elsewhere');
+});
+
+for (const [endCause, text] of [
+  ['lapsed', 'within an hour'],
+  ['host-timeout', 'your connection was lost'],
+]) {
+  test(`session ended by ${endCause}`, async ({ openApp, createHost }) => {
+    const host = await createHost();
+    const session =
+      endCause === 'lapsed'
+        ? await fixtures.scheduleSession({ host, scheduledAt: getStartTime() })
+        : await fixtures.startSession({ host });
+    await fixtures.call(host, 'endSession', { sessionId: session.id });
+    await fixtures.updateDocument(`sessions/${session.id}`, { endCause });
+    const page = await openSession(openApp, session, host);
+    await takeScreenshotsWithText(page, text, `live/${endCause}`);
+  });
+}

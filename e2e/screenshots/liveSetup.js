@@ -1,9 +1,8 @@
 import { readPhoto } from '../../dev/fixtures/photos.js';
 import { openDevice } from '../live/rooms.js';
 import { fixtures, test } from '../support/app.js';
-import { takeScreenshots } from '../support/screenshot.js';
+import { LONG_NAME } from './sampleData.js';
 
-export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
 export const LONG_TITLE =
   'Packing for a three-day ridge walk: every item, its weight, and what stays home';
 
@@ -47,11 +46,6 @@ export async function addAudience(sessionId) {
     users.push(user);
   }
   return users;
-}
-
-export async function takeScreenshotsWithText(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await takeScreenshots(page, `live/${name}`);
 }
 
 /** Opens the app with a photo as the camera's picture, which shows how legible the overlays are. */

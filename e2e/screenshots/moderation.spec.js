@@ -1,14 +1,11 @@
 import { fixtures, navigate, test } from '../support/app.js';
-import { takeStateScreenshots } from '../support/screenshot.js';
+import { clickLastButton } from '../support/buttons.js';
 import {
-  clickButton,
-  createScreenshotSteps,
-  LONG_NAME,
-  MODERATOR,
-  stubEmptyPage,
-} from '../support/screenshotSteps.js';
-
-const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('moderation');
+  takeScreenshotsFromText,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { LONG_NAME, MODERATOR, stubEmptyPage } from './sampleData.js';
 
 /** Reports a seeded post. A report changes nothing that its author or a viewer sees. */
 async function reportSeededPost(kind) {
@@ -22,14 +19,14 @@ async function reportSeededPost(kind) {
 test('report', async ({ openApp }) => {
   const viewer = await fixtures.createUser();
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.subscribe(viewer, creator.id);
+  await fixtures.buySubscription(viewer, creator.id);
   const params = { targetType: 'user', targetId: creator.id, userId: creator.id };
   const page = await openApp(viewer, { route: 'Report', params });
-  await captureWhenShown(page, 'What’s wrong', 'report');
+  await takeScreenshotsWithText(page, 'What’s wrong', 'moderation/report');
 
-  await clickButton(page, 'Spam or scams');
+  await clickLastButton(page, 'Spam or scams');
   await page.getByRole('switch').last().click();
-  await captureWhenShown(page, 'You subscribe to them', 'report-details');
+  await takeScreenshotsWithText(page, 'You subscribe to them', 'moderation/report-details');
 });
 
 test('queue', async ({ openApp }) => {
@@ -46,34 +43,44 @@ test('queue', async ({ openApp }) => {
     route: 'Moderation',
     callable: 'listCases',
   });
-  await captureWhenShown(page, '2 reports', 'queue');
+  await takeScreenshotsWithText(page, '2 reports', 'moderation/queue');
 });
 
 test('appeal review', async ({ openApp }) => {
   const page = await openApp(MODERATOR, { route: 'Moderation' });
   await page.getByRole('tab', { name: 'Appeals' }).click();
-  await captureWhenShown(page, /^Appealed$/, 'queue-appeals');
+  await takeScreenshotsWithText(page, /^Appealed$/, 'moderation/queue-appeals');
   await page.getByText('Nobody asked').last().click();
-  await captureScrolledTo(page, 'Decisions', 'case-appeal');
+  await takeScreenshotsFromText(page, 'Decisions', 'moderation/case-appeal');
+});
+
+test('decided cases', async ({ openApp }) => {
+  const screen = await reportSeededPost('short_video');
+  await fixtures.call(MODERATOR, 'dismissCase', screen.params);
+  const page = await openApp(MODERATOR, { route: 'Moderation' });
+  await page.getByRole('tab', { name: 'Decided' }).click();
+  await takeScreenshotsWithText(page, 'Dismissed', 'moderation/queue-decided');
+  await navigate(page, screen.route, screen.params);
+  await takeScreenshotsWithText(page, /^Reported /, 'moderation/case-dismissed');
 });
 
 test('case and sanction', async ({ openApp }) => {
   const page = await openApp(MODERATOR);
   const screen = await reportSeededPost('image');
   await takeStateScreenshots(page, 'moderation/case', { ...screen, callable: 'getCase' });
-  await clickButton(page, 'Show media');
+  await clickLastButton(page, 'Show media');
   await page.getByText('Reload media').waitFor();
-  await captureScrolledTo(page, /^Reported /, 'case');
-  await captureScrolledTo(page, 'Take action', 'case-actions');
-  await clickButton(page, 'Remove post');
-  await captureWhenShown(page, 'Guideline broken', 'sanction');
+  await takeScreenshotsFromText(page, /^Reported /, 'moderation/case');
+  await takeScreenshotsFromText(page, 'Take action', 'moderation/case-actions');
+  await clickLastButton(page, 'Remove post');
+  await takeScreenshotsWithText(page, 'Guideline broken', 'moderation/sanction');
 });
 
 for (const kind of ['long_video', 'audio']) {
   test(`case of a post of kind ${kind}`, async ({ openApp }) => {
     const page = await openApp(MODERATOR, await reportSeededPost(kind));
-    await clickButton(page, 'Show media');
-    await captureWhenShown(page, 'Reload media', `case-${kind}`);
+    await clickLastButton(page, 'Show media');
+    await takeScreenshotsWithText(page, 'Reload media', `moderation/case-${kind}`);
   });
 }
 
@@ -83,7 +90,7 @@ test('audit log', async ({ openApp }) => {
     route: 'AuditLog',
     callable: 'listAuditLog',
   });
-  await captureWhenShown(page, 'By @robin', 'audit-log');
+  await takeScreenshotsWithText(page, 'By @robin', 'moderation/audit-log');
 });
 
 test('empty staff lists', async ({ openApp }) => {
@@ -91,7 +98,7 @@ test('empty staff lists', async ({ openApp }) => {
   await stubEmptyPage(page, 'listCases');
   await stubEmptyPage(page, 'listAuditLog');
   await navigate(page, 'Moderation');
-  await captureWhenShown(page, 'No open reports', 'queue-empty');
+  await takeScreenshotsWithText(page, 'No open reports', 'moderation/queue-empty');
   await navigate(page, 'AuditLog');
-  await captureWhenShown(page, 'Nothing logged yet', 'audit-log-empty');
+  await takeScreenshotsWithText(page, 'Nothing logged yet', 'moderation/audit-log-empty');
 });

@@ -1,14 +1,14 @@
 import { fixtures, getCallableUrl, navigate, test } from '../support/app.js';
-import { getButton } from '../support/conversation.js';
+import { getButton } from '../support/buttons.js';
 import { suspendCallable } from '../support/discovery.js';
 import { takeListenerStateScreenshots } from '../support/listenerScreenshots.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
 import {
-  ARABIC_NAME,
-  LONG_NAME,
-  takeScreenshotsAt,
-  takeScreenshotsFrom,
-} from '../support/socialScreenshots.js';
+  takeScreenshots,
+  takeScreenshotsFromText,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from './sampleData.js';
 
 const NOTIFICATIONS_TAB = { route: 'Tabs', params: { screen: 'Notifications' } };
 
@@ -19,7 +19,7 @@ test('notifications of every type', async ({ openApp }) => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
   const post = await fixtures.createPublishedPost({ author: creator });
   const [follower, subscriber, host] = await Promise.all(
-    ['Ada Lovelace', LONG_NAME, ARABIC_NAME].map((displayName) =>
+    ['Ada Lovelace', LONG_NAME, RIGHT_TO_LEFT_NAME].map((displayName) =>
       fixtures.createUser({ displayName, credits: 1 }),
     ),
   );
@@ -35,7 +35,7 @@ test('notifications of every type', async ({ openApp }) => {
   });
   await fixtures.followUser(creator, host.id);
   const session = await fixtures.startSession({ host, title: 'Questions about the road' });
-  await fixtures.subscribe(subscriber, creator.id);
+  await fixtures.buySubscription(subscriber, creator.id);
   await fixtures.createComment(host, post.id, 'يا له من منظر رائع! أين التُقطت هذه الصورة؟');
   for (const sender of [host, subscriber, follower]) {
     await fixtures.call(sender, 'lovePost', { postId: post.id });
@@ -43,8 +43,8 @@ test('notifications of every type', async ({ openApp }) => {
   await fixtures.followUser(follower, creator.id);
 
   const page = await openApp(creator, NOTIFICATIONS_TAB);
-  await takeScreenshotsAt(page, /^Today$/, 'notifications/new');
-  await takeScreenshotsFrom(page, 'subscribed to you', 'notifications/new-end');
+  await takeScreenshotsWithText(page, /^Today$/, 'notifications/new');
+  await takeScreenshotsFromText(page, 'subscribed to you', 'notifications/new-end');
   await fixtures.call(host, 'endSession', { sessionId: session.id });
   await fixtures.call(creator, 'deletePost', { postId: post.id });
 });
@@ -61,7 +61,7 @@ test('notifications of a new account', async ({ openApp }) => {
     ...NOTIFICATIONS_TAB,
     callable: 'listNotifications',
   });
-  await takeScreenshotsAt(page, 'Nothing here yet', 'notifications/list-empty');
+  await takeScreenshotsWithText(page, 'Nothing here yet', 'notifications/list-empty');
 });
 
 test('notification preferences', async ({ openApp }) => {
@@ -85,29 +85,29 @@ test('notification preferences that do not load', async ({ openApp }) => {
 
 test('find friends', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser(), { route: 'FindFriends' });
-  await takeScreenshotsAt(page, 'I sign in with', 'notifications/friends');
+  await takeScreenshotsWithText(page, 'I sign in with', 'notifications/friends');
 
   const resumeRequests = await suspendCallable(page, 'matchContacts');
   await getButton(page, 'Check my contacts').click();
   await takeScreenshots(page, 'notifications/friends-loading');
 
   resumeRequests();
-  await takeScreenshotsAt(page, 'contacts on Fondly', 'notifications/friends-results');
+  await takeScreenshotsWithText(page, 'contacts on Fondly', 'notifications/friends-results');
 });
 
 test('find friends without a result', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser(), { route: 'FindFriends' });
   await setAddresses(page, null);
   await getButton(page, 'Check my contacts').click();
-  await takeScreenshotsAt(page, 'Contacts access is off', 'notifications/friends-denied');
+  await takeScreenshotsWithText(page, 'Contacts access is off', 'notifications/friends-denied');
 
   await setAddresses(page, { emails: ['nobody@example.com'], phoneNumbers: [] });
   await page.route(getCallableUrl('matchContacts'), (request) => request.abort(), { times: 1 });
   await getButton(page, 'Check my contacts').click();
-  await takeScreenshotsAt(page, 'Retry', 'notifications/friends-error');
+  await takeScreenshotsWithText(page, 'Retry', 'notifications/friends-error');
 
   await getButton(page, 'Retry').click();
-  await takeScreenshotsAt(page, 'No friends found yet', 'notifications/friends-empty');
+  await takeScreenshotsWithText(page, 'No friends found yet', 'notifications/friends-empty');
 });
 
 test('find friends offline', async ({ openApp }) => {
@@ -115,5 +115,5 @@ test('find friends offline', async ({ openApp }) => {
   await page.getByText('Suggested creators').waitFor();
   await page.context().setOffline(true);
   await navigate(page, 'FindFriends');
-  await takeScreenshotsAt(page, 'back online', 'notifications/friends-offline');
+  await takeScreenshotsWithText(page, 'back online', 'notifications/friends-offline');
 });

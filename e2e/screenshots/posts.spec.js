@@ -1,6 +1,7 @@
 import { fixtures, test } from '../support/app.js';
+import { getButton } from '../support/buttons.js';
 import { takeListenerStateScreenshots } from '../support/listenerScreenshots.js';
-import { createLongTextPost, getButton } from '../support/playback.js';
+import { createLongTextPost } from '../support/playback.js';
 import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
 
 const CARDS = {

@@ -1,12 +1,12 @@
 import { fixtures, navigate, test } from '../support/app.js';
-import { getButton } from '../support/conversation.js';
-import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
+import { getButton } from '../support/buttons.js';
 import {
-  createExtremeCreator,
-  LONG_NAME,
-  takeScreenshotsAt,
-  takeScreenshotsFrom,
-} from '../support/socialScreenshots.js';
+  takeScreenshots,
+  takeScreenshotsFromText,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { createExtremeCreator, LONG_NAME } from './sampleData.js';
 
 const OWN_PROFILE = { route: 'Tabs', params: { screen: 'OwnProfile' } };
 
@@ -15,7 +15,7 @@ test('own profile', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Audio' }).waitFor();
   await takeScreenshots(page, 'profile/own');
 
-  await takeScreenshotsFrom(page, /^Subscribers$/, 'profile/own-scrolled');
+  await takeScreenshotsFromText(page, /^Subscribers$/, 'profile/own-scrolled');
 });
 
 test('own profile of a new account', async ({ openApp }) => {
@@ -37,7 +37,7 @@ test("a creator's profile", async ({ openApp }) => {
     params: { userId: 'theo_paints' },
     callable: 'getProfile',
   });
-  await takeScreenshotsAt(page, 'Subscribe ·', 'profile/creator');
+  await takeScreenshotsWithText(page, 'Subscribe ·', 'profile/creator');
 
   await page.getByRole('tab', { name: 'Exclusive' }).click();
   await takeScreenshots(page, 'profile/creator-exclusive');
@@ -46,11 +46,11 @@ test("a creator's profile", async ({ openApp }) => {
 test('a profile with extreme data', async ({ openApp }) => {
   const [creator, viewer] = [await createExtremeCreator(), await fixtures.createUser()];
   const page = await openApp(viewer, { route: 'Profile', params: { userId: creator.id } });
-  await takeScreenshotsAt(page, 'Subscribe ·', 'profile/extreme');
-  await takeScreenshotsFrom(page, '98.7K', 'profile/extreme-scrolled');
+  await takeScreenshotsWithText(page, 'Subscribe ·', 'profile/extreme');
+  await takeScreenshotsFromText(page, '98.7K', 'profile/extreme-scrolled');
 
-  await fixtures.subscribe(viewer, creator.id);
-  await takeScreenshotsAt(page, 'Subscribed', 'profile/extreme-subscribed');
+  await fixtures.buySubscription(viewer, creator.id);
+  await takeScreenshotsWithText(page, 'Subscribed', 'profile/extreme-subscribed');
 });
 
 test('a profile that does not exist', async ({ openApp }) => {
@@ -58,7 +58,7 @@ test('a profile that does not exist', async ({ openApp }) => {
     { id: 'sam' },
     { route: 'Profile', params: { handle: 'no_such_handle' } },
   );
-  await takeScreenshotsAt(page, 'This account isn’t available', 'profile/missing');
+  await takeScreenshotsWithText(page, 'This account isn’t available', 'profile/missing');
 });
 
 test('follow lists', async ({ openApp }) => {
@@ -76,7 +76,7 @@ test('follow lists', async ({ openApp }) => {
     params,
     callable: 'listFollows',
   });
-  await takeScreenshotsAt(page, 'Not following anyone', 'profile/follows-empty');
+  await takeScreenshotsWithText(page, 'Not following anyone', 'profile/follows-empty');
 
   await navigate(page, 'Follows', { ...params, relation: 'followers' });
   await page.getByText(LONG_NAME).waitFor();
@@ -86,9 +86,9 @@ test('follow lists', async ({ openApp }) => {
 
 test('edit profile', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' }, { route: 'EditProfile' });
-  await takeScreenshotsAt(page, 'Change photo', 'profile/edit');
+  await takeScreenshotsWithText(page, 'Change photo', 'profile/edit');
 
   await page.getByLabel('Name', { exact: true }).clear();
   await page.getByLabel('Bio').fill('Far too long. '.repeat(22));
-  await takeScreenshotsAt(page, 'Use at most', 'profile/edit-invalid');
+  await takeScreenshotsWithText(page, 'Use at most', 'profile/edit-invalid');
 });

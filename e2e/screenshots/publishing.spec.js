@@ -1,15 +1,15 @@
 import { removeTemporaryFiles, writeTemporaryFile } from '../../test/support/mediaFiles.js';
 import {
   chooseFiles,
-  clickButton,
   composePost,
   suspendUploadAtPart,
   openComposer,
   saveDraftFromEditStep,
 } from '../publishing/composer.js';
 import { fixtures, navigate, test } from '../support/app.js';
+import { clickButton } from '../support/buttons.js';
 import { takeListenerStateScreenshots } from '../support/listenerScreenshots.js';
-import { takeScreenshots } from '../support/screenshot.js';
+import { takeScreenshots, takeScreenshotsWithText } from '../support/screenshot.js';
 
 const PHOTO_PATH = 'dev/seed/photos/rocket.jpg';
 
@@ -45,6 +45,16 @@ test('an upload', async ({ openApp }) => {
   await clickButton(page, 'Keep browsing');
   await page.context().setOffline(true);
   await takeScreenshots(page, 'publishing/home-offline');
+});
+
+test('an upload that waits for Wi-Fi', async ({ openApp }) => {
+  const author = await fixtures.createUser();
+  await fixtures.updateDocument(`users/${author.id}/preferences/data`, { isUploadWifiOnly: true });
+  const page = await openApp(author);
+  await page.evaluate(() => globalThis.fondlyDev.adapters.network.overrideState({ isWifi: false }));
+  await composePost(page, 'Image', PHOTO_PATH, 'Three good things from the weekend #travel');
+  await clickButton(page, 'Publish');
+  await takeScreenshotsWithText(page, 'Waiting for Wi-Fi', 'publishing/waiting-for-wifi');
 });
 
 test('a failed post', async ({ openApp }) => {

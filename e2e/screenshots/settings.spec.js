@@ -1,15 +1,12 @@
 import { fixtures, navigate, test } from '../support/app.js';
+import { clickLastButton } from '../support/buttons.js';
 import { takeListenerStateScreenshots } from '../support/listenerScreenshots.js';
-import { takeStateScreenshots } from '../support/screenshot.js';
 import {
-  clickButton,
-  createScreenshotSteps,
-  LONG_NAME,
-  MODERATOR,
-  RIGHT_TO_LEFT_NAME,
-} from '../support/screenshotSteps.js';
-
-const { captureWhenShown, captureScrolledTo } = createScreenshotSteps('settings');
+  takeScreenshotsFromText,
+  takeScreenshotsWithText,
+  takeStateScreenshots,
+} from '../support/screenshot.js';
+import { LONG_NAME, MODERATOR, RIGHT_TO_LEFT_NAME } from './sampleData.js';
 
 async function createSanctionedUser(sanctionType) {
   const user = await fixtures.createUser({
@@ -24,37 +21,37 @@ async function createSanctionedUser(sanctionType) {
 
 test('settings', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' }, { route: 'Settings' });
-  await captureWhenShown(page, 'Edit profile', 'settings');
-  await captureScrolledTo(page, 'Privacy and safety', 'settings-safety');
-  await captureScrolledTo(page, 'Every love pays', 'settings-end');
-  await clickButton(page, 'Sign out');
-  await captureWhenShown(page, 'Sign out?', 'sign-out');
+  await takeScreenshotsWithText(page, 'Edit profile', 'settings/settings');
+  await takeScreenshotsFromText(page, 'Privacy and safety', 'settings/settings-safety');
+  await takeScreenshotsFromText(page, 'Every love pays', 'settings/settings-end');
+  await clickLastButton(page, 'Sign out');
+  await takeScreenshotsWithText(page, 'Sign out?', 'settings/sign-out');
 });
 
 test('settings of a moderator', async ({ openApp }) => {
   const moderator = await fixtures.createUser({ displayName: LONG_NAME, role: 'moderator' });
-  await captureWhenShown(
+  await takeScreenshotsWithText(
     await openApp(moderator, { route: 'Settings' }),
     /^Staff$/,
-    'settings-staff',
+    'settings/settings-staff',
   );
 });
 
 test('guidelines and credits', async ({ openApp }) => {
   const page = await openApp({ id: 'maya' }, { route: 'CommunityGuidelines' });
-  await captureWhenShown(page, 'Not allowed', 'guidelines');
+  await takeScreenshotsWithText(page, 'Not allowed', 'settings/guidelines');
   await navigate(page, 'Credits');
-  await captureWhenShown(page, 'Jakub Mede', 'credits');
+  await takeScreenshotsWithText(page, 'Jakub Mede', 'settings/credits');
 });
 
 test('hidden words', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser(), { route: 'HiddenWords' });
-  await captureWhenShown(page, 'No hidden words yet', 'hidden-words-empty');
+  await takeScreenshotsWithText(page, 'No hidden words yet', 'settings/hidden-words-empty');
   await page
     .getByLabel('Add a word')
     .fill(`scam, free followers, 🤮, احتيال, ${'very long '.repeat(8)}`);
-  await clickButton(page, /^Add$/);
-  await captureWhenShown(page, '5 hidden', 'hidden-words');
+  await clickLastButton(page, /^Add$/);
+  await takeScreenshotsWithText(page, '5 hidden', 'settings/hidden-words');
 });
 
 test('hidden words before they load', async ({ openApp }) => {
@@ -75,14 +72,14 @@ test('blocked accounts', async ({ openApp }) => {
     route: 'BlockedUsers',
     callable: 'listBlockedUsers',
   });
-  await captureWhenShown(page, 'GrowFast', 'blocked');
+  await takeScreenshotsWithText(page, 'GrowFast', 'settings/blocked');
 });
 
 test('an account without blocks or sanctions', async ({ openApp }) => {
   const page = await openApp(await fixtures.createUser(), { route: 'BlockedUsers' });
-  await captureWhenShown(page, 'You haven’t blocked anyone', 'blocked-empty');
+  await takeScreenshotsWithText(page, 'You haven’t blocked anyone', 'settings/blocked-empty');
   await navigate(page, 'AccountStatus');
-  await captureWhenShown(page, 'good standing', 'status-empty');
+  await takeScreenshotsWithText(page, 'good standing', 'settings/status-empty');
 });
 
 test('account status and appeal', async ({ openApp }) => {
@@ -91,30 +88,30 @@ test('account status and appeal', async ({ openApp }) => {
     route: 'AccountStatus',
     callable: 'listOwnSanctions',
   });
-  await captureWhenShown(page, 'What was reported', 'status');
-  await clickButton(page, 'Appeal');
-  await captureWhenShown(page, 'Why was this a mistake?', 'appeal');
+  await takeScreenshotsWithText(page, 'What was reported', 'settings/status');
+  await clickLastButton(page, 'Appeal');
+  await takeScreenshotsWithText(page, 'Why was this a mistake?', 'settings/appeal');
 });
 
 test('account deletion', async ({ openApp }) => {
   const user = await fixtures.createUserWithBalance(123_456, { credits: 12_345 });
   const creator = await fixtures.createUser({ displayName: LONG_NAME, subPriceCents: 499 });
-  await fixtures.subscribe(user, creator.id);
+  await fixtures.buySubscription(user, creator.id);
   const page = await openApp(user);
   await takeStateScreenshots(page, 'settings/delete', {
     route: 'DeleteAccount',
     callable: 'getDeletionSummary',
   });
-  await captureWhenShown(page, 'Before you go', 'delete');
-  await captureScrolledTo(page, 'Subscriptions to cancel', 'delete-subscriptions');
-  await clickButton(page, 'Delete my account');
-  await captureWhenShown(page, 'Delete forever', 'delete-confirmation');
+  await takeScreenshotsWithText(page, 'Before you go', 'settings/delete');
+  await takeScreenshotsFromText(page, 'Subscriptions to cancel', 'settings/delete-subscriptions');
+  await clickLastButton(page, 'Delete my account');
+  await takeScreenshotsWithText(page, 'Delete forever', 'settings/delete-confirmation');
 });
 
 test('a suspended and then deleted account', async ({ openApp }) => {
   const user = await createSanctionedUser('suspension');
   const page = await openApp(user);
-  await captureWhenShown(page, 'What was reported', 'suspended');
+  await takeScreenshotsWithText(page, 'What was reported', 'settings/suspended');
   await fixtures.deleteAccount(user);
-  await captureWhenShown(page, 'This account has been deleted', 'deleted');
+  await takeScreenshotsWithText(page, 'This account has been deleted', 'settings/deleted');
 });

@@ -1,5 +1,6 @@
 import { fixtures, navigate, test } from '../support/app.js';
-import { createLongTextPost, getButton } from '../support/playback.js';
+import { getButton } from '../support/buttons.js';
+import { createLongTextPost } from '../support/playback.js';
 import { takeScreenshots, takeStateScreenshots } from '../support/screenshot.js';
 
 const STORIES = {

@@ -9,7 +9,7 @@ test('launch', async ({ openApp }) => {
   await takeScreenshots(page, 'system/launch');
 
   await page.context().setOffline(true);
-  await page.getByText('Nothing saved here yet').waitFor();
+  await page.getByText('Not available offline').waitFor();
   await takeScreenshots(page, 'system/launch-offline');
 });
 

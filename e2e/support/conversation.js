@@ -1,8 +1,5 @@
 import { expect, getCallableUrl } from './app.js';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './buttons.js';
 
 export async function expectCredits(page, credits) {
   await expect(getButton(page, `${credits} loves left. Get more`).last()).toBeVisible();

@@ -30,6 +30,6 @@ export async function takeListenerStateScreenshots(page, name, options) {
   await takeScreenshots(page, `${name}-error`);
 
   await page.context().setOffline(true);
-  await page.getByText('Nothing saved here yet').last().waitFor();
+  await page.getByText('Not available offline').last().waitFor();
   await takeScreenshots(page, `${name}-offline`);
 }

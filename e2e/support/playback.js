@@ -1,4 +1,5 @@
 import { expect, fixtures } from './app.js';
+import { getButton } from './buttons.js';
 
 /** Returns the state of every video element on the page. */
 export function listVideos(page) {
@@ -33,7 +34,7 @@ export async function openNewPost(
 ) {
   const post = await fixtures.createPublishedPost(postOptions);
   const viewer = await fixtures.createUser({ credits: 5 });
-  if (isSubscriber) await fixtures.subscribe(viewer, post.authorId);
+  if (isSubscriber) await fixtures.buySubscription(viewer, post.authorId);
   if (isAutoplayOff) {
     await fixtures.updateDocument(`users/${viewer.id}/preferences/data`, { isAutoplayOff });
   }
@@ -43,10 +44,6 @@ export async function openNewPost(
     hasTouch,
   });
   return { page, post, viewer };
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getPostImage(page, post) {

@@ -16,6 +16,19 @@ export async function takeScreenshots(page, name) {
   expect.soft(await findSmallTouchTargets(page), `small touch targets in ${name}`).toEqual([]);
 }
 
+/** Waits for `text`, and scrolls only if it is out of view. */
+export async function takeScreenshotsWithText(page, text, name) {
+  await getVisibleText(page, text).scrollIntoViewIfNeeded();
+  await takeScreenshots(page, name);
+}
+
+/** Scrolls `text` to the top of its list. Large text goes first, because it leaves the most to scroll. */
+export async function takeScreenshotsFromText(page, text, name) {
+  await emulateDevice(page, DEVICES['large-text']);
+  await getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+  await takeScreenshots(page, name);
+}
+
 /** Opens a screen whose data comes from `callable`, and captures its loading, error and offline states. */
 export async function takeStateScreenshots(page, name, { route, params, callable }) {
   const failure = createDeferred();
@@ -33,11 +46,15 @@ export async function takeStateScreenshots(page, name, { route, params, callable
 
   await page.context().setOffline(true);
   await retryButton.click();
-  await page.getByText('Nothing saved here yet').last().waitFor();
+  await page.getByText('Not available offline').last().waitFor();
   await takeScreenshots(page, `${name}-offline`);
 
   await page.unroute(getCallableUrl(callable));
   await page.context().setOffline(false);
+}
+
+function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).last();
 }
 
 function createDeferred() {

@@ -12,7 +12,7 @@ export function QueryPlaceholder({ query, skeleton = <RowsSkeleton /> }) {
       <EmptyView
         icon={WifiOff}
         tone="neutral"
-        title="Nothing saved here yet"
+        title="Not available offline"
         message="This will load as soon as you’re back online."
       />
     );

@@ -1,6 +1,5 @@
 import {
   chooseMemberAction,
-  getButton,
   joinSimultaneously,
   startRoom,
   startRoomWithSpeaker,
@@ -12,6 +11,7 @@ import {
   pollMediaStat,
 } from '../../e2e/live/webRtc.js';
 import { expect, fixtures, test } from '../../e2e/support/app.js';
+import { getButton } from '../../e2e/support/buttons.js';
 import { startMediaMtx, configureLiveServer } from './liveServers.js';
 
 configureLiveServer(startMediaMtx);

@@ -47,8 +47,8 @@ async function createContent(owner, peer) {
 
 async function createPayments(owner, peer, { post, peerPost }) {
   const purchase = await fixtures.buyLovePack(owner);
-  await fixtures.subscribe(owner, peer.id);
-  await fixtures.subscribe(peer, owner.id);
+  await fixtures.buySubscription(owner, peer.id);
+  await fixtures.buySubscription(peer, owner.id);
   await fixtures.call(owner, 'lovePost', { postId: peerPost.id });
   await fixtures.call(peer, 'lovePost', { postId: post.id });
   const payout = await fixtures.requestPayout(owner, { isFinal: true });

@@ -49,7 +49,7 @@ test('the comments of a blocked user on a third post are hidden', async () => {
 });
 
 test('a blocked subscriber is told to cancel in the store', async () => {
-  await fixtures.subscribe(follower, blocker.id);
+  await fixtures.buySubscription(follower, blocker.id);
 
   await fixtures.blockUser(blocker, follower.id);
 

@@ -31,7 +31,7 @@ test('deletion finishes on the retry after a storage failure', async () => {
 test('the summary names credits, balance and the subscriptions to cancel', async () => {
   const user = await fixtures.createUserWithBalance(750, { credits: 40 });
   const creator = await fixtures.createUser({ displayName: 'Maya', subPriceCents: 499 });
-  await fixtures.subscribe(user, creator.id);
+  await fixtures.buySubscription(user, creator.id);
 
   expect(await callAs(user, 'getDeletionSummary')).toMatchObject({
     credits: 40,
@@ -43,7 +43,7 @@ test('the summary names credits, balance and the subscriptions to cancel', async
 test('the summary names only the store product of a creator who has blocked the user', async () => {
   const user = await fixtures.createUser();
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.subscribe(user, creator.id);
+  await fixtures.buySubscription(user, creator.id);
   await fixtures.blockUser(creator, user.id);
 
   expect((await callAs(user, 'getDeletionSummary')).subscriptions).toEqual([

@@ -121,7 +121,7 @@ test('an allowlisted account generates no payable earnings', async () => {
 
   await fixtures.buyLovePack(viewer, 100, { isSandbox: true });
   await callAs(viewer, 'lovePost', { postId: post.id });
-  await fixtures.subscribe(viewer, post.authorId, { isSandbox: true });
+  await fixtures.buySubscription(viewer, post.authorId, { isSandbox: true });
 
   expect(await fixtures.listDocuments('earnings')).toMatchObject([
     { source: 'love', isPayable: false },
@@ -164,7 +164,7 @@ describe('monthly spending limit', () => {
   });
 
   test('counts neither subscriptions nor refunded packs', async () => {
-    await fixtures.subscribe(viewer, (await fixtures.createUser({ subPriceCents: 499 })).id);
+    await fixtures.buySubscription(viewer, (await fixtures.createUser({ subPriceCents: 499 })).id);
     await fixtures.applyStoreAction(await fixtures.buyLovePack(viewer, 500), 'refund');
     await fixtures.buyLovePack(viewer, 100);
 

@@ -21,13 +21,13 @@ const createExclusivePost = () =>
 test('a subscription unlocks the exclusive posts of its creator', async () => {
   const post = await createExclusivePost();
 
-  await fixtures.subscribe(viewer, creator.id);
+  await fixtures.buySubscription(viewer, creator.id);
 
   expect(await callAs(viewer, 'getPost', { postId: post.id })).toMatchObject({ isLocked: false });
 });
 
 test('a subscription earns the creator their share and counts as a subscriber', async () => {
-  await fixtures.subscribe(viewer, creator.id);
+  await fixtures.buySubscription(viewer, creator.id);
 
   expect(await fixtures.listDocuments('earnings')).toMatchObject([
     { creatorId: creator.id, source: 'subscription', grossCents: 499, amountCents: 296 },
@@ -50,8 +50,8 @@ test('a repeated report announces the subscription once', async () => {
 test('two creators at $4.99 take two slots and give two subscriptions', async () => {
   const secondCreator = await fixtures.createUser({ subPriceCents: 499 });
 
-  await fixtures.subscribe(viewer, creator.id);
-  await fixtures.subscribe(viewer, secondCreator.id);
+  await fixtures.buySubscription(viewer, creator.id);
+  await fixtures.buySubscription(viewer, secondCreator.id);
 
   const { items } = await callAs(viewer, 'listSubscriptions');
   expect(Object.fromEntries(items.map((item) => [item.storeProductId, item.creator.id]))).toEqual({
@@ -61,7 +61,7 @@ test('two creators at $4.99 take two slots and give two subscriptions', async ()
 });
 
 test('a subscription restored by another account stays with its subscriber', async () => {
-  const transaction = await fixtures.subscribe(viewer, creator.id);
+  const transaction = await fixtures.buySubscription(viewer, creator.id);
   const other = await fixtures.createUser();
 
   const reason = await getRefusalReason(callAs(other, 'verifyPurchase', transaction));
@@ -87,7 +87,7 @@ test('paying for a cheaper product than the intent names grants nothing', async 
 test('the post that a subscription started from is stored on it and on its earning', async () => {
   const post = await createExclusivePost();
 
-  await fixtures.subscribe(viewer, creator.id, { sourcePostId: post.id });
+  await fixtures.buySubscription(viewer, creator.id, { sourcePostId: post.id });
 
   expect(await fixtures.listDocuments('subscriptions')).toMatchObject([{ sourcePostId: post.id }]);
   expect(await fixtures.listDocuments('earnings')).toMatchObject([{ postId: post.id }]);
@@ -96,7 +96,7 @@ test('the post that a subscription started from is stored on it and on its earni
 test('a source post of another creator is dropped', async () => {
   const post = await fixtures.createPublishedPost();
 
-  await fixtures.subscribe(viewer, creator.id, { sourcePostId: post.id });
+  await fixtures.buySubscription(viewer, creator.id, { sourcePostId: post.id });
 
   expect(await fixtures.listDocuments('earnings')).toMatchObject([{ postId: null }]);
 });
@@ -113,13 +113,16 @@ test('the offer counts exclusive posts by kind', async () => {
 
 describe('an intent is refused', () => {
   test('during grace, with a prompt to update the payment', async () => {
-    await fixtures.applyStoreAction(await fixtures.subscribe(viewer, creator.id), 'failRenewal');
+    await fixtures.applyStoreAction(
+      await fixtures.buySubscription(viewer, creator.id),
+      'failRenewal',
+    );
 
     expect(await getRefusalReason(createIntent())).toBe('payment-overdue');
   });
 
   test('for a current subscriber', async () => {
-    await fixtures.subscribe(viewer, creator.id);
+    await fixtures.buySubscription(viewer, creator.id);
 
     expect(await getRefusalReason(createIntent())).toBe('already-subscribed');
   });

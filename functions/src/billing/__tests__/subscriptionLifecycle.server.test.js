@@ -9,7 +9,7 @@ let viewer, creator, transaction;
 beforeEach(async () => {
   viewer = await fixtures.createUser();
   creator = await fixtures.createUser({ subPriceCents: 499 });
-  transaction = await fixtures.subscribe(viewer, creator.id);
+  transaction = await fixtures.buySubscription(viewer, creator.id);
 });
 
 const applyAction = (action, options) => fixtures.applyStoreAction(transaction, action, options);
@@ -134,7 +134,7 @@ test('an older answer from the store does not overwrite a newer one', async () =
 
 test('a late refund of an old subscription leaves the new one active', async () => {
   await applyAction('expire');
-  await fixtures.subscribe(viewer, creator.id);
+  await fixtures.buySubscription(viewer, creator.id);
 
   await applyAction('refund');
 

@@ -67,7 +67,7 @@ test('blocking an unknown user is refused', async () => {
 });
 
 test('the impact of a block names the direction of a subscription', async () => {
-  await fixtures.subscribe(other, blocker.id);
+  await fixtures.buySubscription(other, blocker.id);
 
   const impact = await callAs(blocker, 'getBlockImpact', { userId: other.id });
 
@@ -75,7 +75,7 @@ test('the impact of a block names the direction of a subscription', async () => 
 });
 
 test('the impact of a block includes a subscription that the store still tries to charge', async () => {
-  await fixtures.applyStoreAction(await fixtures.subscribe(other, blocker.id), 'hold');
+  await fixtures.applyStoreAction(await fixtures.buySubscription(other, blocker.id), 'hold');
 
   const impact = await callAs(other, 'getBlockImpact', { userId: blocker.id });
 

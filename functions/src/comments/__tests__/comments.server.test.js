@@ -100,7 +100,7 @@ describe('on an exclusive post', () => {
   });
 
   test('the subscriber badge lasts as long as the subscription', async () => {
-    await fixtures.subscribe(viewer, creator.id);
+    await fixtures.buySubscription(viewer, creator.id);
     await createComment();
     expect((await listComments(creator)).items).toMatchObject([{ isBySubscriber: true }]);
 

@@ -70,7 +70,7 @@ test.each([
 
 test('a price change leaves existing subscribers on their price', async () => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.subscribe(await fixtures.createUser(), creator.id);
+  await fixtures.buySubscription(await fixtures.createUser(), creator.id);
 
   await fixtures.call(creator, 'setSubscriptionPrice', { priceCents: 999 });
 
@@ -80,7 +80,7 @@ test('a price change leaves existing subscribers on their price', async () => {
 
 test('the subscribers list omits a subscription whose access has ended', async () => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.subscribe(await fixtures.createUser(), creator.id);
+  await fixtures.buySubscription(await fixtures.createUser(), creator.id);
   clock.advance(40 * DAY_MS);
 
   expect((await callAs(creator, 'listSubscribers')).items).toEqual([]);

@@ -113,7 +113,7 @@ describe('Subscriptions', () => {
     const freePost = await fixtures.createPublishedPost();
     await fixtures.followUser(viewer, freePost.authorId);
     const post = await publishPost();
-    await fixtures.subscribe(viewer, author.id);
+    await fixtures.buySubscription(viewer, author.id);
 
     expect(await getFeedIds(viewer, 'subscriptions')).toEqual([post.id]);
   });
@@ -127,7 +127,7 @@ describe('Subscriptions', () => {
 
   test('drops a creator when access ends', async () => {
     await publishPost();
-    await fixtures.subscribe(viewer, author.id);
+    await fixtures.buySubscription(viewer, author.id);
 
     clock.advance(40 * DAY_MS);
 
@@ -170,7 +170,7 @@ test.each(['following', 'subscriptions', 'forYou'])(
   async (feed) => {
     const post = await publishPost();
     const postIds = [post.id, ...(await fixtures.copyPost(post.id, Array(44).fill({})))];
-    await fixtures.subscribe(viewer, author.id);
+    await fixtures.buySubscription(viewer, author.id);
     await fixtures.followUser(viewer, author.id);
     await fixtures.runSchedule('refreshCandidateList');
 

@@ -48,8 +48,8 @@ test('the report shows loves and their earnings', async () => {
 });
 
 test('the report counts the subscriptions that started from the post', async () => {
-  await fixtures.subscribe(viewer, author.id, { sourcePostId: postId });
-  await fixtures.subscribe(await fixtures.createUser(), author.id);
+  await fixtures.buySubscription(viewer, author.id, { sourcePostId: postId });
+  await fixtures.buySubscription(await fixtures.createUser(), author.id);
 
   expect((await getReport()).subscriptionCount).toBe(1);
 });

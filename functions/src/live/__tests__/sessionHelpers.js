@@ -5,7 +5,7 @@ export async function createSessionWithViewer({ credits, ...options } = {}) {
   const host = await fixtures.createUser({ subPriceCents: 499, credits });
   const viewer = await fixtures.createUser({ credits });
   const { id: sessionId } = await fixtures.startSession({ ...options, host });
-  if (options.access === 'exclusive') await fixtures.subscribe(viewer, host.id);
+  if (options.access === 'exclusive') await fixtures.buySubscription(viewer, host.id);
   const { joinId } = await fixtures.joinSession(viewer, sessionId);
 
   const callInSession = (user, name, data) => fixtures.call(user, name, { sessionId, ...data });

@@ -47,7 +47,7 @@ test('a follow notification says whether the recipient follows back', async () =
 });
 
 test('a new subscriber is one notification, although subscribing also follows', async () => {
-  await fixtures.subscribe(viewer, creator.id);
+  await fixtures.buySubscription(viewer, creator.id);
 
   expect(await listHeadlines()).toEqual(['Sam subscribed to you']);
 });

@@ -20,7 +20,7 @@ test('a non-subscriber cannot have the keys of an exclusive post signed', async 
 test('a subscriber receives a link that downloads', async () => {
   const viewer = await fixtures.createUser();
   const post = await fixtures.createPublishedPost({ access: 'exclusive' });
-  await fixtures.subscribe(viewer, post.authorId);
+  await fixtures.buySubscription(viewer, post.authorId);
 
   const card = await callAs(viewer, 'getPost', { postId: post.id });
 

@@ -44,7 +44,10 @@ test('a purchase cannot start offline', async () => {
 
 test('Subscribe during grace opens the payment settings instead of a second purchase', async () => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.applyStoreAction(await fixtures.subscribe(viewer, creator.id), 'failRenewal');
+  await fixtures.applyStoreAction(
+    await fixtures.buySubscription(viewer, creator.id),
+    'failRenewal',
+  );
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderApp({ user: viewer, route: 'Subscribe', params: { creatorId: creator.id } });
 
@@ -68,7 +71,7 @@ test('a price that changed while the sheet was open is shown before any payment'
 
 test('a cancelled subscription is listed with the end of its access', async () => {
   const creator = await fixtures.createUser({ subPriceCents: 499 });
-  await fixtures.applyStoreAction(await fixtures.subscribe(viewer, creator.id), 'cancel');
+  await fixtures.applyStoreAction(await fixtures.buySubscription(viewer, creator.id), 'cancel');
 
   await renderApp({ user: viewer, route: 'Subscriptions' });
 

@@ -11,6 +11,7 @@ export function ListRow({
   tone,
   leading,
   title,
+  titleLineCount,
   subtitle,
   trailing,
   onPress,
@@ -24,7 +25,12 @@ export function ListRow({
     <Container style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <AppText weight="bold" color={tone === 'danger' ? 'danger' : 'text'} align="left">
+        <AppText
+          weight="bold"
+          color={tone === 'danger' ? 'danger' : 'text'}
+          align="left"
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

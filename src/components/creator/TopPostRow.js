@@ -1,15 +1,14 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { StyleSheet } from 'react-native';
-import { shortenText } from '../../../functions/common/shortenText';
 import { colors, radii } from '../../theme';
 import { formatCents, formatQuantity } from '../../utils/format';
+import { getPostTitle } from '../../utils/postDisplay';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { MediaImage } from '../MediaImage';
 
 const THUMBNAIL_SIZE = 48;
-const MAX_TITLE_LENGTH = 36;
 
 export function TopPostRow({ post, onPress }) {
   const isExclusive = post.access === 'exclusive';
@@ -22,7 +21,8 @@ export function TopPostRow({ post, onPress }) {
           <IconTile icon={AudioLines} size={THUMBNAIL_SIZE} />
         )
       }
-      title={shortenText(post.caption.split('\n')[0], MAX_TITLE_LENGTH) || 'No caption'}
+      title={getPostTitle(post)}
+      titleLineCount={1}
       subtitle={`${formatQuantity(post.loveCount, 'love')}${isExclusive ? ' · Exclusive' : ''}`}
       trailing={
         <AppText weight="bold" color="earnings">

@@ -1,6 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet } from 'react-native';
-import { truncateText } from '../../../functions/common/text';
 import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -14,9 +13,8 @@ import { useReachReport } from '../../hooks/discovery/useReachReport';
 import { refreshQuery } from '../../hooks/refreshQuery';
 import { radii } from '../../theme';
 import { capitalizeWord, formatDate } from '../../utils/format';
+import { getPostTitle } from '../../utils/postDisplay';
 import { PostQueryView } from '../post/PostQueryView';
-
-const MAX_TITLE_LENGTH = 50;
 
 export function ReachReportScreen({ route }) {
   const reportQuery = useReachReport(route.params.postId);
@@ -46,7 +44,8 @@ export function ReachReportScreen({ route }) {
           <>
             <ListRow
               leading={renderThumbnail(post)}
-              title={summarizeCaption(post.caption)}
+              title={getPostTitle(post)}
+              titleLineCount={1}
               subtitle={`${capitalizeWord(post.access)} · ${formatDate(post.publishedAt)}`}
             />
             <DeliveryCard {...report} />
@@ -58,12 +57,6 @@ export function ReachReportScreen({ route }) {
       </PostQueryView>
     </ScreenLayout>
   );
-}
-
-function summarizeCaption(caption) {
-  const text = caption.replace(/\s+/g, ' ');
-  if (text.length <= MAX_TITLE_LENGTH) return text || 'No caption';
-  return `${truncateText(text, MAX_TITLE_LENGTH).trimEnd()}…`;
 }
 
 function renderThumbnail({ media: [{ feed }], access }) {

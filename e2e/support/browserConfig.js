@@ -30,7 +30,8 @@ export const browserConfig = {
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--disable-gpu',
         '--allow-loopback-in-peer-connection',
-        '--disable-features=WebRtcHideLocalIpsWithMdns',
+        // Each new window would spend a second of CPU time on the address bar's popups.
+        '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
         '--use-fake-device-for-media-stream',
         '--autoplay-policy=no-user-gesture-required',
       ],
